@@ -1,0 +1,46 @@
+// The building blocks of every input's rules, which forms and routes share.
+import * as z from 'zod';
+
+// PostgreSQL cannot store NUL, and UTF-8 cannot hold half of a surrogate pair.
+const UNSTORABLE = /\0|[\uD800-\uDFFF]/gu;
+
+export const storableText = (text) => text.replace(UNSTORABLE, '');
+
+/** Trimmed text. `name` starts each message: "The title". */
+export function text(name, { min = 0, max }) {
+  const required = `${name} is required.`;
+  return z
+    .string({ error: ({ input }) => (input == null ? required : `${name} must be text.`) })
+    .overwrite(storableText)
+    .trim()
+    .min(min, min > 1 ? `${name} needs at least ${min} characters.` : required)
+    .max(max, `${name} can have at most ${max.toLocaleString('en-US')} characters.`);
+}
+
+export const oneOf = (name, values) => z.enum(values, `${name} must be one of: ${values.join(', ')}.`);
+
+export function numberBetween(name, min, max) {
+  const message = `${name} must be a number from ${min} to ${max}.`;
+  return z.number(message).min(min, message).max(max, message);
+}
+
+export const latitude = numberBetween('The latitude', -90, 90);
+
+export const longitude = numberBetween('The longitude', -180, 180);
+
+export const id = (name) => z.guid(`${name} is not a valid id.`).toLowerCase();
+
+const BAD_ADDRESS = 'Enter a valid e-mail address.';
+
+/** Any letter case and stray spaces give the same person. */
+export const emailAddress = z
+  .string(BAD_ADDRESS)
+  .trim()
+  .toLowerCase()
+  .max(254, BAD_ADDRESS)
+  .check(z.email(BAD_ADDRESS));
+
+/** The first message for each field of a failed parse: what a form shows and an error reply carries. */
+export function messagesByField(issues) {
+  return Object.fromEntries([...issues].reverse().map(({ path, message }) => [path.join('.'), message]));
+}

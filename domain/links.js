@@ -1,0 +1,5 @@
+/** Where the server offers the web app. */
+export const APP_PATH = 'app';
+
+/** A path that opens Ticket Detail: after the server's address in a mail, after `jobsite:/` on a phone. */
+export const ticketPath = (ticketId) => `/${APP_PATH}/tickets/${ticketId}`;
