@@ -1,0 +1,33 @@
+import X from 'lucide-react-native/icons/x';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import IconButton from './IconButton';
+
+/** A white sheet over the screen. Its children are mounted only while it is `visible`. */
+export default function Sheet({ visible, title, onClose, children }) {
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="flex-1 justify-end bg-black/50" style={{ paddingTop: insets.top + 24 }}>
+          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+          <View
+            className="w-full max-w-xl shrink self-center rounded-t-[32px] bg-white"
+            style={{ paddingBottom: insets.bottom }}
+          >
+            <View className="flex-row items-center pl-5 pr-2 pt-3">
+              <Text role="heading" aria-level={2} className="flex-1 text-xl font-bold text-ink">
+                {title}
+              </Text>
+              <IconButton icon={X} label="Close" onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-5 pb-5 pt-2">
+              {children}
+            </ScrollView>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,5 @@
+/** Opens a tab from any screen, closing whatever covers the tab bar. */
+export const openTab = (navigation, screen, params) => navigation.navigate('Tabs', { screen, params }, { pop: true });
+
+export const openSiteMap = (navigation, params) =>
+  openTab(navigation, 'ProjectsTab', { screen: 'SiteMap', params, initial: false, pop: true });
