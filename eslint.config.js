@@ -52,7 +52,7 @@ export default [
       'react-hooks/exhaustive-deps': 'error',
     },
   },
-  { files: ['mobile/**/*.web.{js,jsx}'], languageOptions: { globals: globals.browser } },
+  { files: ['mobile/**/*.web.{js,jsx}', 'mobile/public/**'], languageOptions: { globals: globals.browser } },
   { files: TESTS.map((pattern) => `mobile/${pattern}`), languageOptions: { globals: globals.jest } },
   forbid(['domain/**'], '(^|/)(server|mobile)/|^@/|^node:|^react', 'domain/ imports neither side.'),
   forbid(['server/**'], '(^|/)mobile/|^@/', 'The server shares code with the app only through domain/.'),

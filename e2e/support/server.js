@@ -1,0 +1,35 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+const CLI = join(import.meta.dirname, '../../server/cli.js');
+
+/** The real `jobsite` command as a child process. `restart` kills it and starts it again on the same port and data. */
+export async function launchServer(env, mode = 'local') {
+  let child;
+  const server = { url: null, output: '', start, stop, restart: () => stop().then(start) };
+
+  function start() {
+    const PORT = server.url ? new URL(server.url).port : '0';
+    child = spawn(process.execPath, [CLI, mode], { env: { ...process.env, HOST: '127.0.0.1', PORT, ...env } });
+    let output = '';
+    return new Promise((resolve, reject) => {
+      const read = (chunk) => {
+        output += chunk;
+        server.output = output;
+        const [url] = output.match(/http:\/\/127\.0\.0\.1:\d+(?=\D)/) ?? [];
+        if (url) resolve((server.url = url));
+      };
+      child.stdout.on('data', read);
+      child.stderr.on('data', read);
+      child.once('exit', () => reject(new Error(`The server stopped:\n${output}`)));
+    });
+  }
+
+  async function stop() {
+    if (child.kill('SIGKILL')) await once(child, 'exit');
+  }
+
+  await start();
+  return server;
+}

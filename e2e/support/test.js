@@ -1,0 +1,52 @@
+// Playwright's `test`, with a real server for each worker and a phone for each person.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { signIn } from './phone.js';
+import { launchServer } from './server.js';
+import { createSite } from './site.js';
+
+export { expect };
+
+export const test = base.extend({
+  serverSettings: [{ SAMPLE: 'off' }, { scope: 'worker', option: true }],
+
+  server: [
+    async ({ serverSettings }, use) => {
+      const DATA_DIR = mkdtempSync(join(tmpdir(), 'jobsite-'));
+      const server = await launchServer({ DATA_DIR, RATE_LIMITS: 'off', ...serverSettings });
+      await use(server);
+      await server.stop();
+      rmSync(DATA_DIR, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+
+  site: async ({ server }, use) => use(await createSite(server.url)),
+
+  /**
+   * `await phoneOf(person, options)` opens the app in a browser of its own and signs the person in, if there is one.
+   * `at` ({ lat, lng, accuracy? }) grants location; `path` is under /app/; other options are the browser context's.
+   */
+  phoneOf: async ({ browser, server }, use) => {
+    const contexts = [];
+    const crashes = [];
+    await use(async (person, { at, path = '', permissions = [], ...options } = {}) => {
+      const context = await browser.newContext({
+        baseURL: `${server.url}/app/`,
+        permissions: at ? ['geolocation', ...permissions] : permissions,
+        geolocation: at && { latitude: at.lat, longitude: at.lng, accuracy: at.accuracy ?? 3 },
+        ...options,
+      });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => crashes.push(error.stack || error.message));
+      await page.goto(`./${path}`);
+      if (person) await signIn(page, person);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(crashes, 'uncaught errors in the app').toEqual([]);
+  },
+});
