@@ -1,0 +1,53 @@
+import { compile } from 'html-to-text';
+
+// Marks the edges of table cells while their row is laid out. Unicode reserves it for such private use.
+const CELL_EDGE = '\uFDD0';
+const LINE = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
+
+const holdsTable = (node) => node.children?.some((child) => child.name === 'table' || holdsTable(child));
+
+function joinCells(row) {
+  const cells = row.split(CELL_EDGE).map((cell) => cell.replace(/\s+/g, ' ').trim());
+  return cells.slice(cells.findIndex(Boolean), cells.findLastIndex(Boolean) + 1).join(' | ');
+}
+
+/** A row of data stays on one line, since padded columns fall apart on a phone. Tables for layout read as blocks. */
+function tableRow(row, walk, builder) {
+  const cells = row.children.filter(({ name }) => name === 'td' || name === 'th');
+  const isData = cells.length > 1 && !holdsTable(row);
+  builder.openBlock(LINE);
+  if (isData) {
+    builder.addLiteral(CELL_EDGE);
+    for (const cell of cells) {
+      walk(cell.children, builder);
+      builder.addLiteral(CELL_EDGE);
+    }
+  } else {
+    walk(row.children, builder);
+  }
+  builder.closeBlock({ ...LINE, blockTransform: isData ? joinCells : undefined });
+}
+
+const each = (selectors, rule) => selectors.map((selector) => ({ selector, ...rule }));
+
+const UNSEEN = ['head', 'title', 'img', '[hidden]', '[style*="display:none" i]', '[style*="display: none" i]'];
+const STRUCK = ['s', 'strike', 'del', '[style*="line-through" i]'];
+
+/** The text that a mail client shows for an HTML body. */
+export const htmlText = compile({
+  wordwrap: false,
+  // Outlook and Gmail put quoted messages and footers after the first </body>.
+  baseElements: { selectors: [] },
+  formatters: { tableRow },
+  selectors: [
+    ...each(UNSEEN, { format: 'skip' }),
+    ...each(STRUCK, { format: 'inlineSurround', options: { prefix: '[struck out: ', suffix: ']' } }),
+    ...each(['h1', 'h2', 'h3', 'h4', 'h5', 'h6'], { options: { uppercase: false } }),
+    ...each(['td', 'th', 'caption', 'dt', 'dd', 'address', 'center'], { format: 'block', options: LINE }),
+    { selector: 'a', options: { ignoreHref: true } },
+    { selector: 'tr', format: 'tableRow' },
+    { selector: 'ul', options: { itemPrefix: '- ' } },
+    // Outlook makes a paragraph of every line, and an empty one of every gap.
+    { selector: 'p.MsoNormal', format: 'block', options: LINE },
+  ],
+});
