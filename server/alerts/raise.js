@@ -1,0 +1,38 @@
+import { canManage } from '../../domain/roles.js';
+import { newId } from '../database/ids.js';
+import { findMember, membersOf } from '../members/queries.js';
+import { insertAlert } from './queries.js';
+import { NO_RECEIPT } from './receipts.js';
+
+/** Managers stand in for a creator who was removed. Nobody does for an assignee. */
+async function recipients(tx, ticket, to) {
+  const { projectId } = ticket;
+  const member = await findMember(tx.db, {
+    projectId,
+    userId: to === 'creator' ? ticket.creatorId : ticket.assigneeId,
+  });
+  if (member) return [member];
+  return to === 'creator' ? (await membersOf(tx.db, projectId)).filter(canManage) : [];
+}
+
+/** An alert is a row, written with its move, so that it outlives a dropped socket and a restart. */
+export async function raiseAlerts(tx, ticket, { kind, to, note }) {
+  for (const { userId } of await recipients(tx, ticket, to)) {
+    const alert = {
+      id: newId(),
+      kind,
+      ticketId: ticket.id,
+      projectId: ticket.projectId,
+      at: tx.now,
+      actorName: tx.member.displayName,
+      projectName: tx.project.name,
+      ticketNumber: ticket.number,
+      title: ticket.title,
+      priority: ticket.priority,
+      note,
+      ...NO_RECEIPT,
+    };
+    await insertAlert(tx.db, { ...alert, userId, ticketVersion: ticket.version });
+    tx.afterCommit(({ live }) => live.alert(userId, { alert, ticket }));
+  }
+}

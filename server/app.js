@@ -1,0 +1,43 @@
+import Fastify, { LogController } from 'fastify';
+import { alertRoutes } from './alerts/routes.js';
+import { sweepExpired } from './database/expiry.js';
+import { createWriter } from './database/write.js';
+import { applyConventions, serverOptions } from './http/conventions.js';
+import { healthRoutes } from './http/health.js';
+import { openApiRoutes } from './http/openapi.js';
+import { attachLive } from './live/live.js';
+import { attachMail } from './mail/mail.js';
+import { memberRoutes } from './members/routes.js';
+import { projectRoutes } from './projects/routes.js';
+import { signInRoutes } from './sign-in/routes.js';
+import { ticketRoutes } from './tickets/routes.js';
+
+/** The whole server but its listener, on an open database. */
+export async function buildApp(settings, { db, pool }) {
+  const app = Fastify({
+    ...serverOptions(settings),
+    logger: { level: 'warn', stream: process.stderr },
+    logController: new LogController({ disableRequestLogging: true }),
+  });
+  app.decorate('settings', settings);
+  app.decorate('db', db);
+  app.decorate('pool', pool);
+  app.decorate('write', createWriter(app));
+  app.decorate('publicUrl', () => settings.publicUrl ?? app.listeningOrigin);
+  app.decorate('projectDeletionHooks', []);
+  app.decorate('onProjectDeleted', (hook) => app.projectDeletionHooks.push(hook));
+
+  await applyConventions(app);
+  await attachLive(app);
+  attachMail(app);
+  sweepExpired(app);
+
+  app.register(healthRoutes);
+  app.register(openApiRoutes);
+  app.register(signInRoutes);
+  app.register(projectRoutes);
+  app.register(memberRoutes);
+  app.register(ticketRoutes);
+  app.register(alertRoutes);
+  return app;
+}

@@ -1,0 +1,32 @@
+export const USER = ['users.id', 'email', 'displayName', 'pushToken', 'notifications', 'createdAt'];
+
+export const presentUser = ({ id, email, displayName, pushToken, notifications, createdAt }) => ({
+  id,
+  email,
+  displayName,
+  pushToken,
+  notifications: JSON.parse(notifications),
+  createdAt,
+});
+
+export const findUserRow = (db, email) =>
+  db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+
+export const findUser = async (db, id) =>
+  presentUser(await db.selectFrom('users').select(USER).where('id', '=', id).executeTakeFirstOrThrow());
+
+/** Gives the row that has the address, new or not, and holds it until the transaction ends. */
+export const upsertUser = (db, user) =>
+  db
+    .insertInto('users')
+    .values({ ...user, notifications: JSON.stringify(user.notifications) })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email: user.email }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+export const updateUser = (db, id, { notifications, ...changes }) =>
+  db
+    .updateTable('users')
+    .set({ ...changes, notifications: notifications && JSON.stringify(notifications) })
+    .where('id', '=', id)
+    .execute();

@@ -1,0 +1,47 @@
+// A full list goes by ticket number, which never changes; a list of changes goes by feed position.
+// Either way `cursor` is a position from before the walk, so whatever changes during it is in the next `?since=`.
+import * as z from 'zod';
+import { canManage } from '../../domain/roles.js';
+import { pageLimit } from '../database/paging.js';
+import { feedPosition } from '../projects/queries.js';
+import { documentsBy } from './queries.js';
+
+const LARGEST_PAGE = 2500;
+
+const BAD_CURSOR = 'Pass the cursor that the last list gave.';
+const BAD_PAGE = 'Pass the `next` that the last page gave.';
+
+export const feedQuery = z.object({
+  since: z
+    .string(BAD_CURSOR)
+    .regex(/^\d{1,9}$/, BAD_CURSOR)
+    .optional(),
+  after: z
+    .string(BAD_PAGE)
+    .regex(/^(number|seq)\.\d{1,9}\.\d{1,9}$/, BAD_PAGE)
+    .optional(),
+  limit: pageLimit(LARGEST_PAGE).default(LARGEST_PAGE),
+});
+
+async function placeInWalk(db, projectId, { since, after }) {
+  if (after) {
+    const [order, last, cursor] = after.split('.');
+    return { order, last: Number(last), cursor: Number(cursor) };
+  }
+  const cursor = await feedPosition(db, projectId);
+  // A cursor from the future comes from before a backup was restored.
+  const isCatchingUp = since !== undefined && Number(since) <= cursor;
+  return isCatchingUp ? { order: 'seq', last: Number(since), cursor } : { order: 'number', last: 0, cursor };
+}
+
+/** One page as JSON text, joined from the stored tickets without parsing them. */
+export async function pageOfTickets(db, member, query) {
+  const { projectId, userId } = member;
+  const { limit } = query;
+  const { order, last, cursor } = await placeInWalk(db, projectId, query);
+  const seesPrivate = Number(canManage(member));
+  const rows = await documentsBy[order](db, { projectId, userId, seesPrivate, after: last, limit: limit + 1 });
+  const documents = rows.slice(0, limit).map((row) => row.document);
+  const next = rows.length > limit ? `${order}.${JSON.parse(documents.at(-1))[order]}.${cursor}` : null;
+  return `{"items":[${documents.join(',')}],"next":${JSON.stringify(next)},"cursor":"${cursor}"}`;
+}
