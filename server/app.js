@@ -2,15 +2,19 @@ import Fastify, { LogController } from 'fastify';
 import { alertRoutes } from './alerts/routes.js';
 import { sweepExpired } from './database/expiry.js';
 import { createWriter } from './database/write.js';
+import { fileStore } from './files/plugin.js';
 import { applyConventions, serverOptions } from './http/conventions.js';
 import { healthRoutes } from './http/health.js';
 import { openApiRoutes } from './http/openapi.js';
 import { attachLive } from './live/live.js';
 import { attachMail } from './mail/mail.js';
 import { memberRoutes } from './members/routes.js';
+import { photoRoutes } from './photos/routes.js';
+import { planRoutes } from './plans/routes.js';
 import { projectRoutes } from './projects/routes.js';
 import { signInRoutes } from './sign-in/routes.js';
 import { ticketRoutes } from './tickets/routes.js';
+import { webRoutes } from './web/routes.js';
 
 /** The whole server but its listener, on an open database. */
 export async function buildApp(settings, { db, pool }) {
@@ -32,6 +36,7 @@ export async function buildApp(settings, { db, pool }) {
   attachMail(app);
   sweepExpired(app);
 
+  app.register(fileStore);
   app.register(healthRoutes);
   app.register(openApiRoutes);
   app.register(signInRoutes);
@@ -39,5 +44,8 @@ export async function buildApp(settings, { db, pool }) {
   app.register(memberRoutes);
   app.register(ticketRoutes);
   app.register(alertRoutes);
+  app.register(photoRoutes);
+  app.register(planRoutes);
+  app.register(webRoutes);
   return app;
 }

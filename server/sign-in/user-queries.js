@@ -30,3 +30,6 @@ export const updateUser = (db, id, { notifications, ...changes }) =>
     .set({ ...changes, notifications: notifications && JSON.stringify(notifications) })
     .where('id', '=', id)
     .execute();
+
+/** Everything else in the database is some person's. */
+export const hasUsers = async (db) => Boolean(await db.selectFrom('users').select('id').limit(1).executeTakeFirst());

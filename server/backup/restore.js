@@ -1,0 +1,79 @@
+import { TABLE_NAMES } from '../database/open.js';
+import { DAY, timeIn } from '../database/times.js';
+import { deleteFiles, insertFiles } from '../files/queries.js';
+import { hasUsers } from '../sign-in/user-queries.js';
+import { BackupError, FORMAT, readArchive } from './archive.js';
+import { advanceFeeds, clearTable, insertRows, migrationsOf } from './queries.js';
+import { withStorage } from './storage.js';
+
+const FILE_KEY = /^[\da-f-]{36}\.\w+$/;
+
+// Phones may have seen changes made after the backup. What happens from now on has to count as newer than those.
+const FEED_LEAP = 1_000_000;
+
+/** Reads the whole backup and changes nothing. Gives its manifest. */
+async function verify(path) {
+  const notOurs = () => new BackupError(`${path} was not made by \`jobsite backup\`. Nothing was changed.`);
+  let manifest;
+  for await (const { folder, name, bytes } of readArchive(path)) {
+    const isKnown = { 'manifest.json': true, records: TABLE_NAMES.includes(name), files: FILE_KEY.test(name) }[folder];
+    if (isKnown !== true) throw notOurs();
+    if (folder === 'manifest.json') manifest = bytes;
+  }
+  if (!manifest?.includes(FORMAT)) throw notOurs();
+  return JSON.parse(manifest);
+}
+
+/** Files go in as an upload's do, so that a restore which stops half way leaves none for good. */
+async function restoreFiles({ db, store }, path) {
+  let count = 0;
+  for await (const { folder, name, bytes } of readArchive(path)) {
+    if (folder === 'records' && name === 'files')
+      await insertFiles(
+        db,
+        JSON.parse(bytes).map(({ key }) => key),
+        timeIn(DAY),
+      );
+    // A key's bytes never change, so a file that is there whole is left alone.
+    if (folder === 'files' && !(await store.get(name))?.equals(bytes)) await store.put(name, bytes);
+    count += folder === 'files';
+  }
+  return count;
+}
+
+async function restoreRecords(db, path) {
+  // Files that only the old records named stay listed, and the server's next sweep removes them.
+  for (const table of TABLE_NAMES.toReversed()) if (table !== 'files') await clearTable(db, table);
+  let count = 0;
+  for await (const { folder, name, bytes } of readArchive(path)) {
+    if (folder === 'files') break;
+    if (folder !== 'records') continue;
+    const rows = JSON.parse(bytes);
+    if (name === 'files')
+      await deleteFiles(
+        db,
+        rows.map(({ key }) => key),
+      );
+    await insertRows(db, name, rows);
+    count += rows.length;
+  }
+  await advanceFeeds(db, FEED_LEAP);
+  return count;
+}
+
+/** Puts a backup's records and files in place. The records change all at once or not at all. Gives their counts. */
+export async function restore(settings, path, { replace } = {}) {
+  const { migrations } = await verify(path);
+  return withStorage(settings, async (storage) => {
+    const { db } = storage;
+    if (String(migrations) !== String(await migrationsOf(db))) {
+      throw new BackupError(`${path} was made by another release of Jobsite. Restore it with that release.`);
+    }
+    if (!replace && (await hasUsers(db))) {
+      const where = settings.databaseUrl ? 'The database of DATABASE_URL' : settings.dataDir;
+      throw new BackupError(`${where} already holds data. To overwrite it, stop its servers and add --replace.`);
+    }
+    const files = await restoreFiles(storage, path);
+    return { files, records: await db.transaction().execute((trx) => restoreRecords(trx, path)) };
+  });
+}

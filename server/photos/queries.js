@@ -1,0 +1,26 @@
+import { preparedRow } from '../database/prepared.js';
+
+/** False when the id is taken. */
+export const insertPhoto = async (db, photo) =>
+  Boolean(
+    await db
+      .insertInto('photos')
+      .values(photo)
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst(),
+  );
+
+const selectWithTicket = preparedRow((db, $) =>
+  db
+    .selectFrom('photos')
+    .innerJoin('tickets', 'tickets.id', 'photos.ticketId')
+    .select(['document', 'imageKey', 'thumbnailKey'])
+    .where('photos.id', '=', $.id),
+);
+
+/** The photo's ticket, with the photo's keys as its `photo`. */
+export async function findTicketOfPhoto(db, id) {
+  const { document, ...photo } = (await selectWithTicket(db, { id })) ?? {};
+  return document && { ...JSON.parse(document), photo };
+}
