@@ -1,0 +1,1 @@
+export const formPart = async ({ uri, name, type }) => new File([await (await fetch(uri)).blob()], name, { type });

@@ -1,0 +1,46 @@
+import { notTheServer } from '../errors';
+import { queryKeys } from '../queryKeys';
+import { EMPTY_LIST } from './ticketList';
+
+/** React Query options for all that is kept in step with the server; hooks and sync share them. */
+export function createQueries({ client: { api, fetchAll, fetchPages }, tickets, onProjects }) {
+  async function fetchProjects() {
+    const projects = await fetchAll('/projects');
+    onProjects(projects);
+    return projects;
+  }
+
+  async function fetchTickets(projectId) {
+    const role = tickets.projectOf(projectId)?.role ?? null;
+    const known = tickets.listOf(projectId) ?? EMPTY_LIST;
+    // Under another role other tickets are in view, old ones too.
+    const since = known.role === role ? known.cursor : null;
+    const pages = await fetchPages(`/projects/${projectId}/tickets`, { params: { since } });
+    const rows = pages.flatMap((page) => page.items);
+    // The first page's cursor also covers what changed while the later ones were read.
+    return { ...tickets.merged(projectId, rows), cursor: pages[0].cursor, role };
+  }
+
+  async function fetchTicket(ticketId) {
+    const { data: ticket } = await api.get(`/tickets/${ticketId}`);
+    if (!ticket?.events) throw notTheServer();
+    tickets.merge({ ...ticket, events: undefined });
+    return ticket;
+  }
+
+  return {
+    projects: () => ({ queryKey: queryKeys.projects, queryFn: fetchProjects }),
+    people: (id) => ({ queryKey: queryKeys.people(id), queryFn: () => fetchAll(`/projects/${id}/people`) }),
+    plans: (id) => ({ queryKey: queryKeys.plans(id), queryFn: () => fetchAll(`/projects/${id}/plans`) }),
+    tickets: (projectId) => ({
+      queryKey: queryKeys.tickets(projectId),
+      queryFn: () => fetchTickets(projectId),
+      staleTime: ({ state }) => (state.data?.cursor == null ? 0 : Infinity),
+    }),
+    ticket: (ticketId) => ({
+      queryKey: queryKeys.ticket(ticketId),
+      queryFn: () => fetchTicket(ticketId),
+      staleTime: () => (tickets.isBehind(ticketId) ? 0 : Infinity),
+    }),
+  };
+}

@@ -1,0 +1,63 @@
+import { queryKeys } from '../queryKeys';
+import { createAccess } from './access';
+import { createFetchAhead } from './fetchAhead';
+import { createQueries } from './queries';
+
+/** Keeps one person's cache in step with the server. */
+export function createSync({ queryClient, tickets, client, images, userId, onFault }) {
+  let isStopped = false;
+  const access = createAccess({ queryClient, tickets, images, userId, onFault });
+  const queries = createQueries({ client, tickets, onProjects: access.reconcile });
+  const ahead = createFetchAhead({ queryClient, queries, tickets, images, userId, isRunning: () => !isStopped });
+
+  /** Asks now: a request already under way may have been read before the change. A failure stays in the query. */
+  async function refetch(options) {
+    const fetch = () => isStopped || queryClient.prefetchQuery({ ...options, staleTime: 0 });
+    if (queryClient.isFetching({ queryKey: options.queryKey, exact: true })) await fetch();
+    await fetch();
+  }
+
+  async function refreshProject(projectId) {
+    if (!tickets.projectOf(projectId)) return;
+    const [people, plans] = [queries.people(projectId), queries.plans(projectId)];
+    const isOther = ({ queryKey }) => ![people, plans].some((options) => options.queryKey[2] === queryKey[2]);
+    queryClient.invalidateQueries({ queryKey: queryKeys.project(projectId), predicate: isOther });
+    await Promise.all([
+      refetch(people),
+      refetch(plans).then(() => ahead.plansChanged(projectId)),
+      refetch(queries.tickets(projectId)),
+    ]);
+    const list = tickets.listOf(projectId);
+    if (list?.cursor != null) tickets.countOpen(projectId, list.openCount);
+  }
+
+  async function refreshProjects(projectIds) {
+    await refetch(queries.projects());
+    const all = () => queryClient.getQueryData(queryKeys.projects)?.map(({ id }) => id) ?? [];
+    await Promise.all((projectIds ?? all()).map(refreshProject));
+    ahead.listsChanged();
+  }
+
+  return {
+    queries,
+    refetch,
+    sweepImages: access.sweepImages,
+    catchUp: () => refreshProjects(),
+    projectUpdated: (projectId) => refreshProjects([projectId]),
+    projectRemoved: access.leave,
+
+    ticketUpdated(ticket) {
+      tickets.merge(ticket);
+      ahead.ticketChanged(ticket.id);
+    },
+
+    itemConfirmed(item) {
+      tickets.absorb(item);
+      ahead.ticketChanged(item.ticketId);
+    },
+
+    stop() {
+      isStopped = true;
+    },
+  };
+}
