@@ -1,8 +1,10 @@
 import Fastify, { LogController } from 'fastify';
 import { alertRoutes } from './alerts/routes.js';
+import { assistantRoutes } from './assistant/routes.js';
 import { sweepExpired } from './database/expiry.js';
 import { createWriter } from './database/write.js';
 import { fileStore } from './files/plugin.js';
+import { emailRoutes } from './emails/routes.js';
 import { applyConventions, serverOptions } from './http/conventions.js';
 import { healthRoutes } from './http/health.js';
 import { openApiRoutes } from './http/openapi.js';
@@ -44,6 +46,8 @@ export async function buildApp(settings, { db, pool }) {
   app.register(memberRoutes);
   app.register(ticketRoutes);
   app.register(alertRoutes);
+  app.register(emailRoutes);
+  app.register(assistantRoutes);
   app.register(photoRoutes);
   app.register(planRoutes);
   app.register(webRoutes);

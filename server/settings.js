@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import * as z from 'zod';
 import { MAIL_AFTER_MS } from '../domain/alerts.js';
+import { LONGEST_MODEL_SECONDS } from '../domain/answers.js';
 import { isLoopback, isProxyList } from './http/addresses.js';
 
 export const IN_MEMORY = ':memory:';
@@ -16,11 +17,14 @@ const address = (protocol, example) => z.url({ protocol, hostname: /./, error: `
 
 const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim().toLowerCase()));
 
-const PORT_RANGE = 'must be a whole number from 0 to 65535';
+function wholeNumber(min, max) {
+  const range = `must be a whole number from ${min} to ${max}`;
+  return z.string().regex(/^\d+$/, range).transform(Number).pipe(z.number().min(min, range).max(max, range));
+}
 
 const variables = z
   .object({
-    PORT: z.string().regex(/^\d+$/, PORT_RANGE).transform(Number).pipe(z.number().max(65535, PORT_RANGE)),
+    PORT: wholeNumber(0, 65535),
     HOST: z.union([z.hostname(), z.ipv6()], 'must be a host name or an IP address'),
     DATA_DIR: z.string(),
     PUBLIC_URL: address(/^https?$/, 'https://jobsite.example').refine(
@@ -45,6 +49,8 @@ const variables = z
     ASSISTANT_URL: address(/^https?$/, 'http://127.0.0.1:8080/v1'),
     ASSISTANT_MODEL: z.string(),
     ASSISTANT_API_KEY: z.string(),
+    ASSISTANT_CONTEXT: wholeNumber(3072, 1_000_000),
+    ASSISTANT_TIMEOUT: wholeNumber(1, LONGEST_MODEL_SECONDS),
   })
   .partial();
 
@@ -95,6 +101,12 @@ export function readSettings(mode, env) {
     signUpDomains: given.SIGN_UP_DOMAINS,
     trustProxy: given.TRUST_PROXY ?? false,
     rateLimits: given.RATE_LIMITS !== 'off',
-    assistant: { url: given.ASSISTANT_URL, model: given.ASSISTANT_MODEL, apiKey: given.ASSISTANT_API_KEY },
+    assistant: {
+      url: given.ASSISTANT_URL,
+      model: given.ASSISTANT_MODEL,
+      apiKey: given.ASSISTANT_API_KEY,
+      contextTokens: given.ASSISTANT_CONTEXT ?? 4096,
+      timeoutMs: (given.ASSISTANT_TIMEOUT ?? 30) * 1000,
+    },
   };
 }

@@ -1,0 +1,6 @@
+import { MINUTE } from '../database/times.js';
+
+/** A project's answerer is dropped after this long without a question, and rebuilt by the next one. */
+export const IDLE_MS = 30 * MINUTE;
+
+export const PROJECTS_KEPT = 30;

@@ -1,0 +1,28 @@
+/**
+ * A worker thread for the functions that the module at `file` exports, so that heavy work never delays an alert.
+ * It starts on first use and ends after `idleMs`. A task that overruns `timeoutMs` or the heap ends the thread,
+ * and the next task gets a new one.
+ */
+export function createThread(file, { idleMs, timeoutMs, heapMb }) {
+  let pool;
+
+  async function startPool() {
+    const { Tinypool } = await import('tinypool');
+    return new Tinypool({
+      filename: file.href,
+      minThreads: 0,
+      maxThreads: 1,
+      idleTimeout: idleMs,
+      // Waiting on Atomics would stop the thread's own timers.
+      useAtomics: false,
+      resourceLimits: { maxOldGenerationSizeMb: heapMb },
+    });
+  }
+
+  return {
+    run: async (name, input) =>
+      (await (pool ??= startPool())).run(input, { name, signal: AbortSignal.timeout(timeoutMs) }),
+    isRunning: async () => Boolean((await pool)?.threads.length),
+    close: async () => (await pool)?.destroy(),
+  };
+}
