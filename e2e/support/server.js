@@ -12,6 +12,7 @@ export async function launchServer(env, mode = 'local') {
   function start() {
     const PORT = server.url ? new URL(server.url).port : '0';
     child = spawn(process.execPath, [CLI, mode], { env: { ...process.env, HOST: '127.0.0.1', PORT, ...env } });
+    server.pid = child.pid;
     let output = '';
     return new Promise((resolve, reject) => {
       const read = (chunk) => {

@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Header from './Header';
+import SyncStrip from './SyncStrip';
 
 const COLUMN = 'w-full max-w-2xl self-center';
 
@@ -18,6 +19,7 @@ export default function Screen({ scroll, wide, white, footer, back = true, child
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <Header back={back} {...header} />
+      <SyncStrip />
       <View className={`flex-1 ${white ? 'bg-white' : 'bg-page'}`} style={{ paddingBottom: footer ? 0 : bottom }}>
         {scroll ? (
           <ScrollView

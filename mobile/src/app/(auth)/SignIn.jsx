@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { KeyboardAvoidingView, Platform, Pressable, ScrollView, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import CodeStep from '@/components/sign-in/CodeStep';
+import EmailStep from '@/components/sign-in/EmailStep';
+import Logo from '@/components/sign-in/Logo';
+import ServerStep from '@/components/sign-in/ServerStep';
+import { useSession } from '@/contexts/SessionContext';
+
+const TITLES = { server: 'Welcome', email: 'Sign in', code: 'Check your e-mail' };
+
+// The web app always talks to the server that it came from.
+const CAN_CHOOSE_SERVER = Platform.OS !== 'web';
+
+export default function SignIn() {
+  const { serverUrl, expiredEmail } = useSession();
+  const insets = useSafeAreaInsets();
+  const [step, setStep] = useState(serverUrl ? 'email' : 'server');
+  const [email, setEmail] = useState(expiredEmail ?? '');
+
+  function askForCode(address) {
+    setEmail(address);
+    setStep('code');
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerClassName="grow bg-ink">
+        <View className="grow items-center justify-center px-6 pb-8" style={{ paddingTop: insets.top + 32 }}>
+          <Logo />
+        </View>
+        <View
+          className="w-full max-w-xl gap-4 self-center rounded-t-[56px] bg-white px-6 pt-10"
+          style={{ paddingBottom: insets.bottom + 24 }}
+        >
+          <Text role="heading" aria-level={1} className="text-2xl font-bold text-ink">
+            {TITLES[step]}
+          </Text>
+          {step === 'server' && <ServerStep onSaved={() => setStep('email')} />}
+          {step === 'email' && <EmailStep email={email} onSent={askForCode} />}
+          {step === 'code' && <CodeStep email={email} onBack={() => setStep('email')} />}
+          {step === 'email' && CAN_CHOOSE_SERVER && (
+            <Pressable
+              role="button"
+              className="min-h-12 justify-center active:opacity-50"
+              onPress={() => setStep('server')}
+            >
+              <Text className="text-center text-sm text-muted">
+                {serverUrl} · <Text className="font-bold text-link">Change server</Text>
+              </Text>
+            </Pressable>
+          )}
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}

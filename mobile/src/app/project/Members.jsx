@@ -1,0 +1,68 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { isOwner, ROLE_LABELS, ROLES } from '@domain/roles';
+import Avatar from '@/components/controls/Avatar';
+import Badge from '@/components/controls/Badge';
+import Button from '@/components/controls/Button';
+import Group from '@/components/controls/Group';
+import QueryState from '@/components/controls/QueryState';
+import Row from '@/components/controls/Row';
+import Screen from '@/components/controls/Screen';
+import InviteSheet from '@/components/member/InviteSheet';
+import MemberSheet from '@/components/member/MemberSheet';
+import { useMembers } from '@/hooks/useMembers';
+import { useProject } from '@/hooks/useProjects';
+import { colors } from '@/styles/colors';
+
+function MemberRow({ membership, project, onChoose }) {
+  const owns = isOwner(project, membership);
+  const tag = owns ? 'Owner' : membership.status === 'invited' && 'Invited';
+  return (
+    <Row
+      leading={<Avatar name={membership.displayName} size={40} />}
+      title={membership.displayName}
+      detail={membership.invitedEmail}
+      trailing={tag ? <Badge label={tag} color={colors.body} ground={colors.page} /> : undefined}
+      onPress={owns || project.archived ? undefined : () => onChoose(membership)}
+    />
+  );
+}
+
+export default function Members({ route }) {
+  const { projectId } = route.params;
+  const { data: project } = useProject(projectId);
+  const query = useMembers(projectId);
+  const [isInviting, setInviting] = useState(false);
+  const [chosen, setChosen] = useState(null);
+
+  const groupOf = (role, members) =>
+    members.length > 0 && (
+      <Group key={role} title={`${ROLE_LABELS[role]}s`}>
+        {members.map((membership) => (
+          <MemberRow key={membership.id} membership={membership} project={project} onChoose={setChosen} />
+        ))}
+      </Group>
+    );
+
+  return (
+    <Screen
+      scroll
+      title="Members"
+      subtitle={project.name}
+      footer={!project.archived && <Button icon={UserPlus} label="Invite" onPress={() => setInviting(true)} />}
+    >
+      <QueryState query={query}>
+        {(members) =>
+          ROLES.map((role) =>
+            groupOf(
+              role,
+              members.filter((member) => member.role === role),
+            ),
+          )
+        }
+      </QueryState>
+      <InviteSheet projectId={projectId} visible={isInviting} onClose={() => setInviting(false)} />
+      {chosen && <MemberSheet membership={chosen} onClose={() => setChosen(null)} />}
+    </Screen>
+  );
+}

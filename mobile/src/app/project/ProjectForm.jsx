@@ -1,0 +1,48 @@
+import { projectInput } from '@domain/inputs/project';
+import { isOwner } from '@domain/roles';
+import Field from '@/components/controls/Field';
+import Form from '@/components/controls/Form';
+import Notice from '@/components/controls/Notice';
+import Screen from '@/components/controls/Screen';
+import SubmitButton from '@/components/controls/SubmitButton';
+import OwnerActions from '@/components/project/OwnerActions';
+import { useMember, useProject } from '@/hooks/useProjects';
+import { useProjectWrites } from '@/hooks/useProjectWrites';
+import { openSiteMap } from '@/utils/navigation';
+
+export default function ProjectForm({ navigation, route }) {
+  const projectId = route.params?.projectId;
+  const { data: project } = useProject(projectId);
+  const member = useMember(projectId);
+  const { save } = useProjectWrites(projectId);
+  const editable = !project?.archived;
+
+  async function submit(fields) {
+    const { id } = await save.mutateAsync(fields);
+    // The map goes under Site Plans, so that Back leads on to the project.
+    openSiteMap(navigation, { projectId: id });
+    navigation.navigate('SitePlans', { projectId: id });
+  }
+
+  return (
+    <Form
+      schema={projectInput}
+      initialValues={{ name: project?.name ?? '', description: project?.description ?? '' }}
+      onSubmit={submit}
+    >
+      <Screen
+        scroll
+        white
+        title={project ? 'Edit project' : 'New project'}
+        footer={editable && <SubmitButton label="Save" />}
+      >
+        {!editable && (
+          <Notice tone="warning" text="This project is archived. Everyone can read it; nobody can change it." />
+        )}
+        <Field name="name" label="Name" readOnly={!editable} autoFocus={!project} />
+        <Field name="description" label="Description (optional)" readOnly={!editable} multiline />
+        {project && isOwner(project, member) && <OwnerActions project={project} />}
+      </Screen>
+    </Form>
+  );
+}

@@ -1,0 +1,22 @@
+import { Formik } from 'formik';
+import { describeError } from '@/services/errors';
+import { validateWith } from '@/utils/forms';
+
+/**
+ * A Formik form that is checked by the server's own schema. `onSubmit` gets the cleaned values. If it rejects, the
+ * message goes beside the field that it names, or else into the form's `status`; what was typed stays.
+ */
+export default function Form({ schema, onSubmit, ...formik }) {
+  async function submit(values, { setErrors, setStatus }) {
+    setStatus(undefined);
+    try {
+      await onSubmit(schema.parse(values));
+    } catch (error) {
+      const { message, fields } = describeError(error);
+      if (Object.keys(fields ?? {}).some((name) => name in values)) setErrors(fields);
+      else setStatus(message);
+    }
+  }
+
+  return <Formik validate={validateWith(schema)} onSubmit={submit} {...formik} />;
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Button from '@/components/controls/Button';
+import Heading from '@/components/controls/Heading';
+import { useProjectWrites } from '@/hooks/useProjectWrites';
+import { describeError } from '@/services/errors';
+import { openTab } from '@/utils/navigation';
+import { showError, showSuccess } from '@/utils/toast';
+import DeleteProjectSheet from './DeleteProjectSheet';
+
+export default function OwnerActions({ project }) {
+  const navigation = useNavigation();
+  const { save } = useProjectWrites(project.id);
+  const [isDeleting, setDeleting] = useState(false);
+
+  const toggleArchived = () =>
+    save.mutate({ archived: !project.archived }, { onError: (error) => showError(describeError(error).message) });
+
+  function leave() {
+    showSuccess('Project deleted');
+    openTab(navigation, 'ProjectsTab', { screen: 'Projects', pop: true });
+  }
+
+  return (
+    <View className="mt-4 gap-3">
+      <Heading>For the owner</Heading>
+      <Button
+        variant="secondary"
+        icon={Archive}
+        label={project.archived ? 'Unarchive project' : 'Archive project'}
+        busy={save.isPending}
+        onPress={toggleArchived}
+      />
+      <Button variant="danger" icon={Trash} label="Delete project" onPress={() => setDeleting(true)} />
+      {isDeleting && <DeleteProjectSheet project={project} onDeleted={leave} onClose={() => setDeleting(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import UserX from 'lucide-react-native/icons/user-x';
+import { memo } from 'react';
+import { Pressable, Text, View } from 'react-native';
+import { isOverdue } from '@domain/statuses';
+import { ticketLabel } from '@domain/ticket-label';
+import Badge from '@/components/controls/Badge';
+import Photo from '@/components/photo/Photo';
+import { useNameOf } from '@/hooks/usePeople';
+import { colors } from '@/styles/colors';
+import { calendarDate, formatDay } from '@/utils/dates';
+import PriorityBadge from './PriorityBadge';
+import StatusBadge from './StatusBadge';
+import SyncBadge from './SyncBadge';
+
+const ALARM = { color: colors.danger, ground: colors['danger-pale'] };
+const CALM = { color: colors.body, ground: colors.page };
+
+function DueBadge({ ticket }) {
+  if (!ticket.dueDate) return null;
+  const late = isOverdue(ticket, calendarDate());
+  const label = `${late ? 'Overdue since' : 'Due'} ${formatDay(ticket.dueDate)}`;
+  return <Badge icon={CalendarClock} label={label} {...(late ? ALARM : CALM)} />;
+}
+
+/** A ticket in a list. It opens Ticket Detail, unless `onPress` is given. */
+function TicketCard({ ticket, projectName, onPress }) {
+  const navigation = useNavigation();
+  const nameOf = useNameOf(ticket.projectId);
+  const where = [ticketLabel(ticket), projectName, ticket.assigneeId && nameOf(ticket.assigneeId)].filter(Boolean);
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress ?? (() => navigation.navigate('TicketDetail', { ticketId: ticket.id }))}
+      className="gap-3 rounded-2xl bg-white p-4 active:bg-tint"
+    >
+      <View className="flex-row gap-3">
+        <View className="flex-1 gap-0.5">
+          <Text numberOfLines={1} className="text-sm text-muted">
+            {where.join(' · ')}
+          </Text>
+          <Text numberOfLines={2} className="text-lg font-semibold leading-6 text-ink">
+            {ticket.title}
+          </Text>
+        </View>
+        {Boolean(ticket.coverPhotoId) && (
+          <Photo
+            photo={{ thumbnailUrl: `/photos/${ticket.coverPhotoId}/thumbnail` }}
+            className="h-16 w-16 rounded-xl"
+          />
+        )}
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <StatusBadge status={ticket.status} />
+        <SyncBadge sync={ticket.sync} />
+        <PriorityBadge priority={ticket.priority} />
+        <DueBadge ticket={ticket} />
+        {ticket.assigneeRemoved && <Badge icon={UserX} label="Assignee removed" {...ALARM} />}
+      </View>
+    </Pressable>
+  );
+}
+
+export default memo(TicketCard);
