@@ -1,0 +1,34 @@
+import { Image } from 'expo-image';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { View } from 'react-native';
+import { useImageUri } from '@/hooks/useImageUri';
+import { colors } from '@/styles/colors';
+
+/**
+ * A stored or a queued photo, in a box that `className` or `style` sizes. It is a cropped thumbnail unless `whole`,
+ * which shows all of it at full size, and the thumbnail until that arrives.
+ */
+export default function Photo({ photo, label = '', whole, className = '', style }) {
+  const { file, url, thumbnailUrl } = photo;
+  const small = useImageUri(file ? { file } : { url: thumbnailUrl });
+  const large = useImageUri({ url: whole && !file ? url : null });
+  const uri = large ?? small;
+  return (
+    <View
+      className={`items-center justify-center overflow-hidden ${whole ? '' : 'bg-line'} ${className}`}
+      style={style}
+    >
+      {uri ? (
+        <Image
+          source={{ uri }}
+          accessibilityLabel={label}
+          contentFit={whole ? 'contain' : 'cover'}
+          allowDownscaling={!whole}
+          style={{ width: '100%', height: '100%' }}
+        />
+      ) : (
+        <ImageIcon size={28} color={colors.muted} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+// A source is a photo as the camera or the library gave it: { uri, mimeType?, fileName?, origin }.
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { readExifTags } from './exifTags';
+import { originFromExif } from './photoOrigin';
+
+/** Library photos keep their own time and place, or have none. The system's picker needs no permission. */
+export async function chooseFromLibrary(limit) {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: ['images'],
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
+    exif: true,
+  });
+  const toSource = async (asset) => ({
+    uri: asset.uri,
+    mimeType: asset.mimeType,
+    fileName: asset.fileName,
+    origin: originFromExif(await readExifTags(asset)),
+  });
+  return Promise.all((assets ?? []).map(toSource));
+}
+
+/** `camera` is a CameraView, and `position` is where the phone is now, or null. */
+export async function shoot(camera, position) {
+  const origin = { takenAt: new Date().toISOString(), lat: position?.lat ?? null, lng: position?.lng ?? null };
+  const { uri } = await camera.takePictureAsync({ imageType: 'jpg' });
+  return { uri, origin };
+}
