@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { ticketLabel } from '@domain/ticket-label';
+import EmptyState from '@/components/controls/EmptyState';
+import Screen from '@/components/controls/Screen';
+import PhotoPane from '@/components/photo/PhotoPane';
+import MoveControl from '@/components/ticket/MoveControl';
+import WithTicket from '@/components/ticket/WithTicket';
+import { issuePhotosOf, proofOf } from '@/utils/ticketHistory';
+
+const isWide = ({ width, height }) => width > height;
+
+function Comparison({ ticket, steps, photoId }) {
+  const navigation = useNavigation();
+  const screen = useWindowDimensions();
+  const [alone, setAlone] = useState(null);
+
+  const round = ticket.photos.find(({ id, kind }) => id === photoId && kind === 'completion')?.round ?? ticket.round;
+  const sides = [
+    { name: 'Before', photos: issuePhotosOf(ticket) },
+    { name: 'After', photos: proofOf(ticket, round) },
+  ].filter(({ photos }) => photos.length > 0);
+  const isPair = sides.length === 2;
+  // Two wide photos abreast would be stamps on an upright phone.
+  const isStacked = !isWide(screen) && sides.every(({ photos }) => isWide(photos[0]));
+  const canJudge = steps.next === 'accept' && round === ticket.round;
+
+  return (
+    <Screen
+      wide
+      title={`${isPair ? 'Before and after' : 'Photos'}${round < ticket.round ? `, round ${round}` : ''}`}
+      subtitle={`${ticketLabel(ticket)} · ${ticket.title}`}
+      footer={
+        canJudge && (
+          <View className="flex-row gap-2">
+            <MoveControl
+              ticket={ticket}
+              action="reopen"
+              variant="secondary"
+              className="flex-1"
+              onDone={navigation.goBack}
+            />
+            <MoveControl ticket={ticket} action="accept" className="flex-1" onDone={navigation.goBack} />
+          </View>
+        )
+      }
+    >
+      {sides.length === 0 ? (
+        <EmptyState
+          icon={ImageOff}
+          title="No photos to show"
+          text="Photos that are added to this ticket appear here."
+        />
+      ) : (
+        <View className={`flex-1 gap-0.5 bg-ink ${isStacked ? '' : 'flex-row'}`}>
+          {sides.map(({ name, photos }) => (
+            <PhotoPane
+              key={name}
+              ticket={ticket}
+              name={name}
+              photos={photos}
+              photoId={photoId}
+              isAlone={alone === name}
+              isHidden={isPair && alone !== null && alone !== name}
+              onToggleAlone={isPair ? () => setAlone(alone ? null : name) : undefined}
+            />
+          ))}
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+export default function ComparePhotos({ route }) {
+  return <WithTicket {...route.params} title="Photos" view={Comparison} />;
+}

@@ -1,0 +1,66 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import Car from 'lucide-react-native/icons/car';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { isAssignee } from '@domain/roles';
+import { ticketLabel } from '@domain/ticket-label';
+import Button from '@/components/controls/Button';
+import Screen from '@/components/controls/Screen';
+import PlanMap from '@/components/map/PlanMap';
+import Guidance from '@/components/navigate/Guidance';
+import PhotoTile from '@/components/photo/PhotoTile';
+import MoveControl from '@/components/ticket/MoveControl';
+import WithTicket from '@/components/ticket/WithTicket';
+import { useWayToPin } from '@/hooks/useWayToPin';
+import { openDrivingDirections } from '@/services/drivingDirections';
+import { issuePhotosOf } from '@/utils/ticketHistory';
+import { showError } from '@/utils/toast';
+
+/** From farther away, fitting both ends would shrink the plan to a dot. */
+const ON_SITE_M = 1500;
+
+function WayToPin({ ticket, member, steps }) {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const location = useWayToPin(ticket);
+  const { way, position } = location;
+  const pins = useMemo(() => [ticket], [ticket]);
+  const [before] = issuePhotosOf(ticket);
+  const next = isAssignee(ticket, member) && steps.next;
+
+  const drive = () => openDrivingDirections(ticket).catch(() => showError('This phone has no maps app to open.'));
+
+  return (
+    <Screen
+      wide
+      title={`Navigate to ${ticketLabel(ticket)}`}
+      subtitle={ticket.title}
+      footer={
+        <>
+          {!way?.hasArrived && <Button variant="secondary" icon={Car} label="Driving directions" onPress={drive} />}
+          {next && <MoveControl ticket={ticket} action={next} />}
+        </>
+      }
+    >
+      <Guidance {...location} />
+      <View className="flex-1">
+        <PlanMap
+          interactive
+          projectId={ticket.projectId}
+          planId={ticket.planId}
+          tickets={pins}
+          position={position}
+          focus={way?.distance <= ON_SITE_M ? [ticket, position] : pins}
+        />
+        {before && (
+          <View className="absolute right-3 top-3 z-[1000] rounded-2xl border-2 border-white">
+            <PhotoTile ticket={ticket} photo={before} label="What to look for" className="h-16 w-16" />
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+export default function Navigate({ route }) {
+  return <WithTicket ticketId={route.params.ticketId} title="Navigate" view={WayToPin} />;
+}

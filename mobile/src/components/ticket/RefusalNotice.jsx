@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Text, View } from 'react-native';
+import { MOVES, STALE_TICKET_MESSAGE } from '@domain/moves';
+import Button from '@/components/controls/Button';
+import ConfirmSheet from '@/components/controls/ConfirmSheet';
+import Notice from '@/components/controls/Notice';
+import PhotoStrip from '@/components/photo/PhotoStrip';
+import { useOneAtATime } from '@/hooks/useOneAtATime';
+import { describeChanges } from '@/utils/ticketChanges';
+import Quote from './Quote';
+
+const OP_NAMES = { create: 'this ticket', edit: 'your changes', comment: 'your comment', photo: 'your photos' };
+
+const namesOf = (items) => [...new Set(items.map(({ op, payload }) => OP_NAMES[op] ?? MOVES[payload.action].label))];
+
+/** Why this person's work did not go through, with that work in view. `refusal` is useRefusal's. */
+export default function RefusalNotice({ ticket, refusal, nameOf }) {
+  const navigation = useNavigation();
+  const { parked, photos, seen, mendable, canRetry } = refusal;
+  const [isAsking, setIsAsking] = useState(false);
+  const [discard, isBusy] = useOneAtATime(async () => {
+    await refusal.discard();
+    if (mendable?.op === 'create') navigation.goBack();
+  });
+  const mend = () => navigation.navigate('NewTicket', { projectId: ticket.projectId, outboxId: mendable.id });
+  const unsent = namesOf(parked).join(', ');
+  const changes = seen ? describeChanges(seen, ticket, nameOf).join(' ') || 'See the timeline below.' : null;
+
+  return (
+    <Notice
+      tone="warning"
+      title={seen ? STALE_TICKET_MESSAGE : 'The server refused this'}
+      text={changes ?? refusal.reason}
+    >
+      <View className="gap-3 rounded-xl bg-white p-3">
+        <Text className="text-base text-body">
+          <Text className="font-semibold text-ink">
+            {canRetry ? 'Kept for your retry: ' : 'Kept, but can no longer be sent: '}
+          </Text>
+          {unsent}
+        </Text>
+        <PhotoStrip ticket={ticket} photos={photos} name="Kept photo" />
+        {parked.map(({ id, payload: { note } }) => Boolean(note) && <Quote key={id} text={note} />)}
+        <View className="flex-row gap-2">
+          {mendable && canRetry && <Button className="flex-1" variant="secondary" label="Edit" onPress={mend} />}
+          <Button className="flex-1" variant="secondary" label="Discard" onPress={() => setIsAsking(true)} />
+        </View>
+      </View>
+      <ConfirmSheet
+        visible={isAsking}
+        title="Discard what was not sent?"
+        text={`This deletes from your phone, for good: ${unsent}.`}
+        confirmLabel="Discard it"
+        busy={isBusy}
+        onConfirm={discard}
+        onClose={() => setIsAsking(false)}
+      />
+    </Notice>
+  );
+}

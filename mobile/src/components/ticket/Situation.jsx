@@ -1,0 +1,48 @@
+import Archive from 'lucide-react-native/icons/archive';
+import { isAssignee, isAssignor } from '@domain/roles';
+import Notice from '@/components/controls/Notice';
+import { statusIcons } from '@/styles/status';
+import { lastMoveOf } from '@/utils/ticketHistory';
+
+/** A reopened ticket's reason stays in view until the work comes back. */
+export function ReopenReason({ ticket, nameOf }) {
+  const reopening = ticket.events.findLast(({ action }) => action === 'reopen' || action === 'reassign');
+  if (reopening?.action !== 'reopen' || !['reopened', 'in_progress'].includes(ticket.status)) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon={statusIcons.reopened}
+      title={`Reopened by ${nameOf(reopening.actorId)}`}
+      text={reopening.note}
+    />
+  );
+}
+
+function noticeFor({ ticket, member, nameOf }) {
+  const last = lastMoveOf(ticket);
+  const icon = statusIcons[ticket.status];
+  if (ticket.assigneeRemoved && isAssignor(ticket, member)) {
+    return { tone: 'warning', text: `${nameOf(ticket.assigneeId)} is no longer on this project.` };
+  }
+  if (last?.action === 'decline')
+    return { tone: 'danger', icon, title: `Declined by ${nameOf(last.actorId)}`, text: last.note };
+  if (last?.action === 'cancel') return { icon, title: `Cancelled by ${nameOf(last.actorId)}`, text: last.note };
+  if (last?.action === 'accept') return { tone: 'success', title: `Accepted by ${nameOf(last.actorId)}` };
+  if (last?.action !== 'complete' || !isAssignee(ticket, member)) return null;
+  const reviewer = nameOf(ticket.creatorId);
+  return last.pending
+    ? { title: 'Saved on this phone', text: `It goes to ${reviewer} once its photos are sent.` }
+    : { tone: 'success', title: `Returned to ${reviewer} for review` };
+}
+
+/** What a person must know before anything else on the ticket. */
+export default function Situation({ project, ...props }) {
+  const notice = noticeFor(props);
+  return (
+    <>
+      {project.archived && <Notice icon={Archive} text="This project is archived, so its tickets are read-only." />}
+      {notice && <Notice {...notice} />}
+      <ReopenReason {...props} />
+    </>
+  );
+}

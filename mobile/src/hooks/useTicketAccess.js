@@ -1,0 +1,35 @@
+import { availableMoves } from '@domain/moves';
+import { canEditTicket } from '@domain/roles';
+import { canSendToSomeoneElse, nextMove } from '@domain/ticket-steps';
+import { describeError } from '@/services/errors';
+import { useMember, useProject } from './useProjects';
+import { useTicket } from './useTickets';
+
+const READ_ONLY = { next: null, moves: [], canEdit: false, canSendElsewhere: false };
+
+const stepsOf = (ticket, member) => ({
+  next: nextMove(ticket, member),
+  moves: availableMoves(ticket, member),
+  canEdit: canEditTicket(ticket, member),
+  canSendElsewhere: canSendToSomeoneElse(ticket, member),
+});
+
+/** A ticket as this person has it: `access` is { ticket, project, member, steps }, or null while `query` loads. */
+export function useTicketAccess(ticketId) {
+  const ticketQuery = useTicket(ticketId);
+  const ticket = ticketQuery.data;
+  const projectQuery = useProject(ticket?.projectId);
+  const project = projectQuery.data;
+  const member = useMember(ticket?.projectId);
+
+  const isGone = Boolean(ticketQuery.error) && describeError(ticketQuery.error).status === 404 && !ticket?.sync;
+  const access = ticket &&
+    project &&
+    member && {
+      ticket,
+      project,
+      member,
+      steps: project.archived ? READ_ONLY : stepsOf(ticket, member),
+    };
+  return { isGone, access, query: ticket ? projectQuery : ticketQuery };
+}
