@@ -1,4 +1,5 @@
 import { APP_PATH } from '../domain/links.js';
+import { makeSampleIfNew, sampleSignIns } from './sample/offer.js';
 import { startServer } from './start.js';
 
 function greeting({ mode, smtpUrl, publicUrl }, url) {
@@ -11,7 +12,7 @@ function greeting({ mode, smtpUrl, publicUrl }, url) {
 
 /** Runs until a signal. The first lets requests finish; a second ends the process at once. */
 export async function runServer(settings) {
-  const starting = startServer(settings);
+  const starting = makeSampleIfNew(settings).then(() => startServer(settings));
   let stopping = false;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, async () => {
@@ -21,5 +22,6 @@ export async function runServer(settings) {
       process.exit(0);
     });
   }
-  console.log(greeting(settings, (await starting).url).join('\n'));
+  const { app, url } = await starting;
+  console.log([...greeting(settings, url), ...(await sampleSignIns(app))].join('\n'));
 }

@@ -11,7 +11,7 @@ const PER_WRITE = 100;
 const isForAssignee = ({ kind }) =>
   Object.values(MOVES).some(({ alert }) => alert?.kind === kind && alert.to === 'assignee');
 
-async function stamp(tx, id, steps) {
+export async function stamp(tx, id, steps) {
   const alert = await stampAlert(tx.db, { id, ...Object.fromEntries(steps.map((step) => [step, tx.now])) });
   if (!alert || !isForAssignee(alert) || (await kindsOfLaterAlerts(tx.db, alert)).some(isForAssignee)) return;
   const ticket = await findTicket(tx.db, alert.ticketId);
