@@ -1,0 +1,18 @@
+import { escape, joinWithAnd, shorten } from './writer.js';
+
+/** The subject in the asker's own words, with typos mended. */
+export function subjectLabel({ terms }) {
+  const telling = terms.filter((term) => !term.isVague);
+  const joint = (term) => (term.isAlternative ? ' and ' : term.followsDirectly || !term.isReference ? ' ' : ', ');
+  return shorten(telling.map((term, index) => (index ? joint(term) : '') + term.words).join(''), 60);
+}
+
+export const peopleLabel = ({ personIds }, { project }) =>
+  joinWithAnd(personIds.slice(0, 3).map((id) => escape(project.nameOf(id) ?? 'a former member')));
+
+export function periodLabel({ from, to }, calendar) {
+  if (!to) return `since ${calendar.name(from)}`;
+  if (!from) return `by ${calendar.name(to)}`;
+  if (from !== to) return `from ${calendar.name(from)} to ${calendar.name(to)}`;
+  return from === calendar.today ? 'today' : `on ${calendar.name(from)}`;
+}

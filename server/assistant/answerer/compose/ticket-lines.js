@@ -1,0 +1,110 @@
+import { byUrgency } from '../../../../domain/priorities.js';
+import { isOpen, isOverdue, UNFINISHED_STATUSES } from '../../../../domain/statuses.js';
+import { firstBy } from '../find/ranking.js';
+import { joinWithAnd, plural, shorten } from './writer.js';
+
+/** Past this many, a list gives only its count. */
+export const MOST_NAMED = 60;
+
+const STATES = {
+  draft: 'a draft, not sent',
+  sent: 'not started',
+  in_progress: 'in progress',
+  completed: 'completed, awaiting review',
+  accepted: 'accepted',
+  reopened: 'reopened',
+  declined: 'declined',
+  cancelled: 'cancelled',
+};
+
+// What needs attention, most pressing first.
+const CONCERNS = [
+  { says: 'overdue', holds: isOverdue },
+  { says: 'declined', holds: ({ status }) => status === 'declined' },
+  { says: 'reopened', holds: ({ status }) => status === 'reopened' },
+  { says: 'not yet seen', holds: ({ isUnseen }) => isUnseen },
+  { says: 'awaiting review', holds: ({ status }) => status === 'completed' },
+];
+
+function concernRank(ticket, today) {
+  const rank = CONCERNS.findIndex(({ holds }) => holds(ticket, today));
+  return rank >= 0 ? rank : CONCERNS.length + (isOpen(ticket) ? 0 : 1);
+}
+
+export const needsAttention = (ticket, today) => concernRank(ticket, today) < CONCERNS.length;
+
+export function mostPressing(tickets, today) {
+  const ranks = Array.from({ length: CONCERNS.length + 2 }, () => []);
+  for (const ticket of tickets) ranks[concernRank(ticket, today)].push(ticket);
+  const order = (a, b) => byUrgency(a, b) || a.number - b.number;
+  return ranks.reduce(
+    (kept, rank) => (kept.length < MOST_NAMED ? [...kept, ...firstBy(rank, order, MOST_NAMED - kept.length)] : kept),
+    [],
+  );
+}
+
+export const countOf = (tickets, holds) => tickets.reduce((count, ticket) => count + (holds(ticket) ? 1 : 0), 0);
+
+/** "2 overdue, 1 declined and 3 awaiting review" */
+export const concernsIn = (tickets, today) =>
+  joinWithAnd(
+    CONCERNS.map(({ says, holds }) => [countOf(tickets, (ticket) => holds(ticket, today)), says])
+      .filter(([count]) => count > 0)
+      .map((parts) => parts.join(' ')),
+  );
+
+/** "urgent, reopened, 6 days overdue" */
+export function stateOf(ticket, { calendar }) {
+  const isLate = isOverdue(ticket, calendar.today);
+  const isDue = !isLate && ticket.dueDate && UNFINISHED_STATUSES.includes(ticket.status);
+  return [
+    ticket.priority === 'urgent' && isOpen(ticket) && 'urgent',
+    ticket.isUnseen && ticket.status === 'sent' ? 'not yet seen' : STATES[ticket.status],
+    isLate && `${plural(calendar.daysSince(ticket.dueDate), 'day')} overdue`,
+    isDue && `due ${ticket.dueDate === calendar.today ? 'today' : calendar.name(ticket.dueDate)}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export const holderOf = (ticket, writer) =>
+  ticket.assigneeId
+    ? writer.name(ticket.assigneeId) + (ticket.assigneeRemoved ? ', no longer on the project' : '')
+    : 'no contractor';
+
+const DEEDS = {
+  complete: 'Completed',
+  decline: 'Declined',
+  accept: 'Accepted',
+  reopen: 'Reopened',
+  cancel: 'Cancelled',
+  reassign: 'Reassigned',
+  start: 'Started',
+  send: 'Sent',
+};
+
+/** A reason, a completion note or a comment, with who wrote it and when. */
+export function noteLine(ticket, note, writer, length) {
+  const who = note.action ? `${DEEDS[note.action]} by ${writer.name(note.by)}` : writer.name(note.by);
+  const to = note.action === 'reassign' ? ` to ${writer.name(note.assigneeId)}` : '';
+  return `${who}${to}, ${writer.date(note.at)}${note.text ? `: ${writer.quote(ticket, note.text.trim(), length)}` : ''}`;
+}
+
+export const ticketLine = (ticket, writer) =>
+  `${writer.link(ticket)} ${shorten(ticket.title)}: ${stateOf(ticket, writer)} (${holderOf(ticket, writer)}).`;
+
+/** Full lines for as many tickets as there is room for, the first of them with their latest note. */
+export const ticketLines = (tickets, writer) =>
+  tickets.slice(0, writer.room.lines).map((ticket, index) => {
+    const line = ticketLine(ticket, writer);
+    const note = index < writer.room.notes && ticket.notes.at(-1);
+    return note ? `${line} ${noteLine(ticket, note, writer, 130)}` : line;
+  });
+
+/** "#4, #9 and 120 more": `total` stays exact however few are named. */
+export function numbersOf(tickets, total, writer) {
+  const named = tickets.map((ticket) =>
+    tickets.length <= writer.room.links ? writer.link(ticket) : writer.mention(ticket),
+  );
+  return joinWithAnd(total > named.length ? [...named, `${total - named.length} more`] : named);
+}

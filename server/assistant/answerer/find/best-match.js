@@ -1,0 +1,44 @@
+// A question about one particular thing: the record that answers it, and the few that bear on it.
+import { likeness, recordsLike, SAME_MATTER } from './likeness.js';
+import { rank } from './ranking.js';
+import { lastWord } from './revisions.js';
+
+const ENOUGH = 0.5;
+const ENOUGH_WITH_TWO_TERMS = 0.4;
+const MOST_SOURCES = 3;
+
+const isAnswer = ({ coverage, firmTerms }) =>
+  firmTerms >= 1 && coverage >= (firmTerms >= 2 ? ENOUGH_WITH_TWO_TERMS : ENOUGH);
+
+/** Sources as { record, change }, the one to lead with first. None when no record covers enough of the subject. */
+export function bestMatches(question, matches, hintMatches, project) {
+  const ranked = rank(matches, hintMatches, question);
+  const best = ranked.find(isAnswer);
+  if (!best) return [];
+  const bearsOnIt = (other) =>
+    (other.score >= 0.96 * best.score && isAnswer(other)) ||
+    (other.score >= 0.55 * best.score && likeness(best.record, other.record, project) >= SAME_MATTER);
+  const records = [
+    best,
+    ...ranked
+      .filter((other) => other !== best)
+      .slice(0, 6)
+      .filter(bearsOnIt),
+  ].map(({ record }) => record);
+
+  const otherShelf = best.record.type === 'ticket' ? project.emails : project.tickets;
+  const [twin] = recordsLike(best.record, otherShelf, project);
+  if (twin?.likeness >= 1.5 * SAME_MATTER) records.push(twin.record);
+
+  const sources = new Map();
+  for (const record of records.slice(0, MOST_SOURCES)) {
+    if (record.type === 'ticket') sources.set(record, { record });
+    else {
+      const { email, change } = lastWord(record, question.valueKinds, project);
+      sources.set(email, { record: email, change });
+      if (email !== record && change?.earlier !== record) sources.set(record, { record, isSuperseded: true });
+    }
+  }
+  const replaced = [...sources.values()].map(({ change }) => change?.earlier);
+  return [...sources.values()].filter(({ record }) => !replaced.includes(record));
+}

@@ -1,0 +1,96 @@
+// How well each record answers to each term of a subject, from 0 to 1.
+import { stemsOf } from '../language/words.js';
+import { topicTerm } from '../records/analyse.js';
+import { assigneeTerm, senderTerm } from '../records/project.js';
+import { BELONGS, topicStrengths } from './topics.js';
+
+/** From here up, a record is about the term; below, it is only near it. */
+export const FIRM = 0.7;
+const IN_TOPIC = 0.82;
+const SAME_TRADE = 0.3;
+
+const raise = (fits, record, fit) => fit > (fits.get(record) ?? 0) && fits.set(record, fit);
+
+function addWays(fits, ways, project) {
+  for (const [term, worth] of ways) {
+    for (const shelf of project.shelves) {
+      for (const [record, weight] of shelf.holding(term)) raise(fits, record, worth * Math.min(1, weight));
+    }
+  }
+}
+
+/** The words of a phrase, together or apart. */
+function addParts(fits, { parts, stems }, project) {
+  const shares = new Map();
+  for (const part of parts) {
+    for (const shelf of project.shelves) {
+      for (const [record, weight] of shelf.holding(part))
+        shares.set(record, (shares.get(record) ?? 0) + weight / parts.length);
+    }
+  }
+  const phrase = ` ${stems.join(' ')} `;
+  for (const [record, share] of shares) {
+    raise(fits, record, share * (share < FIRM ? 0.6 : record.stems.includes(phrase) ? 1 : 0.8));
+  }
+}
+
+/** `fits` maps records to how well they fit the term. For a topic, `members` are those that belong to it. */
+export function matchTerm(term, project) {
+  const [fits, members] = [new Map(), new Map()];
+  addWays(fits, term.ways, project);
+  addParts(fits, term, project);
+  for (const topic of term.topics) {
+    for (const [record, strength] of topicStrengths(topic, project)) {
+      if (strength >= BELONGS) raise(members, record, strength);
+      raise(fits, record, strength >= BELONGS ? IN_TOPIC : strength * 0.6);
+    }
+  }
+  let firmCount = 0;
+  for (const fit of fits.values()) firmCount += fit >= FIRM ? 1 : 0;
+  if (term.topics.length === 0)
+    addWays(
+      fits,
+      term.trades.map((trade) => [topicTerm(trade), SAME_TRADE]),
+      project,
+    );
+  const rarity = Math.log((project.size + 10) / Math.max(1, firmCount)) / Math.log(project.size + 10);
+  return { term, fits, members, firmCount, weight: term.importance * (0.35 + 0.65 * rarity) };
+}
+
+/** A contractor's tickets, and the records that they wrote or that name them. */
+export function matchPeople(personIds, project) {
+  const fits = new Map();
+  for (const id of personIds) {
+    const name = project.nameOf(id);
+    const [first] = stemsOf(name);
+    addWays(
+      fits,
+      [
+        [assigneeTerm(id), 1],
+        [senderTerm(name), 1],
+        [first, 0.9],
+      ],
+      project,
+    );
+  }
+  return { term: { stems: [], topics: [] }, fits, members: new Map(), firmCount: fits.size, weight: 0.6 };
+}
+
+/** The records that are about a term. A topic takes its members, and not what only mentions it in passing. */
+function recordsAbout({ term, fits, members }) {
+  if (term.topics.length > 0) return members;
+  return new Map([...fits].filter(([, fit]) => fit >= FIRM));
+}
+
+/** Record → strength, for records about every term; "curbs and sidewalks" takes either. */
+export function recordsAboutAll(matches) {
+  const groups = [];
+  for (const match of matches) {
+    const records = recordsAbout(match);
+    if (match.term.isAlternative && groups.length) groups.push(new Map([...groups.pop(), ...records]));
+    else groups.push(records);
+  }
+  const [smallest, ...others] = groups.sort((a, b) => a.size - b.size);
+  if (others.length === 0) return smallest;
+  return new Map([...smallest].filter(([record]) => others.every((group) => group.has(record))));
+}

@@ -1,0 +1,56 @@
+import { tokenize } from '../language/words.js';
+import { topicTerm } from '../records/analyse.js';
+import { assigneeTerm } from '../records/project.js';
+import { lineageOf, TRADE_PHRASES } from '../vocabulary/index.js';
+
+/** The strength from which a record belongs to a topic, and does not just mention it. */
+export const BELONGS = 0.8;
+const SPECIALIST_SHARE = 0.5;
+const SPECIALIST_BONUS = 0.45;
+
+const tradesInName = (name) =>
+  TRADE_PHRASES.matchAll(tokenize(name))
+    .flatMap(({ meanings }) => meanings)
+    .filter(({ isName }) => isName)
+    .map(({ topic }) => topic);
+
+/** Each contractor's share of tickets in a topic, and whether the firm is named for it. */
+export function contractorsIn(topic, project) {
+  const counts = new Map();
+  for (const [{ assigneeId }, strength] of project.tickets.holding(topicTerm(topic))) {
+    if (strength >= BELONGS) counts.set(assigneeId, (counts.get(assigneeId) ?? 0) + 1);
+  }
+  return [...project.people.values()]
+    .filter(({ role }) => role === 'contractor')
+    .map(({ id, displayName }) => {
+      const trades = tradesInName(displayName).map((trade) => lineageOf(trade).includes(topic));
+      const count = counts.get(id) ?? 0;
+      const share = count / (project.tickets.holding(assigneeTerm(id)).size || 1);
+      return { id, count, share, isNamedForIt: trades.includes(true), hasOneTrade: !trades.includes(false) };
+    });
+}
+
+/** Record → its strength in the topic. A faint cue is enough on a ticket of the contractor who does that trade. */
+export function topicStrengths(topic, project) {
+  const term = topicTerm(topic);
+  const strengths = new Map(project.tickets.holding(term));
+  for (const [email, strength] of project.emails.holding(term)) strengths.set(email, strength);
+  for (const { id, count, share, isNamedForIt, hasOneTrade } of contractorsIn(topic, project)) {
+    if (!isNamedForIt && (share < SPECIALIST_SHARE || count < 2)) continue;
+    const isTheirWholeTrade = isNamedForIt && hasOneTrade && share >= SPECIALIST_SHARE;
+    for (const ticket of project.tickets.holding(assigneeTerm(id)).keys()) {
+      const own = strengths.get(ticket) ?? 0;
+      const isUnclaimed = isTheirWholeTrade && !ticket.hasClearTrade;
+      strengths.set(ticket, Math.max(own + SPECIALIST_BONUS, isUnclaimed ? BELONGS : 0));
+    }
+  }
+  return strengths;
+}
+
+/** Who "the electrician" or "the paving crew" is. */
+export function contractorsFor(topics, project) {
+  const firms = topics.flatMap((topic) => contractorsIn(topic, project));
+  const named = firms.filter(({ isNamedForIt }) => isNamedForIt);
+  const busiest = firms.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count);
+  return (named.length ? named : busiest.slice(0, 1)).map(({ id }) => id);
+}

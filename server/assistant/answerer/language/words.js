@@ -1,0 +1,47 @@
+import { stem as porterStem } from 'porter2';
+import { readGroups, readWords } from '../vocabulary/files.js';
+
+const TOKEN = /\d+\+\d\d|\d+(?:st|nd|rd|th)\b|\d{1,3}(?:,\d{3})+|\d+(?:\.\d+)?|\p{L}+/giu;
+const LONGEST_WORD = 40;
+
+const STEMS = new Map([
+  ...readGroups('word-forms.txt').flatMap(([base, ...forms]) => forms.map((form) => [form, porterStem(base)])),
+  ...readWords('unstemmed.txt').flatMap((word) => [word, `${word}s`].map((form) => [form, `${word}_`])),
+]);
+
+export const stem = (word) => STEMS.get(word) ?? porterStem(word);
+
+/** Folds the ways one word gets typed: café, won't, C&G, A/C. */
+export const fold = (text) =>
+  text
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .replace(/(?<=\p{L})['’](?:s\b)?/gu, '')
+    .replace(/\b(\p{L})[&/](\p{L})\b/gu, '$1$2');
+
+/** Each token keeps the `gap` before it, since "lots 4-9" and "lots 4, 9" differ only there. */
+export function tokenize(text) {
+  const folded = fold(text);
+  let end = 0;
+  return Array.from(folded.matchAll(TOKEN), ({ 0: raw, index }) => {
+    const word = raw.slice(0, LONGEST_WORD).toLowerCase().replaceAll(',', '');
+    const gap = folded.slice(end, index);
+    end = index + raw.length;
+    return { raw, word, stem: stem(word), gap };
+  });
+}
+
+export const stemsOf = (text) => tokenize(text).map((token) => token.stem);
+
+export const startsClause = ({ gap }) => /[,;:|!?()\n]|\.\s|\s-\s/.test(gap);
+
+export const isNumber = (word) => /^\d/.test(word);
+
+const FILLER = new Set(readWords('filler.txt'));
+const VAGUE = new Set(readWords('vague.txt').map(stem));
+
+/** Says nothing about which records are meant. */
+export const isFiller = (token) => FILLER.has(token.word);
+
+/** Helps to choose between records, but is no subject on its own. */
+export const isVague = (token) => VAGUE.has(token.stem);

@@ -1,0 +1,55 @@
+// A memo holds what a question was about, never a record's words, so a deleted email cannot come back through it.
+const THOSE =
+  /\b(?:(?:of|among|are|were|about|list|show|show me|has|have|on) (?:those|these|them)|those ones|which ones?|of (?:which|that))\b|^\W*(?:those|these)\b/i;
+const PLAINLY_THOSE = /\b(?:of|among) (?:those|these|them)\b/i;
+const IT =
+  /\b(?:it|its|that|this one|they|them|those|these|there)\b|^\W*(?:why|who|when|how come|how much|more|details?)\W*$/i;
+const NO_REFERENT =
+  /\b(?:how(?:s| is)? it (?:going|looking|coming)|(?:is|are) there|out there|(?:tickets?|items?|anything|ones) that)\b/i;
+const WHAT_ABOUT = /^\W*(?:(?:and|ok|okay|so),? )?(?:(?:what|how) about|and|same for|just|only)\b/i;
+
+const CRITERIA = ['subjects', 'conditions', 'personIds', 'period', 'numbers'];
+
+const isSet = (value) => (Array.isArray(value) ? value.length > 0 : Boolean(value));
+
+export const memoOf = (question, numbers) => ({
+  ...Object.fromEntries(CRITERIA.map((name) => [name, question[name]])),
+  wantsCount: question.wantsCount,
+  shownNumbers: numbers,
+});
+
+function narrow(question, previous) {
+  return {
+    ...question,
+    subjects: [...previous.subjects, ...question.subjects].slice(-3),
+    conditions: [...previous.conditions, ...question.conditions].slice(-6),
+    personIds: isSet(question.personIds) ? question.personIds : previous.personIds,
+    period: question.period ?? previous.period,
+    namesTickets: true,
+    ...(isSet(previous.shownNumbers) && { within: previous.shownNumbers, subjects: question.subjects }),
+  };
+}
+
+/** "What about Kestrel?" asks the last question again, with one part changed. */
+function swap(question, previous) {
+  const kept = ['conditions', 'period'].filter((name) => !isSet(question[name]));
+  if (!isSet(question.subjects) && !isSet(question.personIds)) kept.push('subjects', 'personIds');
+  return {
+    ...question,
+    ...Object.fromEntries(kept.map((name) => [name, previous[name]])),
+    wantsCount: question.wantsCount || previous.wantsCount,
+    namesTickets: question.namesTickets || previous.wantsCount,
+  };
+}
+
+/** Fills in what "those", "it" and "what about" leave unsaid. A question that stands alone is left as it is. */
+export function resolveFollowUp(question, text, previous) {
+  if (!previous?.subjects || isSet(question.numbers)) return question;
+  const standsAlone = isSet(question.subjects) || isSet(question.personIds);
+  const pointsBack = !standsAlone && IT.test(text) && !NO_REFERENT.test(text);
+  if (pointsBack && previous.shownNumbers?.length === 1) return { ...question, numbers: previous.shownNumbers };
+  if (PLAINLY_THOSE.test(text) || (THOSE.test(text) && !isSet(question.subjects))) return narrow(question, previous);
+  if (WHAT_ABOUT.test(text)) return swap(question, previous);
+  if (!pointsBack) return question;
+  return isSet(question.conditions) ? narrow(question, previous) : { ...question, subjects: previous.subjects };
+}

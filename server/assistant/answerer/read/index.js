@@ -1,0 +1,33 @@
+// Stage one: from a person's words to what they ask for.
+import { LIMITS } from '../../../../domain/limits.js';
+import { fold } from '../language/words.js';
+import { takeConditions } from './conditions.js';
+import { resolveFollowUp } from './follow-up.js';
+import { takeManner } from './manner.js';
+import { takePeople } from './people.js';
+import { takePeriod } from './period.js';
+import { Remainder } from './remainder.js';
+import { correctSpelling } from './spelling.js';
+import { readSubject } from './subject.js';
+import { takeBareNumbers, takeTicketNumbers } from './ticket-numbers.js';
+
+export function readQuestion(typed, { project, calendar, previous }) {
+  const text = correctSpelling(fold(typed.slice(0, LIMITS.question)).replace(/\s+/g, ' ').trim(), project);
+  const remainder = new Remainder(text);
+  const numbers = takeTicketNumbers(remainder, project);
+  const personIds = takePeople(remainder, project);
+  const manner = takeManner(remainder);
+  const period = takePeriod(remainder, calendar);
+  const conditions = takeConditions(remainder);
+  if (numbers.length === 0) numbers.push(...takeBareNumbers(remainder, project));
+
+  const terms = readSubject(remainder.text, project);
+  const subjects = terms.some((term) => !term.isVague) ? [remainder.text] : [];
+  const question = resolveFollowUp({ ...manner, numbers, personIds, period, conditions, subjects }, text, previous);
+  return {
+    ...question,
+    terms: question.subjects.flatMap((subject) => (subject === remainder.text ? terms : readSubject(subject, project))),
+    // Words such as "approved" and "late" may turn out to describe the subject, not a ticket's state.
+    hints: readSubject(conditions.map(({ words }) => words).join(' | '), project).concat(subjects.length ? [] : terms),
+  };
+}

@@ -1,0 +1,82 @@
+// What kind of reply a question wants, whatever it is about.
+import { anyOf } from './remainder.js';
+
+const TICKETS = anyOf('tickets?|tix|tkts?|items?|tasks?|work orders?|ones');
+const PROBLEMS = anyOf('issues?|problems?|things|jobs');
+const COUNT = anyOf('how many', 'number of', '(?<!head |blow )counts?', 'tally', 'total(?= (?:\\w+ )?tickets)');
+const EMAILS = anyOf('e-?mails?|e-?mailed|inbox|correspondence');
+const BY_CONTRACTOR = anyOf(
+  '(?:which|what) (?:of (?:the|our) )?(?:contractors?|subs?|subcontractors?|crews?|company|trades?)',
+  '(?:by|per|each) (?:contractor|sub|subcontractor)',
+  '^whos?(?: (?:is|has|have))?(?= (?:the )?(?:most|fewest|least|furthest|worst|behind|late|overdue|running))',
+);
+const ORDERS = {
+  mostOverdue: anyOf('(?:most|longest)(?= overdue| late)', '(?<=overdue |late )the longest'),
+  oldest: anyOf('oldest', '(?<=open |sitting )(?:the )?longest'),
+  newest: anyOf('(?:newest|latest|last|most recent)(?= (?:\\w+ )?(?:tickets?|e-?mails?))'),
+};
+const ATTENTION = anyOf(
+  'needs? (?:my |our |some )?attention',
+  '(?:should|do) (?:i|we) (?:need to )?(?:be )?(?:worr(?:y|ied)|focus|know|look|chase|concerned)(?: about| on| at)?',
+  '(?:biggest|main|top|major) (?:risks?|problems?|issues?|concerns?|priorities)',
+  'on fire|stuck|stalled',
+);
+// "What's the scoop on drainage": whatever fills the gap, the subject comes after it.
+const FRAME =
+  /\b(?:what(?:s| is)? the|give me (?:an?|the)|gimme (?:an?|the)) (?:\w+ )?(?:scoop|skinny|deal|story|word|score|read|picture|state|lowdown|verdict|damage|rundown|latest) (?:on|with|of|for)\b/i;
+
+// The first that fits decides which kind of value the answer should hold.
+const FACTS = [
+  [
+    ['sum'],
+    anyOf(
+      'how much (?:is|was|are|were|does|did|do|will|would|for|money|more)',
+      'costs?|price[ds]?|amount|fees?|dollars?|charg(?:e|ed|ing)|quoted?|owed?(?! us)',
+    ),
+  ],
+  [['duration', 'date'], anyOf('how long', 'lead time')],
+  [
+    ['date', 'time', 'duration'],
+    anyOf('whens?', 'what (?:day|date|time)', 'how soon', 'eta', '(?:the|a|new) (?:\\w+ ){0,3}(?:date|deadline)(?!s)'),
+  ],
+  [
+    ['number'],
+    anyOf(
+      'how (?:many|much|deep|wide|thick|high|tall|big|far|low|hot|cold|fast|heavy|often)',
+      'what (?:size|percent\\w*)',
+      'readings?|results?',
+    ),
+  ],
+  [[], /\b(?:whos?|whose|whom|why)\b|^(?:what|which) (?:was|were|did|caused|kind|type|color|colour|brand|model)\b/i],
+];
+
+const STANDING = anyOf(
+  'status|updates?|rundown|summary|summari[sz]e|overview|recap|progress|situation|latest|news|stand(?:s|ing)?',
+  'going(?: on)?|coming(?: along)?|looking|doing|happen(?:ing|ed)|where (?:are )?we|up with|tell me about|catch me up|fill me in',
+);
+
+export function takeManner(remainder) {
+  const { text } = remainder;
+  const isFramed = Boolean(remainder.take(FRAME));
+  const wantsCount = COUNT.test(text);
+  const fact = FACTS.find(([, pattern]) => pattern.test(text));
+  const asksStanding = isFramed || STANDING.test(text);
+  const namesTickets = TICKETS.test(text) || (wantsCount && PROBLEMS.test(text));
+  if (namesTickets) remainder.take(COUNT);
+  return {
+    wantsCount,
+    namesTickets,
+    asksStanding,
+    asksFact: Boolean(fact) && !(asksStanding && !/^\W*(when|how (much|many|long)|who|why)/i.test(text)),
+    valueKinds: fact?.[0] ?? [],
+    asksWho: /\b(whos?|whose|whom)\b/i.test(text),
+    asksYesOrNo: /^\W*(is|are|was|were|has|have|did|does|do)\b(?! (there|any|we have))/i.test(text),
+    namesProject: /\b(project|job|site|things|everything|we|going)\b/i.test(text),
+    wantsAll: /\b(all|total|ever|every|altogether)\b/i.test(text),
+    wantsEver: /\b(ever|at (some|any) point|at least once)\b/i.test(text),
+    order: Object.keys(ORDERS).find((name) => remainder.take(ORDERS[name])) ?? null,
+    byContractor: Boolean(remainder.take(BY_CONTRACTOR)),
+    wantsAttention: Boolean(remainder.take(ATTENTION)),
+    namesEmails: Boolean(remainder.take(EMAILS)),
+  };
+}

@@ -1,0 +1,100 @@
+// A subject is a list of terms. Each has `ways` to be found in the index, as [index term, worth] pairs.
+import { isCommon, isVeryCommon } from '../language/english.js';
+import { findReferences, referenceTerms } from '../language/references.js';
+import { lookUp } from '../language/wordnet.js';
+import { isFiller, isNumber, isVague, stem, tokenize } from '../language/words.js';
+import { EVERYDAY_PHRASES, TRADE_PHRASES } from '../vocabulary/index.js';
+
+const MOST_TERMS = 14;
+const WORTH = { trade: 0.92, looseTrade: 0.8, everyday: 0.8, synonym: 0.6, neighbour: 0.42 };
+const CREW = /^(contractors?|subs?|subcontractors?|crews?|guys?|company|outfit|people|folks|vendor|installers?)$/;
+
+const senses = (phrase, worth) => phrase?.meanings.map(({ sense }) => [sense, worth]) ?? [];
+const exactly = (book, tokens) => [book.matchAt(tokens, 0)].find((match) => match?.end === tokens.length);
+
+function wordTerm(token) {
+  const everyday = exactly(EVERYDAY_PHRASES, [token]);
+  const ways = [[token.stem, 1], ...senses(everyday, WORTH.everyday)];
+  if (isNumber(token.word)) return { ways, importance: 0.7 };
+  if (isVague(token)) return { ways, importance: 0.3, isVague: true };
+  const { isThing, synonyms, neighbours } = lookUp(token.word);
+  ways.push(...synonyms.map((word) => [stem(word), WORTH.synonym]));
+  ways.push(...neighbours.map((word) => [stem(word), WORTH.neighbour]));
+  const plainness = isVeryCommon(token.word) ? 0.7 : isCommon(token.word) ? 0.9 : 1;
+  return { ways, isThing, importance: (isThing ? 1 : 0.7) * plainness };
+}
+
+function tradeTerm(tokens, { meanings }) {
+  const names = meanings.filter(({ isName }) => isName);
+  const own = tokens.length === 1 ? wordTerm(tokens[0]).ways.filter(([, worth]) => worth >= WORTH.synonym) : [];
+  const isLoose = tokens.length === 1 && meanings.every(({ isWeak }) => isWeak);
+  return {
+    ways: [
+      ...own,
+      ...meanings.map(({ sense, isName, isWeak }) => [sense, isName || isWeak ? WORTH.looseTrade : WORTH.trade]),
+      ...senses(exactly(EVERYDAY_PHRASES, tokens), WORTH.everyday),
+    ],
+    topics: [...new Set(names.map(({ topic }) => topic))],
+    trades: [...new Set(meanings.filter(({ isWeak }) => !isWeak).map(({ topic }) => topic))],
+    isWorker: names.some(({ isWorker }) => isWorker),
+    isThing: true,
+    importance: isLoose ? 0.9 : 1.1 + 0.2 * (tokens.length - 1),
+  };
+}
+
+function referenceTerm(reference) {
+  const roomNumbers = reference.ids.filter((id) => id.length > 2 && reference.names[0] !== 'station');
+  const ways = [...referenceTerms(reference).map((term) => [term, 1]), ...roomNumbers.map((id) => [id, 0.85])];
+  return { ways, importance: 1.3, isThing: true, isReference: true };
+}
+
+function termAt(tokens, start, references) {
+  const reference = references.find((candidate) => candidate.start === start);
+  if (reference) return { end: reference.end, ...referenceTerm(reference) };
+  const free = tokens.slice(0, references.find((later) => later.start > start)?.start);
+  const [trade, everyday] = [TRADE_PHRASES, EVERYDAY_PHRASES].map((book) => book.matchAt(free, start));
+  const isPlain = ({ end }) => tokens.slice(start, end).every(isFiller);
+  if (everyday?.end > (trade?.end ?? start + 1) && !isPlain(everyday)) {
+    const isVaguePhrase = tokens.slice(start, everyday.end).every((token) => isFiller(token) || isVague(token));
+    return {
+      end: everyday.end,
+      ways: senses(everyday, 0.9),
+      importance: isVaguePhrase ? 0.4 : 0.9,
+      isVague: isVaguePhrase,
+    };
+  }
+  if (trade && !isPlain(trade)) return { end: trade.end, ...tradeTerm(tokens.slice(start, trade.end), trade) };
+  return isFiller(tokens[start]) || tokens[start].word.length < 2
+    ? null
+    : { end: start + 1, ...wordTerm(tokens[start]) };
+}
+
+export function readSubject(text, project) {
+  const tokens = tokenize(text);
+  const references = findReferences(tokens, TRADE_PHRASES.matchAll(tokens)).filter(
+    (reference) => reference.isPlace || referenceTerms(reference).some((term) => project.count(term)),
+  );
+  const terms = [];
+  for (let start = 0, previousEnd = 0; start < tokens.length && terms.length < MOST_TERMS;) {
+    const { end = start + 1, ...term } = termAt(tokens, start, references) ?? {};
+    if (term.ways) {
+      const own = tokens.slice(start, end);
+      const between = tokens.slice(previousEnd, start);
+      terms.push({
+        topics: [],
+        trades: [],
+        ...term,
+        words: own.map(({ raw, gap }, index) => (index ? gap : '') + raw).join(''),
+        stems: own.map((token) => token.stem),
+        parts:
+          own.length > 1 && !term.isReference ? own.filter((token) => !isFiller(token)).map((token) => token.stem) : [],
+        isWorker: term.isWorker || (term.topics?.length > 0 && CREW.test(tokens[end]?.word ?? '')),
+        isAlternative: between.some(({ word }) => /^(and|or)$/.test(word)) || /[,&/]/.test(own[0].gap),
+        followsDirectly: terms.length > 0 && between.length === 0 && own[0].gap === ' ',
+      });
+      previousEnd = end;
+    }
+    start = end;
+  }
+  return terms;
+}

@@ -1,0 +1,62 @@
+import { findReferences, numberIn, referenceTerms } from '../language/references.js';
+import { isFiller, isVague, tokenize } from '../language/words.js';
+import { TRADE_PHRASES } from '../vocabulary/index.js';
+
+const NUMBER = '\\d{1,6}(?![\\d+"%]|[.,/]\\d)\\b';
+const MORE = `(?:\\s*(?:,|&|and|or|vs)\\s*#?${NUMBER})*`;
+const NAMED = new RegExp(
+  `\\b(?:tickets?|tkts?|tix|tckt|item|issue|task)[\\s.:#-]*(?:(?:no|num|number)[\\s.#]*)?${NUMBER}${MORE}`,
+  'i',
+);
+const MARKED = new RegExp(`(?:#\\s?|\\b(?:no|num|number|nr)\\.?\\s?|\\bt-?)${NUMBER}${MORE}`, 'i');
+const SPELLED = /\b(?:ticket|number)(?: number)? ([a-z]+)(?:[ -]([a-z]+))?/i;
+const BARE = new RegExp(`(?<![\\w$.+-])${NUMBER}${MORE}`);
+const GAUGE = /^\s*(stone|rock|gravel|rebar|bars?|wire|awg|copper|mesh|days?|weeks?|months?)\b/i;
+
+const numbersIn = (text) => text.match(/\d+/g).map(Number);
+const isContent = (token) => !isFiller(token) && !isVague(token);
+
+/** "Pump #2" and "T-6" name equipment, when the trades or the project's records say so. */
+function isEquipment(text, match, project) {
+  const tokens = tokenize(text.slice(0, match.index + match[0].length).replace(/\b(no|number)\b\.?/i, ''));
+  const reference = findReferences(tokens, TRADE_PHRASES.matchAll(tokens)).find(({ end }) => end === tokens.length);
+  if (GAUGE.test(text.slice(match.index + match[0].length))) return true;
+  return Boolean(reference) && (reference.isPlace || referenceTerms(reference).some((term) => project.count(term)));
+}
+
+function takeSpelled(remainder) {
+  const match = remainder.text.match(SPELLED);
+  const [tens, ones] = [match?.[1], match?.[2]].map((word) => Number(numberIn(word?.toLowerCase() ?? '')));
+  if (!tens) return [];
+  remainder.take(ones ? SPELLED : /\b(?:ticket|number)(?: number)? [a-z]+/i);
+  return [tens + ones];
+}
+
+/** "#12", "ticket 12 and 14", "tkt no. 12", "T12", "ticket twelve". */
+export function takeTicketNumbers(remainder, project) {
+  const numbers = takeSpelled(remainder);
+  for (const pattern of [NAMED, MARKED]) {
+    for (const match of remainder.text.matchAll(new RegExp(pattern, 'gi'))) {
+      if (pattern === MARKED && isEquipment(remainder.text, match, project)) continue;
+      numbers.push(...numbersIn(match[0]));
+      remainder.cut(match.index, match[0].length);
+    }
+  }
+  return [...new Set(numbers)];
+}
+
+/** A number that counts or labels nothing, as in "why did they decline 16". Read once the rest is taken. */
+export function takeBareNumbers(remainder, project) {
+  const match = remainder.text.match(BARE);
+  if (!match || isEquipment(remainder.text, match, project)) return [];
+  const [before, after] = [remainder.text.slice(0, match.index), remainder.text.slice(match.index + match[0].length)];
+  const next = tokenize(after)[0];
+  const isQuantity =
+    /\b(top|first|last|latest|than|oldest|newest|the|all)\s*$/i.test(before) || /^\s*(most|tickets)/i.test(after);
+  const isAlone = !tokenize(`${before} ${after}`).some(isContent);
+  const isSetOff = !tokenize(before).some(isContent) && (!next || !isContent(next) || /(ed|ing)$/.test(next.word));
+  const numbers = numbersIn(match[0]);
+  if (isQuantity || !(isAlone || isSetOff) || !numbers.every((number) => project.ticketNumbered(number))) return [];
+  remainder.cut(match.index, match[0].length);
+  return numbers;
+}

@@ -1,0 +1,51 @@
+// The format of the files is described in docs/assistant.md.
+import { filesIn, groupsIn, readGroups, readLines, readWords, splitOn } from './files.js';
+import { PhraseBook } from './phrase-book.js';
+
+/** Meanings are { sense, topic, isWeak, isName, isWorker }. Phrases with one sense are synonyms. */
+export const TRADE_PHRASES = new PhraseBook();
+
+/** Meanings are { sense }. */
+export const EVERYDAY_PHRASES = new PhraseBook();
+
+export const VOCABULARY_WORDS = new Set([...readWords('filler.txt'), ...readWords('vague.txt')]);
+
+const parentsOf = new Map();
+const aspects = new Set();
+let senseCount = 0;
+
+function addGroup(book, phrases, meaning) {
+  senseCount += 1;
+  for (const phrase of phrases) {
+    book.add(phrase, { ...meaning, sense: `=${senseCount}`, isWeak: phrase.startsWith('~') });
+    for (const word of phrase.match(/[a-z]+/g) ?? []) VOCABULARY_WORDS.add(word);
+  }
+}
+
+function addTopics(lines) {
+  let topic;
+  for (const line of lines) {
+    const [, mark, rest] = line.match(/^(#|in:|who:|aspect$)?(.*)/);
+    if (mark === '#') {
+      const names = splitOn(rest, '/');
+      topic = names[0].replace('~', '');
+      parentsOf.set(topic, []);
+      addGroup(TRADE_PHRASES, names, { topic, isName: true });
+    } else if (mark === 'in:') parentsOf.set(topic, splitOn(rest, ','));
+    else if (mark === 'who:') addGroup(TRADE_PHRASES, splitOn(rest, '/'), { topic, isName: true, isWorker: true });
+    else if (mark === 'aspect') aspects.add(topic);
+    else for (const group of groupsIn(rest)) addGroup(TRADE_PHRASES, group, { topic });
+  }
+}
+
+for (const file of filesIn('trades')) addTopics(readLines(file));
+for (const group of filesIn('everyday').flatMap(readGroups)) addGroup(EVERYDAY_PHRASES, group, {});
+
+const climb = (topic) => [topic, ...parentsOf.get(topic).flatMap(climb)];
+const lineages = new Map([...parentsOf.keys()].map((topic) => [topic, [...new Set(climb(topic))]]));
+
+/** A topic and every topic that it is part of. */
+export const lineageOf = (topic) => lineages.get(topic);
+
+/** Safety, money and the like cut across the trades, so they do not compete with them for a record. */
+export const isAspect = (topic) => aspects.has(topic);

@@ -1,0 +1,44 @@
+import { isCommon } from '../language/english.js';
+import { startsClause, stem, stemsOf } from '../language/words.js';
+
+const LONGEST_PHRASE = 4;
+
+/** Phrases and what each means. Spaces do not count, so "rip rap" is "riprap". */
+export class PhraseBook {
+  #meanings = new Map();
+
+  add(phrase, meaning) {
+    const key = stemsOf(phrase).join('');
+    this.#meanings.set(key, [...(this.#meanings.get(key) ?? []), meaning]);
+  }
+
+  /** The longest phrase that starts at a token, as { start, end, meanings }, or null. */
+  matchAt(tokens, start) {
+    let key = '';
+    let match = null;
+    for (let end = start + 1; end <= Math.min(tokens.length, start + LONGEST_PHRASE); end += 1) {
+      if (end > start + 1 && startsClause(tokens[end - 1])) break;
+      key += tokens[end - 1].stem;
+      const meanings = this.#meanings.get(key);
+      if (meanings) match = { start, end, meanings };
+    }
+    return match ?? this.#matchRedone(tokens[start], start);
+  }
+
+  /** Every phrase in the tokens. The longest wins, so a "curb stop" is no curb. */
+  matchAll(tokens) {
+    const matches = [];
+    for (let start = 0; start < tokens.length;) {
+      const match = this.matchAt(tokens, start);
+      if (match) matches.push(match);
+      start = match?.end ?? start + 1;
+    }
+    return matches;
+  }
+
+  // Trades put "re" before any verb: regrout, restripe.
+  #matchRedone({ word }, start) {
+    const meanings = /^re.{4}/.test(word) && !isCommon(word) && this.#meanings.get(stem(word.slice(2)));
+    return meanings ? { start, end: start + 1, meanings } : null;
+  }
+}
