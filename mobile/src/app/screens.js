@@ -1,12 +1,15 @@
+import AlignPlan from './project/AlignPlan';
 import Members from './project/Members';
 import ProjectForm from './project/ProjectForm';
+import SitePlans from './project/SitePlans';
 import ComparePhotos from './ticket/ComparePhotos';
 import CompleteTicket from './ticket/CompleteTicket';
 import Navigate from './ticket/Navigate';
+import NewTicket from './ticket/NewTicket';
 import TicketDetail from './ticket/TicketDetail';
 
 /** The screens that cover the tab bar. */
-export const TICKET_SCREENS = { TicketDetail, Navigate, CompleteTicket, ComparePhotos };
+export const TICKET_SCREENS = { NewTicket, TicketDetail, Navigate, CompleteTicket, ComparePhotos };
 
 /** The same, for a project's managers only. */
-export const MANAGER_SCREENS = { ProjectForm, Members };
+export const MANAGER_SCREENS = { ProjectForm, SitePlans, AlignPlan, Members };

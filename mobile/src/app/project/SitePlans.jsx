@@ -1,0 +1,93 @@
+import Layers from 'lucide-react-native/icons/layers';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Button from '@/components/controls/Button';
+import ConfirmSheet from '@/components/controls/ConfirmSheet';
+import EmptyState from '@/components/controls/EmptyState';
+import Notice from '@/components/controls/Notice';
+import QueryState from '@/components/controls/QueryState';
+import Screen from '@/components/controls/Screen';
+import PlanCard from '@/components/plan/PlanCard';
+import { useChosenSheet } from '@/hooks/useChosenSheet';
+import { usePlans } from '@/hooks/usePlans';
+import { usePlanWrites } from '@/hooks/usePlanWrites';
+import { useProject } from '@/hooks/useProjects';
+import { describeError } from '@/services/errors';
+import { openSiteMap } from '@/utils/navigation';
+import { showError } from '@/utils/toast';
+
+export default function SitePlans({ navigation, route }) {
+  const { projectId } = route.params;
+  const { data: project } = useProject(projectId);
+  const plans = usePlans(projectId);
+  const { activate, remove } = usePlanWrites(projectId);
+  const { problem, choose } = useChosenSheet();
+  const [doomed, setDoomed] = useState(null);
+  const align = (planId) => navigation.navigate('AlignPlan', { projectId, ...(planId && { planId }) });
+  const hasPlans = plans.data?.length > 0;
+
+  function closeDeletion() {
+    setDoomed(null);
+    remove.reset();
+  }
+
+  const footer = (
+    <>
+      {Boolean(problem) && <Notice tone="danger" text={problem} />}
+      <View className="flex-row gap-2">
+        <Button
+          className="grow"
+          variant="secondary"
+          label="Open Site Map"
+          onPress={() => openSiteMap(navigation, { projectId })}
+        />
+        {!project?.archived && (
+          <Button className="grow" icon={Plus} label="Add plan" onPress={async () => (await choose()) && align()} />
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <Screen scroll title="Site Plans" subtitle={project?.name} footer={footer}>
+      {project?.archived && <Notice text="This project is archived, so its plans cannot be changed." />}
+      <QueryState query={plans}>
+        {(sheets) =>
+          hasPlans ? (
+            sheets.map((plan) => (
+              <PlanCard
+                key={plan.id}
+                plan={plan}
+                isActive={plan.id === project?.activePlanId}
+                readOnly={project?.archived}
+                isActivating={activate.isPending && activate.variables.id === plan.id}
+                onAlign={() => align(plan.id)}
+                onActivate={() =>
+                  activate.mutate(plan, { onError: (error) => showError(describeError(error).message) })
+                }
+                onDelete={() => setDoomed(plan)}
+              />
+            ))
+          ) : (
+            <EmptyState
+              icon={Layers}
+              title="No site plan uploaded"
+              text="Add a sheet as a PNG or JPG of up to 20 MB, with north at the top. Then line it up with the map."
+            />
+          )
+        }
+      </QueryState>
+      <ConfirmSheet
+        visible={Boolean(doomed)}
+        title="Delete this plan?"
+        text={`“${doomed?.name}” is removed for everyone. Tickets stay where they were pinned.`}
+        confirmLabel="Delete plan"
+        busy={remove.isPending}
+        error={remove.error && describeError(remove.error).message}
+        onConfirm={() => remove.mutate(doomed, { onSuccess: closeDeletion })}
+        onClose={closeDeletion}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { canCreateTickets } from '@domain/roles';
+import Screen from '@/components/controls/Screen';
+import { useSession } from '@/contexts/SessionContext';
+import { useAddRequest } from '@/hooks/useAddRequest';
+import { usePinAim } from '@/hooks/usePinAim';
+import { useActivePlan } from '@/hooks/usePlans';
+import { useTicketFilters } from '@/hooks/useTicketFilters';
+import { useProjectTickets } from '@/hooks/useTickets';
+import FilterChips from './FilterChips';
+import LocationBanner from './LocationBanner';
+import MapNotes from './MapNotes';
+import PinButton from './PinButton';
+import SiteMapActions from './SiteMapActions';
+import TicketList from './TicketList';
+import TicketMap from './TicketMap';
+
+/** Site Map for one project. `citedIds`, joined by commas, narrows it to an answer's tickets. */
+export default function ProjectMap({ project, citedIds, savedId }) {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const plan = useActivePlan(project.id);
+  const query = useProjectTickets(project.id);
+  const tickets = useMemo(
+    () => (query.data ?? []).filter(({ id }) => !citedIds || citedIds.includes(id)),
+    [query.data, citedIds],
+  );
+  const filters = useTicketFilters(tickets, user.id);
+  const aim = usePinAim(plan);
+  const [isListed, setListed] = useState(false);
+  const [isDrawn, setDrawn] = useState(false);
+  const canPin = canCreateTickets(project) && !project.archived;
+
+  const pin = (point = aim.point()) => navigation.navigate('NewTicket', { projectId: project.id, ...point });
+  const isReady = isDrawn && Boolean(plan || !project.activePlanId);
+  const isAdding = useAddRequest({ isReady, awaitsFix: aim.awaitsFix, onAdd: () => canPin && pin() });
+
+  // What the user was sent here to see must not be hidden by an earlier filter.
+  const reveal = useEffectEvent(() => {
+    filters.clear();
+    setListed(false);
+    if (citedIds) aim.showAll();
+  });
+  useEffect(() => void ((citedIds || savedId) && reveal()), [citedIds, savedId]);
+
+  return (
+    <Screen
+      wide
+      title={project.name}
+      subtitle={project.archived ? 'Archived, read-only' : plan?.name}
+      actions={<SiteMapActions project={project} />}
+      footer={canPin && !isListed && <PinButton aim={aim} busy={isAdding} onPress={() => pin()} />}
+    >
+      <FilterChips filters={filters} mineFirst={!canCreateTickets(project)} />
+      {!isListed && <LocationBanner />}
+      <View className="flex-1">
+        <View aria-hidden={isListed} className={`flex-1 ${isListed ? 'web:invisible' : ''}`}>
+          <TicketMap
+            projectId={project.id}
+            tickets={filters.shown}
+            focus={citedIds && tickets.length > 0 ? tickets : undefined}
+            aim={aim}
+            onPin={canPin ? pin : undefined}
+            onShowList={() => setListed(true)}
+            onReady={() => setDrawn(true)}
+          />
+          <MapNotes
+            {...{ project, plan, canPin, query }}
+            isLocating={aim.awaitsFix && (aim.isFollowing || isAdding)}
+            citedCount={citedIds ? tickets.length : null}
+            saved={savedId && tickets.find(({ id }) => id === savedId)}
+          />
+        </View>
+        {isListed && <TicketList query={query} filters={filters} onClose={() => setListed(false)} />}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import Supercluster from 'supercluster';
+import { isOpen } from '@domain/statuses';
+import { pointAt, WORLD_PIXELS } from '@/utils/mercator';
+import { PIN_SHAPE } from './mapLook';
+
+// Pins just outside the view are drawn too, so that a short pan shows no gap.
+const BEYOND_VIEW_PX = 80;
+
+export const isPressing = (ticket) => ticket.priority === 'urgent' && isOpen(ticket);
+
+/** Half steps keep the groups still through a small pinch. */
+export const groupingZoom = (zoom) => Math.floor(zoom * 2) / 2;
+
+/** Groups the tickets whose pins would touch at this zoom. Only that one level is built. */
+export function groupPins(tickets, zoom) {
+  const level = Math.max(0, Math.floor(zoom));
+  const index = new Supercluster({
+    minZoom: level,
+    maxZoom: level,
+    radius: PIN_SHAPE.width,
+    extent: WORLD_PIXELS * 2 ** (zoom - level),
+    // A group stands on its first ticket, not on its centre, which could lie under a neighbour's pin.
+    map: (ticket) => ({ first: ticket, pressing: isPressing(ticket), pending: Boolean(ticket.sync) }),
+    reduce(group, { pressing, pending }) {
+      group.pressing ||= pressing;
+      group.pending ||= pending;
+    },
+  }).load(
+    tickets.map((ticket) => ({
+      properties: ticket,
+      geometry: { type: 'Point', coordinates: [ticket.lng, ticket.lat] },
+    })),
+  );
+
+  function pinOf({ properties }) {
+    if (!properties.cluster) return { ticket: properties };
+    const { first, pressing, pending, point_count: count, cluster_id: id } = properties;
+    const members = () => index.getLeaves(id, Infinity).map((leaf) => leaf.properties);
+    return { ticket: first, group: { count, pressing, pending, members } };
+  }
+
+  /** The pins to draw in a view, each as { ticket, group? }. */
+  return function pinsIn(view) {
+    const southWest = pointAt({ x: -BEYOND_VIEW_PX, y: view.height + BEYOND_VIEW_PX }, view);
+    const northEast = pointAt({ x: view.width + BEYOND_VIEW_PX, y: -BEYOND_VIEW_PX }, view);
+    return index.getClusters([southWest.lng, southWest.lat, northEast.lng, northEast.lat], level).map(pinOf);
+  };
+}

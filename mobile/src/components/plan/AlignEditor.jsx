@@ -1,0 +1,64 @@
+import { useFormikContext } from 'formik';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { LIMITS } from '@domain/limits';
+import Chip from '@/components/controls/Chip';
+import Field from '@/components/controls/Field';
+import { usePosition } from '@/hooks/usePosition';
+import { cornersOf } from '@/utils/mercator';
+import { boundsIn, cornerTexts } from './alignForm';
+import AlignMap from './AlignMap';
+import CornerField from './CornerField';
+import OpacitySlider from './OpacitySlider';
+import { sheetAt } from './sheetGeometry';
+
+/** Align Plan's map and fields, which edit the same corners. */
+export default function AlignEditor({ uri, aspect }) {
+  const { values, setValues, touched } = useFormikContext();
+  const { position } = usePosition();
+  const [keepShape, setKeepShape] = useState(true);
+  const map = useRef(null);
+  const isPlaced = useRef(Boolean(values.southWest));
+
+  function change(texts) {
+    isPlaced.current = true;
+    setValues({ ...values, ...texts });
+  }
+
+  function changeAndShow(texts) {
+    change(texts);
+    const bounds = boundsIn({ ...values, ...texts });
+    if (bounds) map.current?.show(cornersOf(bounds));
+  }
+
+  // A project's first sheet starts where the user stands, if the fix comes before they begin.
+  const startAt = useEffectEvent((point) => changeAndShow(cornerTexts(sheetAt(point, aspect))));
+  useEffect(() => {
+    if (position && !isPlaced.current) startAt(position);
+  }, [position]);
+
+  return (
+    <>
+      <AlignMap
+        {...{ map, uri, aspect, keepShape, position }}
+        opacity={values.opacity}
+        bounds={boundsIn(values)}
+        onChange={(bounds) => change(cornerTexts(bounds))}
+      />
+      <View className={`shrink border-t border-line ${touched.name ? 'max-h-[70%]' : 'max-h-[45%]'}`}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="w-full max-w-2xl gap-3 self-center px-4 pb-4"
+        >
+          <OpacitySlider />
+          <CornerField name="southWest" label="South-west corner" onChange={changeAndShow} />
+          <CornerField name="northEast" label="North-east corner" onChange={changeAndShow} />
+          <Field name="name" label="Name" maxLength={LIMITS.planName} />
+          <View className="flex-row">
+            <Chip label="Keep the shape when dragging" selected={keepShape} onPress={() => setKeepShape(!keepShape)} />
+          </View>
+        </ScrollView>
+      </View>
+    </>
+  );
+}

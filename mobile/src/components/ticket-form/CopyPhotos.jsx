@@ -1,0 +1,33 @@
+import { useFormikContext } from 'formik';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { LIMITS } from '@domain/limits';
+import { ticketLabel } from '@domain/ticket-label';
+import Notice from '@/components/controls/Notice';
+import { usePhotoCopying } from '@/hooks/usePhotoCopying';
+import { useTicket } from '@/hooks/useTickets';
+import { counted } from '@/utils/counted';
+
+/** Brings the original's photos of the problem into its copy, since the next contractor needs them as much. */
+export default function CopyPhotos({ originalId, onBusyChange }) {
+  const { values, setFieldValue } = useFormikContext();
+  const { data: original, hasDetails } = useTicket(originalId);
+  const copyPhotos = usePhotoCopying();
+  const [missed, setMissed] = useState(0);
+
+  const add = useEffectEvent((copies) =>
+    setFieldValue('photos', [...values.photos, ...copies].slice(0, LIMITS.issuePhotos)),
+  );
+  const copy = useEffectEvent(async () => {
+    const photos = original.photos.filter(({ kind }) => kind === 'issue');
+    onBusyChange(true);
+    const copies = await copyPhotos(photos);
+    add(copies);
+    setMissed(photos.length - copies.length);
+    onBusyChange(false);
+  });
+  useEffect(() => void (hasDetails && copy()), [hasDetails]);
+
+  const lacks = hasDetails ? missed : original.photoCount;
+  const lacking = lacks > 0 ? ` Its ${counted(lacks, 'photo')} could not be fetched yet.` : '';
+  return <Notice text={`A copy of ${ticketLabel(original)}. Choose who gets it.${lacking}`} />;
+}

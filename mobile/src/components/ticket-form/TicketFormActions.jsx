@@ -1,0 +1,31 @@
+import { useFormikContext } from 'formik';
+import Send from 'lucide-react-native/icons/send';
+import { Text, View } from 'react-native';
+import Button from '@/components/controls/Button';
+import Notice from '@/components/controls/Notice';
+
+export default function TicketFormActions({ canSend, isWaiting }) {
+  const { values, errors, status, submitCount, isSubmitting, setFieldValue, submitForm } = useFormikContext();
+  // The field at fault may be scrolled out of sight.
+  const [fault] = submitCount > 0 ? Object.keys(errors) : [];
+  const submits = (send) => ({
+    disabled: isWaiting,
+    busy: isSubmitting && Boolean(values.send) === send,
+    onPress: () => setFieldValue('send', send).then(submitForm),
+  });
+
+  return (
+    <>
+      {Boolean(status) && <Notice tone="danger" text={status} />}
+      {Boolean(fault) && <Text className="text-center text-sm text-danger">Check the fields marked in red.</Text>}
+      {canSend ? (
+        <View className="flex-row gap-2">
+          <Button className="flex-[2]" variant="secondary" label="Save draft" {...submits(false)} />
+          <Button className="flex-[3]" icon={Send} label="Send" {...submits(true)} />
+        </View>
+      ) : (
+        <Button label="Save changes" {...submits(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { canCreateTickets, canEditTicket } from '@domain/roles';
+import { useOutbox } from './useOutbox';
+import { useMember, useProjects } from './useProjects';
+import { useTicket } from './useTickets';
+
+function obstacleTo({ project, member, item, ticket }, { outboxId, ticketId }) {
+  if (!project) return 'You are not a member of this project.';
+  if (project.archived) return 'This project is archived, so its tickets cannot be changed.';
+  if (outboxId) return item?.state === 'refused' ? null : 'This change is no longer waiting to be corrected.';
+  if (ticketId) return canEditTicket(ticket, member) ? null : 'This ticket can no longer be edited.';
+  return canCreateTickets(member) ? null : 'Only field workers and managers add tickets.';
+}
+
+/**
+ * What New Ticket starts from: the `ticket` to edit, with the refused outbox `item` to mend, or the `original` to
+ * copy. `query` is what is still loading, and `obstacle` says why there can be no form.
+ */
+export function useTicketSource(params) {
+  const { projectId, ticketId, outboxId, copyOf } = params;
+  const projects = useProjects();
+  const member = useMember(projectId);
+  const item = useOutbox().items.find(({ id }) => id === outboxId);
+  const sourceId = item?.ticketId ?? ticketId ?? copyOf;
+  const query = useTicket(sourceId);
+
+  if (!projects.data) return { query: projects };
+  if (sourceId && !query.data) return { query };
+  const project = projects.data.find(({ id }) => id === projectId);
+  const source = { project, member, item, [copyOf ? 'original' : 'ticket']: query.data };
+  return { ...source, obstacle: obstacleTo(source, params) };
+}
