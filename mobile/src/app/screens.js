@@ -1,6 +1,7 @@
 import AlignPlan from './project/AlignPlan';
 import Members from './project/Members';
 import ProjectForm from './project/ProjectForm';
+import Outbox from './ticket/Outbox';
 import SitePlans from './project/SitePlans';
 import ComparePhotos from './ticket/ComparePhotos';
 import CompleteTicket from './ticket/CompleteTicket';
@@ -9,7 +10,7 @@ import NewTicket from './ticket/NewTicket';
 import TicketDetail from './ticket/TicketDetail';
 
 /** The screens that cover the tab bar. */
-export const TICKET_SCREENS = { NewTicket, TicketDetail, Navigate, CompleteTicket, ComparePhotos };
+export const TICKET_SCREENS = { Outbox, NewTicket, TicketDetail, Navigate, CompleteTicket, ComparePhotos };
 
 /** The same, for a project's managers only. */
 export const MANAGER_SCREENS = { ProjectForm, SitePlans, AlignPlan, Members };

@@ -29,5 +29,5 @@ export function useImageUri({ url, file } = {}) {
     };
   }, [source, url, file, images, files, online]);
 
-  return source && found.source === source ? found.uri : null;
+  return source && found.source === source ? found.uri : images.knownUriOf(url);
 }

@@ -1,30 +1,8 @@
-import { useEffect, useMemo, useState } from 'react';
 import { usePersonalData } from '@/contexts/PersonalDataContext';
-import { personalValue } from '@/services/storedValues';
-import { log } from '@/utils/logger';
+import { useSignal } from './useSignal';
 
-const warn = (error) => log.warn(`A form could not be kept: ${error.message}`);
-
-/** Values that outlive the screen and the app. `saved` is what was there when the screen opened, or null. */
+/** Values that outlive the screen and the app. Once `ready`, `saved` is the latest of them, or null. */
 export function useKeptForm(key) {
-  const { userId } = usePersonalData();
-  const [loaded, setLoaded] = useState({});
-  const form = useMemo(() => {
-    const { read, write, remove } = personalValue(userId, `form:${key}`);
-    return { read, save: (values) => write(values).catch(warn), clear: () => remove().catch(warn) };
-  }, [userId, key]);
-
-  useEffect(() => {
-    let isWanted = true;
-    form
-      .read()
-      .catch(warn)
-      .then((saved) => isWanted && setLoaded({ form, saved }));
-    return () => {
-      isWanted = false;
-    };
-  }, [form]);
-
-  const ready = loaded.form === form;
-  return { ready, saved: (ready && loaded.saved) || null, save: form.save, clear: form.clear };
+  const { state, save, clear } = usePersonalData().keptForm(key);
+  return { ...useSignal(state), save, clear };
 }

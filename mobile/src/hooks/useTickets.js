@@ -59,14 +59,20 @@ export function useAllTickets() {
   });
 }
 
-/** At once from the list's row. `hasDetails` says whether the photos, events and comments have been fetched. */
-export function useTicket(ticketId) {
-  const { queries, tickets, queryClient, userId } = usePersonalData();
+/** The server's latest word on a ticket, from the cache alone. Changes to other tickets redraw nothing. */
+export function useTicketRow(ticketId) {
+  const { tickets, queryClient } = usePersonalData();
   const subscribe = useCallback(
     (listener) => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
     [queryClient],
   );
-  const row = useSyncExternalStore(subscribe, () => tickets.rowOf(ticketId));
+  return useSyncExternalStore(subscribe, () => tickets.rowOf(ticketId));
+}
+
+/** At once from the list's row. `hasDetails` says whether the photos, events and comments have been fetched. */
+export function useTicket(ticketId) {
+  const { queries, userId } = usePersonalData();
+  const row = useTicketRow(ticketId);
   const items = useQueued('ticketId', ticketId);
   const isOnlyHere = !row && items.some(({ op }) => op === 'create');
   const query = useQuery({ ...queries.ticket(ticketId), enabled: Boolean(ticketId) && !isOnlyHere });

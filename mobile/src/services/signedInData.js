@@ -4,6 +4,7 @@ import { api, fetchAll, fetchPages, upload } from './api';
 import { foreground, online } from './connectivity';
 import { keptFilesOf } from './files/keptFiles';
 import { openImages } from './files/images';
+import { createKeptForms } from './keptForms';
 import { newId } from './newId';
 import { openStore } from './outbox/store';
 import { openPersonalData } from './personalData';
@@ -34,5 +35,5 @@ export async function openSignedInData() {
     stopWatching();
     data.close();
   }
-  return { ...data, close };
+  return { ...data, close, keptForm: createKeptForms(user.id) };
 }

@@ -16,18 +16,25 @@ export async function removeImages(userId, keptUrls = []) {
 
 export function openImages(userId) {
   const folder = folderOf(userId);
-  const underWay = new Map();
+  const [known, underWay] = [new Map(), new Map()];
   let isClosed = false;
 
-  async function findOrDownload(url) {
+  async function find(url) {
     const uri = await folder.uriOf(nameOf(url));
-    if (uri) return uri;
+    if (uri) known.set(url, uri);
+    return uri;
+  }
+
+  async function findOrDownload(url) {
+    if (await find(url)) return known.get(url);
     const image = await download(url);
     if (!isClosed) await folder.write(nameOf(url), image);
-    return folder.uriOf(nameOf(url));
+    return find(url);
   }
 
   return {
+    /** Without waiting, so that an image seen before is there in its first frame. */
+    knownUriOf: (url) => known.get(url) ?? null,
     uriOf(url) {
       if (!underWay.has(url))
         underWay.set(
@@ -37,8 +44,15 @@ export function openImages(userId) {
       return underWay.get(url);
     },
     /** Takes the local file at `uri` as the copy of `url`. */
-    adopt: (url, uri) => folder.copyIn(nameOf(url), uri),
-    keepOnly: (urls) => removeImages(userId, urls),
+    async adopt(url, uri) {
+      await folder.copyIn(nameOf(url), uri);
+      await find(url);
+    },
+    async keepOnly(urls) {
+      const kept = new Set(urls);
+      await removeImages(userId, urls);
+      for (const url of known.keys()) if (!kept.has(url)) known.delete(url);
+    },
     close() {
       isClosed = true;
     },

@@ -1,7 +1,8 @@
 // Every change to the queue, as a function from the stored items to the next ones.
 import { isParked, isProofFor, isUnsent, isVersioned } from './order';
 
-const versionAfter = (item) => item.reply?.version ?? item.version + 1;
+// One's own write adds one at most. Anything more in its reply is someone else's, and must still cause a conflict.
+const versionAfter = (item) => Math.min(item.reply?.version ?? Infinity, item.version + 1);
 
 /** Gives each item that follows another the version that the other leaves, or is expected to. */
 function rechain(items) {

@@ -12,7 +12,7 @@ export function createAccess({ queryClient, tickets, images, userId, onFault }) 
     queryClient.removeQueries({ ...filters, type: 'inactive' });
   }
 
-  const dropDetails = (projectId, isHidden) =>
+  const dropDetails = (projectId, isHidden = () => true) =>
     tickets
       .allDetails()
       .filter((ticket) => ticket.projectId === projectId && isHidden(ticket))
@@ -35,7 +35,7 @@ export function createAccess({ queryClient, tickets, images, userId, onFault }) 
     queryClient.setQueryData(queryKeys.alerts, without('projectId'));
     drop({ queryKey: queryKeys.project(projectId) });
     drop({ queryKey: queryKeys.tickets(projectId) });
-    dropDetails(projectId, () => true);
+    dropDetails(projectId);
     sweepImages();
   }
 
@@ -64,5 +64,5 @@ export function createAccess({ queryClient, tickets, images, userId, onFault }) 
       if (roles.has(id) && roles.get(id) !== role) changeRole({ id, role: roles.get(id) });
   }
 
-  return { leave, reconcile, sweepImages };
+  return { leave, reconcile, dropDetails, sweepImages };
 }

@@ -2,11 +2,13 @@ import { notTheServer } from '../errors';
 import { queryKeys } from '../queryKeys';
 import { EMPTY_LIST } from './ticketList';
 
+const TICKETS_A_REQUEST = 500;
+
 /** React Query options for all that is kept in step with the server; hooks and sync share them. */
-export function createQueries({ client: { api, fetchAll, fetchPages }, tickets, onProjects }) {
+export function createQueries({ client: { api, fetchAll, fetchPages }, tickets, access }) {
   async function fetchProjects() {
     const projects = await fetchAll('/projects');
-    onProjects(projects);
+    access.reconcile(projects);
     return projects;
   }
 
@@ -15,10 +17,13 @@ export function createQueries({ client: { api, fetchAll, fetchPages }, tickets, 
     const known = tickets.listOf(projectId) ?? EMPTY_LIST;
     // Under another role other tickets are in view, old ones too.
     const since = known.role === role ? known.cursor : null;
-    const pages = await fetchPages(`/projects/${projectId}/tickets`, { params: { since } });
+    const pages = await fetchPages(`/projects/${projectId}/tickets`, { params: { since, limit: TICKETS_A_REQUEST } });
     const rows = pages.flatMap((page) => page.items);
-    // The first page's cursor also covers what changed while the later ones were read.
-    return { ...tickets.merged(projectId, rows), cursor: pages[0].cursor, role };
+    const { cursor } = pages.at(-1);
+    // A feed that has gone back is a restored backup. The server has then sent the whole list, which replaces ours.
+    const wasRestored = Number(cursor) < Number(known.cursor);
+    if (wasRestored) access.dropDetails(projectId);
+    return { ...tickets.merged(projectId, rows, wasRestored ? EMPTY_LIST : undefined), cursor, role };
   }
 
   async function fetchTicket(ticketId) {

@@ -7,7 +7,7 @@ import { createQueries } from './queries';
 export function createSync({ queryClient, tickets, client, images, userId, onFault }) {
   let isStopped = false;
   const access = createAccess({ queryClient, tickets, images, userId, onFault });
-  const queries = createQueries({ client, tickets, onProjects: access.reconcile });
+  const queries = createQueries({ client, tickets, access });
   const ahead = createFetchAhead({ queryClient, queries, tickets, images, userId, isRunning: () => !isStopped });
 
   /** Asks now: a request already under way may have been read before the change. A failure stays in the query. */

@@ -16,7 +16,8 @@ export function createTicketCache(queryClient, userId) {
 
   function rowOf(ticketId) {
     const { projectId, number } = places.get(ticketId) ?? {};
-    return projectId && rowAt(listOf(projectId), number);
+    const row = projectId && rowAt(listOf(projectId), number);
+    return row?.id === ticketId ? row : undefined;
   }
 
   /** `list` with those of `tickets` that this person may see. */

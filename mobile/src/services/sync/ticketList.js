@@ -20,7 +20,7 @@ export function mergeRows(list, tickets) {
     const pageNumber = pageOf(ticket.number);
     const page = touched[pageNumber] ?? list.pages[pageNumber] ?? [];
     const known = page.find((row) => row.number === ticket.number);
-    if (known && known.seq >= ticket.seq) continue;
+    if (known?.id === ticket.id && known.seq >= ticket.seq) continue;
     touched[pageNumber] = [...page.filter((row) => row !== known), toRow(ticket)];
     openCount += Number(isOpen(ticket)) - Number(Boolean(known) && isOpen(known));
   }
