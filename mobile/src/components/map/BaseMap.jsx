@@ -15,6 +15,7 @@ const googleCamera = ({ lat, lng, zoom }) => ({
 /**
  * The platform's map, north up. `overlay` is { uri, bounds }, `circle` is { lat, lng, radius }, and the children are
  * MapMarkers. `onMove` and `onSettle` get the camera; `onGesture` says that the user, not `moveTo`, is moving it.
+ * It takes no `moveTo` before `onLoad`.
  */
 export default function BaseMap({
   ref,
@@ -28,20 +29,10 @@ export default function BaseMap({
   ...on
 }) {
   const map = useRef(null);
-  // The native map ignores commands until it is ready.
-  const start = useRef({ isReady: false, camera: null });
 
   useImperativeHandle(ref, () => ({
-    moveTo(camera) {
-      if (start.current.isReady) map.current.animateCamera(googleCamera(camera), { duration: GLIDE_MS });
-      else start.current.camera = camera;
-    },
+    moveTo: (camera) => map.current.animateCamera(googleCamera(camera), { duration: GLIDE_MS }),
   }));
-
-  function handleReady() {
-    start.current.isReady = true;
-    if (start.current.camera) map.current.setCamera(googleCamera(start.current.camera));
-  }
 
   const reportTo = (listener) => (region) => {
     const zoom = Math.log2((360 * size.width) / (WORLD_PIXELS * region.longitudeDelta));
@@ -65,7 +56,7 @@ export default function BaseMap({
       moveOnMarkerPress={false}
       showsBuildings={false}
       showsIndoors={false}
-      onMapReady={handleReady}
+      onMapReady={on.onLoad}
       onRegionChangeStart={(region, { isGesture }) => isGesture && on.onGesture()}
       onRegionChange={reportTo(on.onMove)}
       onRegionChangeComplete={reportTo(on.onSettle)}

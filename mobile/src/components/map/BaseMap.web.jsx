@@ -1,5 +1,5 @@
 import 'leaflet/dist/leaflet.css';
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { Circle, ImageOverlay, MapContainer, ScaleControl, useMapEvents } from 'react-leaflet';
 import { colors } from '@/styles/colors';
 import { cornersOf } from '@/utils/mercator';
@@ -7,7 +7,7 @@ import { ACCURACY_COLORS, MAX_ZOOM } from './mapLook';
 
 const LONG_PRESS_MS = 600;
 
-function Controller({ ref, size, onMove, onSettle, onGesture, onLongPress }) {
+function Controller({ ref, size, onLoad, onMove, onSettle, onGesture, onLongPress }) {
   const isSteered = useRef(false);
   const hold = useRef();
   const camera = () => ({ ...map.getCenter().wrap(), zoom: map.getZoom() });
@@ -41,6 +41,9 @@ function Controller({ ref, size, onMove, onSettle, onGesture, onLongPress }) {
       isSteered.current = false;
     },
   }));
+
+  const announce = useEffectEvent(onLoad);
+  useEffect(() => announce(), []);
 
   // Leaflet's own resizing would also measure a screen that is hidden under another.
   useEffect(() => void map.invalidateSize(), [map, size]);

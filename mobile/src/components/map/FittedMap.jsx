@@ -12,15 +12,21 @@ function Fitted({ ref, size, focus, margin, onGesture, onMove, onSettle, onReady
   const [settled, setSettled] = useState(initialCamera);
   const base = useRef(null);
   const camera = useRef(initialCamera);
+  const isLoaded = useRef(false);
   const isTaken = useRef(false);
 
   function moveTo(next) {
     camera.current = next;
-    base.current.moveTo(next);
+    if (isLoaded.current) base.current.moveTo(next);
+  }
+
+  function handleLoad() {
+    isLoaded.current = true;
+    moveTo(camera.current);
   }
 
   function handleMove(next) {
-    camera.current = next;
+    if (isLoaded.current) camera.current = next;
     onMove?.({ ...next, ...size });
   }
 
@@ -59,6 +65,7 @@ function Fitted({ ref, size, focus, margin, onGesture, onMove, onSettle, onReady
         isTaken.current = true;
         onGesture?.();
       }}
+      onLoad={handleLoad}
       onMove={handleMove}
       onSettle={(next) => {
         handleMove(next);
