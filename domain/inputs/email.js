@@ -16,6 +16,9 @@ export const FILE_TOO_LARGE = `An email file can be at most ${EMAIL_LIMITS.fileB
 
 export const BODY_CUT = `Only the first ${LIMITS.emailBody.toLocaleString('en-US')} characters were kept.`;
 
+/** A date alone is stored at noon UTC, which is that same date almost everywhere. */
+export const UNKNOWN_HOUR = 'T12:00:00.000Z';
+
 const BAD_DATE = 'The date must be a date, or a date and time with its zone.';
 
 export const emailInput = z.object({

@@ -1,4 +1,5 @@
 import { excerpt } from '../../domain/email-text.js';
+import { UNKNOWN_HOUR } from '../../domain/inputs/email.js';
 import { withdrawAnswersUsing } from '../assistant/history.js';
 import { newId } from '../database/ids.js';
 import { refuse } from '../http/refusals.js';
@@ -32,8 +33,7 @@ export async function storeEmail(tx, prepared, { sentAt = prepared.sentAt } = {}
   return { ...presentEmail(await findEmail(tx.db, id)), duplicate: false };
 }
 
-/** A date alone is taken at noon UTC, which is that same date almost everywhere. */
-const asTime = (date) => new Date(date.includes('T') ? date : `${date}T12:00:00Z`).toISOString();
+const asTime = (date) => new Date(date.includes('T') ? date : date + UNKNOWN_HOUR).toISOString();
 
 /** With no date, a pasted email is dated now. */
 export function pasteEmail(tx, { sentAt, ...fields }) {

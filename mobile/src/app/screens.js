@@ -1,5 +1,9 @@
 import AlignPlan from './project/AlignPlan';
+import AskStatus from './project/AskStatus';
+import EmailDetail from './project/EmailDetail';
 import Members from './project/Members';
+import PasteEmail from './project/PasteEmail';
+import ProjectEmails from './project/ProjectEmails';
 import ProjectForm from './project/ProjectForm';
 import Outbox from './ticket/Outbox';
 import SitePlans from './project/SitePlans';
@@ -13,4 +17,13 @@ import TicketDetail from './ticket/TicketDetail';
 export const TICKET_SCREENS = { Outbox, NewTicket, TicketDetail, Navigate, CompleteTicket, ComparePhotos };
 
 /** The same, for a project's managers only. */
-export const MANAGER_SCREENS = { ProjectForm, SitePlans, AlignPlan, Members };
+export const MANAGER_SCREENS = {
+  ProjectForm,
+  SitePlans,
+  AlignPlan,
+  Members,
+  AskStatus,
+  ProjectEmails,
+  EmailDetail,
+  PasteEmail,
+};
