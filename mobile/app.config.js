@@ -1,5 +1,6 @@
 const INK = '#181818';
 const CAMERA_REASON = 'Jobsite uses the camera to photograph problems and finished work.';
+const EML_TYPES = ['message/rfc822', 'application/octet-stream'];
 
 module.exports = {
   name: 'Jobsite',
@@ -37,6 +38,13 @@ module.exports = {
     [
       'expo-location',
       { locationWhenInUsePermission: 'Jobsite shows where you are on the site plan and guides you to a ticket.' },
+    ],
+    [
+      'expo-sharing',
+      {
+        ios: { enabled: true, activationRule: { supportsFileWithMaxCount: 50 } },
+        android: { enabled: true, singleShareMimeTypes: EML_TYPES, multipleShareMimeTypes: EML_TYPES },
+      },
     ],
     [
       'react-native-maps',

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import AlertBanner from '@/components/alerts/AlertBanner';
+import SharedEmails from '@/components/email/SharedEmails';
 import ManagersOnly from '@/components/project/ManagersOnly';
 import { colors } from '@/styles/colors';
 import TabsNavigator from './(tabs)/TabsNavigator';
@@ -31,6 +32,7 @@ export default function RootNavigator() {
         {screensOf(TICKET_SCREENS)}
         <Stack.Group screenLayout={guarded}>{screensOf(MANAGER_SCREENS)}</Stack.Group>
       </Stack.Navigator>
+      <SharedEmails />
       <AlertBanner />
     </NavigationContainer>
   );
