@@ -28,6 +28,7 @@ export function usePinAim(plan) {
     position,
     isAtMe,
     isFollowing,
+    isUntouched: mode === 'untouched',
     /** A fix that is still to come could change the aim. */
     awaitsFix: mode !== 'aiming' && permission !== 'denied' && !position,
     point: () => (isAtMe ? { lat: position.lat, lng: position.lng } : map.current?.centre()),

@@ -73,7 +73,7 @@ export default function SitePlans({ navigation, route }) {
             <EmptyState
               icon={Layers}
               title="No site plan uploaded"
-              text="Add a sheet as a PNG or JPG of up to 20 MB, with north at the top. Then line it up with the map."
+              text={`Add a sheet as a PNG or JPG of up to 20\u00a0MB, with north at the top. Then line it up with the map.`}
             />
           )
         }

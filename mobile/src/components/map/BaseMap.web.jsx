@@ -1,6 +1,7 @@
 import 'leaflet/dist/leaflet.css';
+import { gridLayer } from 'leaflet';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
-import { Circle, ImageOverlay, MapContainer, ScaleControl, useMapEvents } from 'react-leaflet';
+import { Circle, ImageOverlay, MapContainer, useMap, useMapEvents } from 'react-leaflet';
 import { colors } from '@/styles/colors';
 import { cornersOf } from '@/utils/mercator';
 import { ACCURACY_COLORS, MAX_ZOOM } from './mapLook';
@@ -50,6 +51,17 @@ function Controller({ ref, size, onLoad, onMove, onSettle, onGesture, onLongPres
   return null;
 }
 
+/** With no plan to look at, this shows that the map moves. */
+function Grid() {
+  const map = useMap();
+  useEffect(() => {
+    const grid = gridLayer({ tileSize: 128, className: '[&_.leaflet-tile]:border [&_.leaflet-tile]:border-white/60' });
+    grid.addTo(map);
+    return () => void grid.remove();
+  }, [map]);
+  return null;
+}
+
 /** Leaflet on a plain ground, with no tile service. */
 export default function BaseMap({ initialCamera, interactive, overlay, circle, children, ...controller }) {
   return (
@@ -60,6 +72,7 @@ export default function BaseMap({ initialCamera, interactive, overlay, circle, c
       maxZoom={MAX_ZOOM}
       zoomSnap={0}
       zoomAnimation={false}
+      fadeAnimation={false}
       trackResize={false}
       zoomControl={false}
       attributionControl={false}
@@ -76,7 +89,7 @@ export default function BaseMap({ initialCamera, interactive, overlay, circle, c
           pathOptions={{ color: ACCURACY_COLORS.edge, fillColor: ACCURACY_COLORS.fill, fillOpacity: 1, weight: 1 }}
         />
       )}
-      {interactive && <ScaleControl position="topleft" />}
+      {!overlay && <Grid />}
       {children}
     </MapContainer>
   );

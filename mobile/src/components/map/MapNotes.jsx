@@ -26,7 +26,7 @@ export default function MapNotes({ project, plan, canPin, query, isLocating, cit
   const open = (screen, label) => ({ label, onPress: () => navigation.navigate(screen, { projectId: project.id }) });
 
   return (
-    <View className="absolute inset-x-3 top-3 items-center gap-2" style={{ pointerEvents: 'box-none' }}>
+    <View className="absolute inset-x-3 top-3 items-center gap-2" pointerEvents="box-none">
       {saved && <SavedTicket ticket={saved} onClose={() => navigation.setParams({ savedId: undefined })} />}
       {citedCount !== null && (
         <MapNote

@@ -5,10 +5,10 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { View } from 'react-native';
 import MapButton from './MapButton';
 
-/** The buttons along a map's lower edge, since a glove cannot pinch. Children go at the left. */
+/** Buttons along a map's lower edge, above Google's logo, since a glove cannot pinch. Children go at the left. */
 export default function MapToolbar({ map, onShowAll, onLocate, isFollowing, children }) {
   return (
-    <View className="absolute inset-x-3 bottom-3 flex-row gap-2" style={{ pointerEvents: 'box-none' }}>
+    <View className="absolute inset-x-3 native:bottom-9 bottom-3 flex-row gap-2" pointerEvents="box-none">
       {children}
       <View className="flex-1" style={{ pointerEvents: 'none' }} />
       <MapButton icon={ZoomOut} label="Zoom out" onPress={() => map.current.zoomBy(-1)} />

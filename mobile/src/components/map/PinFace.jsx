@@ -28,9 +28,11 @@ function Mark({ icon: Icon, ground, side }) {
 export default function PinFace({ fill, color, icon: Icon, text, pressing, sync }) {
   return (
     <View aria-hidden className="flex-1">
-      <Svg width={PIN_SHAPE.width} height={PIN_SHAPE.height}>
-        <Path d={DROP} fill={fill} stroke={color} strokeWidth={2.5} strokeLinejoin="round" />
-      </Svg>
+      <View>
+        <Svg width={PIN_SHAPE.width} height={PIN_SHAPE.height}>
+          <Path d={DROP} fill={fill} stroke={color} strokeWidth={2.5} strokeLinejoin="round" />
+        </Svg>
+      </View>
       <View className="absolute inset-x-0 top-[7px] h-[38px] items-center justify-center">
         <Icon size={text ? 14 : 22} color={color} strokeWidth={2.5} />
         {Boolean(text) && (

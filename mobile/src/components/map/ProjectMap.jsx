@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import MapIcon from 'lucide-react-native/icons/map';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { canCreateTickets } from '@domain/roles';
+import Button from '@/components/controls/Button';
 import Screen from '@/components/controls/Screen';
 import { useSession } from '@/contexts/SessionContext';
 import { useAddRequest } from '@/hooks/useAddRequest';
@@ -45,13 +47,19 @@ export default function ProjectMap({ project, citedIds, savedId }) {
   });
   useEffect(() => void ((citedIds || savedId) && reveal()), [citedIds, savedId]);
 
+  const footer = isListed ? (
+    <Button variant="secondary" icon={MapIcon} label="Back to the map" onPress={() => setListed(false)} />
+  ) : (
+    canPin && <PinButton aim={aim} busy={isAdding} onPress={() => pin()} />
+  );
+
   return (
     <Screen
       wide
       title={project.name}
       subtitle={project.archived ? 'Archived, read-only' : plan?.name}
       actions={<SiteMapActions project={project} />}
-      footer={canPin && !isListed && <PinButton aim={aim} busy={isAdding} onPress={() => pin()} />}
+      footer={footer}
     >
       <FilterChips filters={filters} mineFirst={!canCreateTickets(project)} />
       {!isListed && <LocationBanner />}
@@ -73,7 +81,7 @@ export default function ProjectMap({ project, citedIds, savedId }) {
             saved={savedId && tickets.find(({ id }) => id === savedId)}
           />
         </View>
-        {isListed && <TicketList query={query} filters={filters} onClose={() => setListed(false)} />}
+        {isListed && <TicketList query={query} filters={filters} />}
       </View>
     </Screen>
   );

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Menu from 'lucide-react-native/icons/menu';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import { useState } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, Text } from 'react-native';
 import { canManage } from '@domain/roles';
 import Avatar from '@/components/controls/Avatar';
-import IconButton from '@/components/controls/IconButton';
 import { useSession } from '@/contexts/SessionContext';
 import { colors } from '@/styles/colors';
 import ProjectDrawer from './ProjectDrawer';
@@ -18,12 +17,17 @@ export default function SiteMapActions({ project }) {
   return (
     <>
       {canManage(project) && (
-        <IconButton
-          onDark
-          icon={MessageCircleQuestionMark}
-          label="Ask about status"
+        <Pressable
+          role="button"
+          aria-label="Ask about status"
           onPress={() => navigation.navigate('AskStatus', { projectId: project.id })}
-        />
+          className="h-12 w-12 items-center justify-center active:opacity-50"
+        >
+          <MessageCircleQuestionMark size={22} color={colors.white} />
+          <Text allowFontScaling={false} className="text-xs font-semibold text-white">
+            Ask
+          </Text>
+        </Pressable>
       )}
       <Pressable
         role="button"

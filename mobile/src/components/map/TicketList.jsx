@@ -1,4 +1,3 @@
-import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
 import { View } from 'react-native';
@@ -9,7 +8,6 @@ import EmptyState from '@/components/controls/EmptyState';
 import List from '@/components/controls/List';
 import QueryState from '@/components/controls/QueryState';
 import TicketCard from '@/components/ticket/TicketCard';
-import MapButton from './MapButton';
 
 const isLive = (ticket) => isOpen(ticket) || ticket.status === 'draft';
 
@@ -20,7 +18,7 @@ const inReadingOrder = (a, b) =>
 const renderCard = ({ item }) => <TicketCard ticket={item} />;
 
 /** The map's tickets as a list, laid over it so that the map keeps its place. */
-export default function TicketList({ query, filters, onClose }) {
+export default function TicketList({ query, filters }) {
   const sorted = useMemo(() => [...filters.shown].sort(inReadingOrder), [filters.shown]);
   const empty = filters.chosen.length ? (
     <EmptyState icon={MapPin} title="No tickets match these filters">
@@ -33,20 +31,8 @@ export default function TicketList({ query, filters, onClose }) {
     <View className="absolute inset-0 bg-page">
       <View className="w-full max-w-2xl flex-1 self-center">
         <QueryState query={query}>
-          {() => (
-            <List
-              cards
-              data={sorted}
-              query={query}
-              empty={empty}
-              renderItem={renderCard}
-              ListFooterComponent={<View className="h-14" />}
-            />
-          )}
+          {() => <List cards data={sorted} query={query} empty={empty} renderItem={renderCard} />}
         </QueryState>
-      </View>
-      <View className="absolute bottom-3 left-3">
-        <MapButton icon={MapIcon} label="Map" text="Map" onPress={onClose} />
       </View>
     </View>
   );

@@ -1,4 +1,6 @@
 import { useFormikContext } from 'formik';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { LIMITS } from '@domain/limits';
@@ -14,7 +16,7 @@ import { sheetAt } from './sheetGeometry';
 
 /** Align Plan's map and fields, which edit the same corners. */
 export default function AlignEditor({ uri, aspect }) {
-  const { values, setValues, touched } = useFormikContext();
+  const { values, setValues, submitCount, isValid } = useFormikContext();
   const { position } = usePosition();
   const [keepShape, setKeepShape] = useState(true);
   const map = useRef(null);
@@ -45,7 +47,7 @@ export default function AlignEditor({ uri, aspect }) {
         bounds={boundsIn(values)}
         onChange={(bounds) => change(cornerTexts(bounds))}
       />
-      <View className={`shrink border-t border-line ${touched.name ? 'max-h-[70%]' : 'max-h-[45%]'}`}>
+      <View className={`shrink border-t border-line ${submitCount > 0 && !isValid ? 'max-h-[70%]' : 'max-h-[45%]'}`}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="w-full max-w-2xl gap-3 self-center px-4 pb-4"
@@ -55,7 +57,12 @@ export default function AlignEditor({ uri, aspect }) {
           <CornerField name="northEast" label="North-east corner" onChange={changeAndShow} />
           <Field name="name" label="Name" maxLength={LIMITS.planName} />
           <View className="flex-row">
-            <Chip label="Keep the shape when dragging" selected={keepShape} onPress={() => setKeepShape(!keepShape)} />
+            <Chip
+              icon={keepShape ? Lock : LockOpen}
+              label="Keep the shape when dragging"
+              selected={keepShape}
+              onPress={() => setKeepShape(!keepShape)}
+            />
           </View>
         </ScrollView>
       </View>

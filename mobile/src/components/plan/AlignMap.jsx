@@ -31,7 +31,7 @@ export default function AlignMap({ map, uri, aspect, opacity, bounds, keepShape,
         {() => position && <PositionDot position={position} />}
       </FittedMap>
       {bounds && view && <DraggableSheet {...{ uri, aspect, opacity, bounds, view, keepShape, onChange }} />}
-      <View className="absolute inset-x-3 top-2 items-center" style={{ pointerEvents: 'box-none' }}>
+      <View className="absolute inset-x-3 top-2 items-center" pointerEvents="box-none">
         {!bounds && (
           <MapNote
             icon={Crop}

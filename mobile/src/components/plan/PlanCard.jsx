@@ -19,10 +19,7 @@ export default function PlanCard({ plan, isActive, readOnly, isActivating, onAli
   return (
     <View role="group" aria-label={plan.name} className="gap-3 rounded-2xl bg-white p-4">
       <View className="flex-row gap-3">
-        <Photo
-          photo={{ thumbnailUrl: plan.thumbnailUrl ?? plan.imageUrl }}
-          className="h-20 w-28 rounded-xl border border-line"
-        />
+        <Photo photo={{ thumbnailUrl: plan.thumbnailUrl }} className="h-20 w-28 rounded-xl border border-line" />
         <View className="flex-1 gap-1">
           <Text numberOfLines={2} className="text-lg font-semibold leading-6 text-ink">
             {plan.name}

@@ -44,7 +44,8 @@ export default function MovePin({ projectId, planId, point, onMove, onClose }) {
   };
 
   function confirm() {
-    const pin = typed === null ? { point: aim.isFollowing ? aim.point() : aim.map.current.centre() } : readPin(typed);
+    if (point && aim.isUntouched) return onClose();
+    const pin = typed === null ? { point: aim.point() } : readPin(typed);
     if (pin.problem) setProblem(pin.problem);
     else onMove(pin.point);
   }

@@ -5,6 +5,7 @@ import { Pressable, Text, View } from 'react-native';
 import { formatCoordinates } from '@domain/coordinates';
 import Labelled from '@/components/controls/Labelled';
 import PlanMap from '@/components/map/PlanMap';
+import { usePosition } from '@/hooks/usePosition';
 import { colors } from '@/styles/colors';
 import MovePin from './MovePin';
 import NearbyTickets from './NearbyTickets';
@@ -12,6 +13,7 @@ import NearbyTickets from './NearbyTickets';
 /** The pin on a strip of the plan, with its coordinates and the way to move it. */
 export default function PinField({ projectId, planId, ticket }) {
   const { values, errors, submitCount, setValues } = useFormikContext();
+  const { position } = usePosition();
   const [isMoving, setMoving] = useState(false);
   const { lat, lng, priority } = values;
   const { status = 'draft', number } = ticket ?? {};
@@ -38,7 +40,7 @@ export default function PinField({ projectId, planId, ticket }) {
           {/* The map is taller than its frame, so that the pin's head and not its tip is in the middle. */}
           <View aria-hidden className="h-24 overflow-hidden">
             <View className="h-36">
-              <PlanMap projectId={projectId} planId={planId} tickets={pins} focus={pin && pins} />
+              <PlanMap projectId={projectId} planId={planId} tickets={pins} position={position} focus={pin && pins} />
             </View>
           </View>
           <View className="min-h-11 flex-row items-center gap-2 border-t border-line px-4">
