@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { ConnectionError } from './errors';
+import { connectTo } from './errors';
 
 // By default NetInfo pings Google. The server may be on a site network with no internet, so any link counts.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -21,5 +21,5 @@ export const foreground = { get: () => focusManager.isFocused(), subscribe: focu
 
 /** `purpose` ends the sentence "Connect to …". */
 export function requireConnection(purpose) {
-  if (!online.get()) throw new ConnectionError(`Connect to ${purpose}`);
+  if (!online.get()) throw connectTo(purpose);
 }

@@ -4,6 +4,8 @@ const NOT_THE_SERVER = "The server isn't answering. If this Wi-Fi has a login pa
 /** Nothing was asked of the server, or what answered was something else. */
 export class ConnectionError extends Error {}
 
+export const connectTo = (purpose) => new ConnectionError(`Connect to ${purpose}`);
+
 export const notTheServer = () => new ConnectionError(NOT_THE_SERVER);
 
 // A Wi-Fi login page or a proxy can answer with any status, but not in the API's shape.

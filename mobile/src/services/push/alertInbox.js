@@ -18,7 +18,7 @@ export async function openAlertInbox({ queryClient, client, memory, confirm, ref
   const arrivals = createSignal([]);
   /** When each alert was read here, by id, for as long as the server does not know. */
   const readHere = createSignal(stored?.readHere ?? {});
-  let held = [];
+  let [held, hasFetched] = [[], false];
 
   const listed = () => queryClient.getQueryData(queryKeys.alerts) ?? [];
   const remember = () =>
@@ -46,6 +46,7 @@ export async function openAlertInbox({ queryClient, client, memory, confirm, ref
   async function fetchAlerts() {
     const before = new Set(listed().map(({ id }) => id));
     const fetched = (await client.fetchAll('/alerts', { limit: LISTED })).slice(0, LISTED);
+    hasFetched = true;
     return withAlerts(
       fetched,
       listed().filter(({ id }) => !before.has(id)),
@@ -74,8 +75,6 @@ export async function openAlertInbox({ queryClient, client, memory, confirm, ref
   /** `scope` is { ticketId }, or {} for all. */
   async function markSeen(scope) {
     const isMeant = ({ ticketId }) => (scope.ticketId ?? ticketId) === ticketId;
-    // A mailed link opens its ticket before the list is here.
-    if (queryClient.getQueryData(queryKeys.alerts) === undefined) await queryClient.prefetchQuery(query);
     const read = listed().filter((alert) => isMeant(alert) && isUnread(alert));
     if (read.length === 0) return;
     const now = new Date().toISOString();
@@ -97,7 +96,13 @@ export async function openAlertInbox({ queryClient, client, memory, confirm, ref
     },
     showHeld: () => present([]),
     dismissArrivals: () => keepArrivals(() => false),
-    markTicketSeen: (ticketId) => markSeen({ ticketId }),
+    async markTicketSeen(ticketId) {
+      markSeen({ ticketId });
+      if (hasFetched || !isOnline()) return;
+      // A mailed link opens its ticket before its alert is here.
+      await refetch(query);
+      await markSeen({ ticketId });
+    },
     markAllSeen: () => markSeen({}),
   };
 }

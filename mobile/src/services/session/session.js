@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { log } from '@/utils/logger';
 import { api, expiredToken, pointAt } from '../api';
 import { requireConnection } from '../connectivity';
-import { notTheServer } from '../errors';
+import { connectTo, describeError } from '../errors';
 import { removeImages } from '../files/images';
 import { createSignal } from '../signal';
 import { storedValue } from '../storedValues';
@@ -51,15 +51,20 @@ export async function setServerUrl(address) {
 /** Drops what can be fetched again. Unsent work stays under its author's name, for their next sign-in. */
 const forgetDownloads = (userId) => Promise.all([removeStoredCache(AsyncStorage, userId), removeImages(userId)]);
 
-export async function requestCode(email) {
+async function postToSignIn(path, body) {
   requireConnection('sign in');
-  await api.post('/auth/request', { email });
+  try {
+    return (await api.post(path, body)).data;
+  } catch (error) {
+    throw describeError(error).offline ? connectTo('sign in') : error;
+  }
 }
 
+export const requestCode = (email) => postToSignIn('/auth/request', { email });
+
 export async function verifyCode(email, code) {
-  requireConnection('sign in');
-  const { token, user } = (await api.post('/auth/verify', { email, code })).data;
-  if (!token) throw notTheServer();
+  const { token, user } = await postToSignIn('/auth/verify', { email, code });
+  if (!token) throw connectTo('sign in');
   const previous = await lastUser.read();
   if (previous && previous.id !== user.id) await forgetDownloads(previous.id);
   await Promise.all([lastUser.write(user), writeSecret(JSON.stringify({ userId: user.id, token }))]);
