@@ -33,9 +33,11 @@ const NOTES = {
 
 export function compose(finding, context) {
   const write = NOTES[finding.kind](finding, context);
+  const { personIds } = finding.question;
+  const subjectId = personIds.length === 1 && ['list', 'survey'].includes(finding.kind) ? personIds[0] : undefined;
   let draft;
   for (const room of ROOMS) {
-    const writer = new Writer(context, room);
+    const writer = new Writer(context, room, subjectId);
     draft = { text: write(writer), citations: writer.citations };
     if (draft.text.length < LONGEST_ANSWER) break;
   }

@@ -3,7 +3,7 @@ import { isOpen } from '../../../../domain/statuses.js';
 import { asksFor, CONDITIONS, groupConditions, isAboutHistory, periodUse } from '../find/conditions.js';
 import { firstBy } from '../find/ranking.js';
 import { peopleLabel, periodLabel, subjectLabel } from './labels.js';
-import { concernsIn, countOf, mostPressing, numbersOf, ticketLines } from './ticket-lines.js';
+import { concernsIn, countOf, mostPressing, numbersOf, tally, ticketLines } from './ticket-lines.js';
 import { isOrAre, joinWithAnd, paragraphs, plural, section } from './writer.js';
 
 const ORDERS = {
@@ -14,7 +14,6 @@ const ORDERS = {
 const MOST_CONTRACTORS = 10;
 
 const hasStatus = (status) => (ticket) => ticket.status === status;
-const tally = (parts) => joinWithAnd(parts.filter(([count]) => count > 0).map((part) => part.join(' ')));
 
 function headline(count, question, context) {
   const { calendar } = context;
@@ -51,13 +50,13 @@ function qualification(tickets, scope, question, today) {
       [countOf(tickets, hasStatus('accepted')), 'accepted'],
       [countOf(tickets, hasStatus('completed')), 'still awaiting review'],
     ];
-    return tally(parts) && `That includes ${tally(parts)}.`;
+    return tally(parts) && `Of those, ${tally(parts)}.`;
   }
   if (asksFor(question, 'completed'))
     return `That work still awaits review; ${countOf(scope, hasStatus('accepted'))} more ${isOrAre(countOf(scope, hasStatus('accepted')))} accepted.`;
-  if (breakdown.filter(([count]) => count > 0).length > 1) return `That is ${tally(breakdown)}.`;
+  if (breakdown.filter(([count]) => count > 0).length > 1) return `Of those, ${tally(breakdown)}.`;
   const concerns = asksFor(question, 'open') && tickets.length > 1 && concernsIn(tickets, today);
-  return concerns ? `That includes ${concerns}.` : '';
+  return concerns ? `Of those, ${concerns}.` : '';
 }
 
 function byContractor(tickets, writer) {

@@ -20,10 +20,10 @@ function story(ticket, key, focus, writer) {
     .sort((a, b) => a.at - b.at)
     .filter((step) => step !== key)
     .slice(-steps);
-  const description = ticket.passages.find((passage) => !ticket.notes.includes(passage) && passage !== key);
+  const description = ticket.passages.find((passage) => passage.isDescription && passage !== key);
   const raised =
     description &&
-    `Raised by ${noteLine(ticket, { ...description, text: excerpt([description], focus, 2 * quoteLength) }, writer, 2 * quoteLength)}`;
+    noteLine(ticket, { ...description, text: excerpt([description], focus, 2 * quoteLength) }, writer, 2 * quoteLength);
   return [raised, ...told.map((step) => noteLine(ticket, step, writer, 1.5 * quoteLength))].filter(Boolean);
 }
 

@@ -18,7 +18,10 @@ function standingOf(open, accepted, today) {
   const lead = accepted.length
     ? `${open.length} of ${total} tickets ${isOrAre(open.length)} still open`
     : `${plural(total, 'ticket')} ${isOrAre(total)} open`;
-  return { lead, rest: concerns ? ` That includes ${concerns}.` : ' Nothing is overdue or waiting on you.' };
+  return {
+    lead,
+    rest: open.length === 1 ? '' : concerns ? ` Of those, ${concerns}.` : ' Nothing is overdue or waiting on you.',
+  };
 }
 
 function openSections(pressing, total, writer) {

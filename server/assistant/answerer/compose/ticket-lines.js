@@ -1,7 +1,7 @@
 import { byUrgency } from '../../../../domain/priorities.js';
 import { isOpen, isOverdue, UNFINISHED_STATUSES } from '../../../../domain/statuses.js';
 import { firstBy } from '../find/ranking.js';
-import { joinWithAnd, plural, shorten } from './writer.js';
+import { isOrAre, joinWithAnd, plural, shorten } from './writer.js';
 
 /** Past this many, a list gives only its count. */
 export const MOST_NAMED = 60;
@@ -45,13 +45,12 @@ export function mostPressing(tickets, today) {
 
 export const countOf = (tickets, holds) => tickets.reduce((count, ticket) => count + (holds(ticket) ? 1 : 0), 0);
 
-/** "2 overdue, 1 declined and 3 awaiting review" */
+/** "2 are overdue and 1 is declined", from [count, words] pairs. */
+export const tally = (parts) =>
+  joinWithAnd(parts.filter(([count]) => count > 0).map(([count, words]) => `${count} ${isOrAre(count)} ${words}`));
+
 export const concernsIn = (tickets, today) =>
-  joinWithAnd(
-    CONCERNS.map(({ says, holds }) => [countOf(tickets, (ticket) => holds(ticket, today)), says])
-      .filter(([count]) => count > 0)
-      .map((parts) => parts.join(' ')),
-  );
+  tally(CONCERNS.map(({ says, holds }) => [countOf(tickets, (ticket) => holds(ticket, today)), says]));
 
 /** "urgent, reopened, 6 days overdue" */
 export function stateOf(ticket, { calendar }) {
@@ -73,33 +72,36 @@ export const holderOf = (ticket, writer) =>
     : 'no contractor';
 
 const DEEDS = {
-  complete: 'Completed',
-  decline: 'Declined',
-  accept: 'Accepted',
-  reopen: 'Reopened',
-  cancel: 'Cancelled',
-  reassign: 'Reassigned',
-  start: 'Started',
-  send: 'Sent',
+  send: 'sent it',
+  start: 'started it',
+  complete: 'completed it',
+  decline: 'declined it',
+  accept: 'accepted it',
+  reopen: 'reopened it',
+  reassign: 'reassigned it',
+  cancel: 'cancelled it',
 };
 
 /** A reason, a completion note or a comment, with who wrote it and when. */
 export function noteLine(ticket, note, writer, length) {
-  const who = note.action ? `${DEEDS[note.action]} by ${writer.name(note.by)}` : writer.name(note.by);
+  const deed = note.isDescription ? 'raised it' : (DEEDS[note.action] ?? 'said');
   const to = note.action === 'reassign' ? ` to ${writer.name(note.assigneeId)}` : '';
-  return `${who}${to}, ${writer.date(note.at)}${note.text ? `: ${writer.quote(ticket, note.text.trim(), length)}` : ''}`;
+  const words = note.text ? `: ${writer.quote(ticket, note.text.trim(), length)}` : '.';
+  return `${writer.name(note.by)} ${deed}${to} on ${writer.date(note.at)}${words}`;
 }
 
-export const ticketLine = (ticket, writer) =>
-  `${writer.link(ticket)} ${shorten(ticket.title)}: ${stateOf(ticket, writer)} (${holderOf(ticket, writer)}).`;
+/** The contractor is named once: as the holder, or as the author of the note. */
+export function ticketLine(ticket, writer, note, length = 130) {
+  const isNamed = !ticket.assigneeRemoved && (note?.by === ticket.assigneeId || writer.subjectId === ticket.assigneeId);
+  const line = `${writer.link(ticket)} ${shorten(ticket.title)} — ${stateOf(ticket, writer)}${isNamed ? '' : ` (${holderOf(ticket, writer)})`}.`;
+  return note ? `${line} ${noteLine(ticket, note, writer, length)}` : line;
+}
 
 /** Full lines for as many tickets as there is room for, the first of them with their latest note. */
 export const ticketLines = (tickets, writer) =>
-  tickets.slice(0, writer.room.lines).map((ticket, index) => {
-    const line = ticketLine(ticket, writer);
-    const note = index < writer.room.notes && ticket.notes.at(-1);
-    return note ? `${line} ${noteLine(ticket, note, writer, 130)}` : line;
-  });
+  tickets
+    .slice(0, writer.room.lines)
+    .map((ticket, index) => ticketLine(ticket, writer, index < writer.room.notes ? ticket.notes.at(-1) : null));
 
 /** "#4, #9 and 120 more": `total` stays exact however few are named. */
 export function numbersOf(tickets, total, writer) {

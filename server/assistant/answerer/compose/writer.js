@@ -40,8 +40,9 @@ export const section = (heading, lines) =>
 export class Writer {
   #citations = new Map();
 
-  constructor({ project, calendar }, room) {
-    Object.assign(this, { project, calendar, room });
+  /** `subjectId` is the one contractor whom the whole answer is about, if any. */
+  constructor({ project, calendar }, room, subjectId) {
+    Object.assign(this, { project, calendar, room, subjectId });
   }
 
   get citations() {

@@ -5,10 +5,13 @@ import { lastWord } from './revisions.js';
 
 const ENOUGH = 0.5;
 const ENOUGH_WITH_TWO_TERMS = 0.4;
+const ENOUGH_WITH_TRADE_PHRASE = 0.36;
 const MOST_SOURCES = 3;
 
-const isAnswer = ({ coverage, firmTerms }) =>
-  firmTerms >= 1 && coverage >= (firmTerms >= 2 ? ENOUGH_WITH_TWO_TERMS : ENOUGH);
+function isAnswer({ coverage, firmTerms }) {
+  if (firmTerms.some((term) => term.isDistinctive)) return coverage >= ENOUGH_WITH_TRADE_PHRASE;
+  return firmTerms.length > 0 && coverage >= (firmTerms.length > 1 ? ENOUGH_WITH_TWO_TERMS : ENOUGH);
+}
 
 /** Sources as { record, change }, the one to lead with first. None when no record covers enough of the subject. */
 export function bestMatches(question, matches, hintMatches, project) {

@@ -53,7 +53,11 @@ export function groupConditions(conditions) {
   const groups = [];
   for (const condition of conditions) {
     const { family } = CONDITIONS[condition.name];
-    const isKin = (other) => !other.isNegated && !condition.isNegated && CONDITIONS[other.name].family === family;
+    const isKin = (other) =>
+      !other.isNegated &&
+      !condition.isNegated &&
+      other.isEarlier === condition.isEarlier &&
+      CONDITIONS[other.name].family === family;
     const group = condition.isAlternative ? groups.at(-1) : family && groups.find((members) => members.some(isKin));
     if (groups.flat().some(({ name }) => name === condition.name)) continue;
     if (group) group.push(condition);

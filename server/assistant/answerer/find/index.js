@@ -75,12 +75,16 @@ function withoutSubject(question, context) {
 
 /** Whether status words filter tickets ("urgent drainage tickets") or only colour a question ("is the leak fixed?"). */
 function wantsList(question, matches) {
-  const { conditions, period, wantsCount, namesTickets, asksFact, asksYesOrNo, byContractor } = question;
+  const { conditions, period, wantsCount, namesTickets, asksFact, byContractor } = question;
   if (namesTickets && (wantsCount || conditions.length > 0 || period)) return 'surely';
   if (conditions.length === 0) return byContractor && question.order ? 'surely' : null;
-  const isSoft = asksYesOrNo && ['done', 'completed', 'accepted', 'started'].some((name) => asksFor(question, name));
+  const isSoft =
+    !question.asksWhich &&
+    !wantsCount &&
+    ['done', 'completed', 'accepted', 'started'].some((name) => asksFor(question, name));
   if (isSoft || (asksFact && !wantsCount)) return null;
-  return matches.every((match) => match.term.isVague || isBroad(match)) ? 'surely' : 'if any';
+  if (matches.every((match) => match.term.isVague || isBroad(match))) return 'surely';
+  return question.asksWhich ? 'if any' : null;
 }
 
 function withSubject(question, context) {

@@ -53,7 +53,9 @@ export function rank(matches, hintMatches, { valueKinds, namesEmails }) {
         0.12 * pairsKept(record, matches) +
         0.08 * (hinted.get(record) ?? 0) +
         (namesEmails && record.type === 'email' ? 0.3 : 0);
-      const firmTerms = matches.filter(({ term, fits }) => !term.isVague && fits.get(record) >= FIRM - 0.1).length;
+      const firmTerms = matches
+        .filter(({ term, fits }) => !term.isVague && fits.get(record) >= FIRM - 0.05)
+        .map(({ term }) => term);
       return { record, coverage, firmTerms, score: coverage * (1 + bonus) * standing(record) };
     })
     .sort((a, b) => b.score - a.score || b.record.at - a.record.at);

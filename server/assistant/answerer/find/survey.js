@@ -6,18 +6,16 @@ import { firstBy } from './ranking.js';
 import { lastWord } from './revisions.js';
 
 const MOST_EMAILS = 7;
-const TICKETS_TRACED = 10;
+const MOST_TRACED = 10;
 const PLAINLY_SAME_MATTER = 0.27;
 
-/** Emails that speak of an open ticket's problem, in words that do not name its topic. */
-function emailsOnTickets(tickets, project) {
-  return tickets
-    .filter(isOpen)
-    .slice(0, TICKETS_TRACED)
-    .flatMap((ticket) => recordsLike(ticket, project.emails, project).slice(0, 2))
+/** A ticket and an email may speak of one problem, though only one of them names its topic. */
+const sameMatter = (records, shelf, project) =>
+  records
+    .slice(0, MOST_TRACED)
+    .flatMap((record) => recordsLike(record, shelf, project).slice(0, 2))
     .filter(({ likeness }) => likeness >= PLAINLY_SAME_MATTER)
     .map(({ record }) => record);
-}
 
 /** Each matter once, by its latest email, newest first, as { record, change }. */
 export function latestEmails(emails, project) {
@@ -45,6 +43,8 @@ export function survey(strengths, { isTopic, project }) {
   const byRelevance = (a, b) => squareness(b) - squareness(a) || b.at - a.at;
   const correspondence = emails.filter((email) => !email.isBulk);
   const chosen = firstBy(correspondence, byRelevance, 2 * MOST_EMAILS);
-  const traced = isTopic ? emailsOnTickets(tickets, project) : [];
+  const traced = isTopic ? sameMatter(tickets.filter(isOpen), project.emails, project) : [];
+  const discussed = isTopic ? sameMatter(chosen, project.tickets, project) : [];
+  tickets.push(...new Set(discussed.filter((ticket) => isOpen(ticket) && !strengths.has(ticket))));
   return { tickets, emails: latestEmails([...chosen, ...traced], project), emailCount: correspondence.length };
 }

@@ -67,9 +67,12 @@ export function lookUp(word) {
   const entries = ['noun', 'verb', 'adj', 'adv'].map((part) => entryOf(word, part)).filter(Boolean);
   const senses = entries.flatMap(({ part, offsets }) => offsets.slice(0, SENSES_USED).map((at) => senseAt(part, at)));
   const mostUsed = entries.toSorted((a, b) => b.uses - a.uses)[0];
+  const usual = entries
+    .filter(({ uses }) => 2 * uses >= mostUsed.uses)
+    .map(({ part, offsets }) => senseAt(part, offsets[0]));
   return {
     isThing: !mostUsed || mostUsed.part === 'noun',
-    synonyms: singleWords(senses),
-    neighbours: singleWords(linked(senses, '~@&+')),
+    synonyms: singleWords(usual),
+    neighbours: singleWords([...senses, ...linked(usual, '~@&+')]),
   };
 }

@@ -4,12 +4,22 @@ import { readGroups, readWords } from '../vocabulary/files.js';
 const TOKEN = /\d+\+\d\d|\d+(?:st|nd|rd|th)\b|\d{1,3}(?:,\d{3})+|\d+(?:\.\d+)?|\p{L}+/giu;
 const LONGEST_WORD = 40;
 
-const STEMS = new Map([
-  ...readGroups('word-forms.txt').flatMap(([base, ...forms]) => forms.map((form) => [form, porterStem(base)])),
-  ...readWords('unstemmed.txt').flatMap((word) => [word, `${word}s`].map((form) => [form, `${word}_`])),
-]);
+const IRREGULAR = new Map(
+  readGroups('word-forms.txt').flatMap(([base, ...forms]) => forms.map((form) => [form, porterStem(base)])),
+);
+const UNSTEMMED = new Map(
+  readWords('unstemmed.txt').flatMap((word) => [word, `${word}s`].map((form) => [form, `${word}_`])),
+);
 
-export const stem = (word) => STEMS.get(word) ?? porterStem(word);
+export const stem = (word) => IRREGULAR.get(word) ?? UNSTEMMED.get(word) ?? porterStem(word);
+
+const roots = (word) => [word, word.replace(/[ey]$/, ''), word + word.at(-1)];
+
+/** Whether a word is a plural, a tense or the singular of another. */
+export const isFormOf = (word, base) =>
+  IRREGULAR.has(word) ||
+  [`${word}s`, `${word}es`, word.replace(/y$/, 'ies')].includes(base) ||
+  roots(base).some((root) => word.startsWith(root) && /^(|s|i?es|i?ed|ing)$/.test(word.slice(root.length)));
 
 /** Folds the ways one word gets typed: café, won't, C&G, A/C. */
 export const fold = (text) =>

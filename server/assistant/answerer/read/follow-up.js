@@ -3,9 +3,9 @@ const THOSE =
   /\b(?:(?:of|among|are|were|about|list|show|show me|has|have|on) (?:those|these|them)|those ones|which ones?|of (?:which|that))\b|^\W*(?:those|these)\b/i;
 const PLAINLY_THOSE = /\b(?:of|among) (?:those|these|them)\b/i;
 const IT =
-  /\b(?:it|its|that|this one|they|them|those|these|there)\b|^\W*(?:why|who|when|how come|how much|more|details?)\W*$/i;
+  /\b(?:it|its|(?:this|that) (?:one|ticket)|them|those|these)\b|\b(?:that|this|they)(?: \w+)?\W*$|^\W*(?:why|who|when|how come|how much|more|details?)\W*$/i;
 const NO_REFERENT =
-  /\b(?:how(?:s| is)? it (?:going|looking|coming)|(?:is|are) there|out there|(?:tickets?|items?|anything|ones) that)\b/i;
+  /\b(?:how(?:s| is)? it (?:going|looking|coming)|tickets|items|anything|everything|all|project|job|week|month)\b/i;
 const WHAT_ABOUT = /^\W*(?:(?:and|ok|okay|so),? )?(?:(?:what|how) about|and|same for|just|only)\b/i;
 
 const CRITERIA = ['subjects', 'conditions', 'personIds', 'period', 'numbers'];
@@ -22,7 +22,10 @@ function narrow(question, previous) {
   return {
     ...question,
     subjects: [...previous.subjects, ...question.subjects].slice(-3),
-    conditions: [...previous.conditions, ...question.conditions].slice(-6),
+    conditions: [
+      ...previous.conditions.map((condition) => ({ ...condition, isEarlier: true })),
+      ...question.conditions,
+    ].slice(-6),
     personIds: isSet(question.personIds) ? question.personIds : previous.personIds,
     period: question.period ?? previous.period,
     namesTickets: true,

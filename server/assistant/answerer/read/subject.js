@@ -1,12 +1,12 @@
 // A subject is a list of terms. Each has `ways` to be found in the index, as [index term, worth] pairs.
-import { isCommon, isVeryCommon } from '../language/english.js';
+import { isVeryCommon } from '../language/english.js';
 import { findReferences, referenceTerms } from '../language/references.js';
 import { lookUp } from '../language/wordnet.js';
 import { isFiller, isNumber, isVague, stem, tokenize } from '../language/words.js';
-import { EVERYDAY_PHRASES, TRADE_PHRASES } from '../vocabulary/index.js';
+import { EVERYDAY_PHRASES, KINDS_OF, TRADE_PHRASES } from '../vocabulary/index.js';
 
 const MOST_TERMS = 14;
-const WORTH = { trade: 0.92, looseTrade: 0.8, everyday: 0.8, synonym: 0.6, neighbour: 0.42 };
+const WORTH = { trade: 0.92, looseTrade: 0.8, everyday: 0.8, kind: 0.76, synonym: 0.6, neighbour: 0.42 };
 const CREW = /^(contractors?|subs?|subcontractors?|crews?|guys?|company|outfit|people|folks|vendor|installers?)$/;
 
 const senses = (phrase, worth) => phrase?.meanings.map(({ sense }) => [sense, worth]) ?? [];
@@ -14,13 +14,14 @@ const exactly = (book, tokens) => [book.matchAt(tokens, 0)].find((match) => matc
 
 function wordTerm(token) {
   const everyday = exactly(EVERYDAY_PHRASES, [token]);
-  const ways = [[token.stem, 1], ...senses(everyday, WORTH.everyday)];
+  const kinds = (KINDS_OF.get(token.stem) ?? []).map((kind) => [kind, WORTH.kind]);
+  const ways = [[token.stem, 1], ...senses(everyday, WORTH.everyday), ...kinds];
   if (isNumber(token.word)) return { ways, importance: 0.7 };
   if (isVague(token)) return { ways, importance: 0.3, isVague: true };
   const { isThing, synonyms, neighbours } = lookUp(token.word);
   ways.push(...synonyms.map((word) => [stem(word), WORTH.synonym]));
   ways.push(...neighbours.map((word) => [stem(word), WORTH.neighbour]));
-  const plainness = isVeryCommon(token.word) ? 0.7 : isCommon(token.word) ? 0.9 : 1;
+  const plainness = isVeryCommon(token.word) ? 0.85 : 1;
   return { ways, isThing, importance: (isThing ? 1 : 0.7) * plainness };
 }
 
@@ -38,6 +39,7 @@ function tradeTerm(tokens, { meanings }) {
     trades: [...new Set(meanings.filter(({ isWeak }) => !isWeak).map(({ topic }) => topic))],
     isWorker: names.some(({ isWorker }) => isWorker),
     isThing: true,
+    isDistinctive: tokens.length > 1 && !meanings.some(({ isWeak }) => isWeak),
     importance: isLoose ? 0.9 : 1.1 + 0.2 * (tokens.length - 1),
   };
 }
@@ -54,6 +56,10 @@ function termAt(tokens, start, references) {
   const free = tokens.slice(0, references.find((later) => later.start > start)?.start);
   const [trade, everyday] = [TRADE_PHRASES, EVERYDAY_PHRASES].map((book) => book.matchAt(free, start));
   const isPlain = ({ end }) => tokens.slice(start, end).every(isFiller);
+  const isOneVagueWord =
+    trade?.end === start + 1 &&
+    isVague(tokens[start]) &&
+    !trade.meanings.some(({ isName, isWeak }) => isName && !isWeak);
   if (everyday?.end > (trade?.end ?? start + 1) && !isPlain(everyday)) {
     const isVaguePhrase = tokens.slice(start, everyday.end).every((token) => isFiller(token) || isVague(token));
     return {
@@ -63,7 +69,8 @@ function termAt(tokens, start, references) {
       isVague: isVaguePhrase,
     };
   }
-  if (trade && !isPlain(trade)) return { end: trade.end, ...tradeTerm(tokens.slice(start, trade.end), trade) };
+  if (trade && !isPlain(trade) && !isOneVagueWord)
+    return { end: trade.end, ...tradeTerm(tokens.slice(start, trade.end), trade) };
   return isFiller(tokens[start]) || tokens[start].word.length < 2
     ? null
     : { end: start + 1, ...wordTerm(tokens[start]) };

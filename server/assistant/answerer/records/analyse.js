@@ -10,6 +10,7 @@ const ROLES = {
   sender: { match: 0.9, topic: 0.5 },
 };
 const WEAK_CUE = 0.4;
+const WIDE_RANGE = 25;
 const SETTING = 0.55;
 const LOCATIVE = /^(at|in|near|by|behind|under|above|outside|along|beside|next|before|after|from|for)$/;
 
@@ -45,6 +46,7 @@ function topicStrengths(evidence) {
 /** From a record's parts, each { text, role }: its weighted index terms, its words, and its stems in order. */
 export function analyse(parts) {
   const [terms, words, evidence, stems] = [new Map(), new Set(), new Map(), []];
+  const doubtful = [];
   const add = (term, weight) => terms.set(term, Math.max(weight, terms.get(term) ?? 0));
   for (const { text, role } of parts) {
     const { match, topic } = ROLES[role];
@@ -55,10 +57,14 @@ export function analyse(parts) {
       if (!isFiller(token)) words.add(token.word);
     }
     for (const { meanings } of [...phrases, ...EVERYDAY_PHRASES.matchAll(tokens)]) {
-      for (const { sense, isWeak } of meanings) add(sense, isWeak ? match * 0.85 : match);
+      for (const meaning of meanings) {
+        if (meaning.isWeak) doubtful.push({ ...meaning, match });
+        else add(meaning.sense, match);
+      }
     }
     for (const reference of findReferences(tokens, phrases)) {
-      for (const term of referenceTerms(reference)) add(term, match);
+      // "Lots 1-60" says little about any one lot.
+      for (const term of referenceTerms(reference)) add(term, reference.ids.length > WIDE_RANGE ? match * 0.65 : match);
       for (const term of impliedLevels(reference)) add(term, match * 0.9);
     }
     addEvidence(evidence, tokens, phrases, topic);
@@ -66,6 +72,8 @@ export function analyse(parts) {
   }
   const topics = topicStrengths(evidence);
   for (const [topic, strength] of topics) add(topicTerm(topic), strength);
+  // A "panel" is a solar panel only in a record that is otherwise about solar work.
+  for (const { sense, topic, match } of doubtful) add(sense, match * (terms.get(topicTerm(topic)) >= 0.7 ? 0.9 : 0.4));
   const hasClearTrade = topics.some(([topic, strength]) => strength >= 1 && !isAspect(topic));
   return { terms, words, hasClearTrade, stems: ` ${stems.join(' | ')} ` };
 }

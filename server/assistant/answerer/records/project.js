@@ -17,7 +17,9 @@ function ticketRecord(ticket) {
     .sort(byTime);
   const comments = ticket.comments.map(({ text, authorId, at }) => ({ text, by: authorId, at: timeOf(at) }));
   const notes = [...moves.filter((move) => move.text), ...comments].sort(byTime);
-  const description = ticket.description ? [{ text: ticket.description, by: creatorId, at: createdAt }] : [];
+  const description = ticket.description
+    ? [{ text: ticket.description, by: creatorId, at: createdAt, isDescription: true }]
+    : [];
   return {
     ...{ type: 'ticket', id, number, title, status, priority, dueDate, assigneeId, creatorId, sentAt, assigneeRemoved },
     ...{ createdAt, moves, notes, passages: [...description, ...notes] },
@@ -79,7 +81,7 @@ export class Project {
   #putTicket(record) {
     const parts = record.passages.map((passage) => ({
       text: passage.text,
-      role: record.notes.includes(passage) ? 'note' : 'body',
+      role: passage.isDescription ? 'body' : 'note',
     }));
     this.tickets.put(record, [{ text: record.title, role: 'title' }, ...parts], [assigneeTerm(record.assigneeId)]);
     this.ticketIdByNumber.set(record.number, record.id);

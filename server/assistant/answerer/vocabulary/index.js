@@ -1,4 +1,5 @@
 // The format of the files is described in docs/assistant.md.
+import { stem } from '../language/words.js';
 import { filesIn, groupsIn, readGroups, readLines, readWords, splitOn } from './files.js';
 import { PhraseBook } from './phrase-book.js';
 
@@ -9,6 +10,14 @@ export const TRADE_PHRASES = new PhraseBook();
 export const EVERYDAY_PHRASES = new PhraseBook();
 
 export const VOCABULARY_WORDS = new Set([...readWords('filler.txt'), ...readWords('vague.txt')]);
+
+/** A general word's stem → the stems of its kinds: "damage" finds a dent, but "dent" finds no crack. */
+export const KINDS_OF = new Map(
+  readLines('kinds.txt').flatMap((line) => {
+    const [general, kinds] = splitOn(line, '>').map((words) => words.split(' ').map(stem));
+    return general.map((word) => [word, kinds]);
+  }),
+);
 
 const parentsOf = new Map();
 const aspects = new Set();

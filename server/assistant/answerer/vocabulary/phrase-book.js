@@ -1,7 +1,10 @@
-import { isCommon } from '../language/english.js';
-import { startsClause, stem, stemsOf } from '../language/words.js';
+import { isCommon, isFamiliar } from '../language/english.js';
+import { isFormOf, startsClause, stem, stemsOf } from '../language/words.js';
 
 const LONGEST_PHRASE = 4;
+
+// The stemmer makes "later" a lateral and "allow" an allowance, so a familiar word must be a plain form of the entry.
+const fitsWord = (word) => (meaning) => (!isFamiliar(word) && !meaning.isWorker) || isFormOf(word, meaning.phrase);
 
 /** Phrases and what each means. Spaces do not count, so "rip rap" is "riprap". */
 export class PhraseBook {
@@ -9,7 +12,7 @@ export class PhraseBook {
 
   add(phrase, meaning) {
     const key = stemsOf(phrase).join('');
-    this.#meanings.set(key, [...(this.#meanings.get(key) ?? []), meaning]);
+    this.#meanings.set(key, [...(this.#meanings.get(key) ?? []), { ...meaning, phrase: phrase.replace(/[~ ]/g, '') }]);
   }
 
   /** The longest phrase that starts at a token, as { start, end, meanings }, or null. */
@@ -19,8 +22,9 @@ export class PhraseBook {
     for (let end = start + 1; end <= Math.min(tokens.length, start + LONGEST_PHRASE); end += 1) {
       if (end > start + 1 && startsClause(tokens[end - 1])) break;
       key += tokens[end - 1].stem;
-      const meanings = this.#meanings.get(key);
-      if (meanings) match = { start, end, meanings };
+      const known = this.#meanings.get(key);
+      const meanings = end === start + 1 ? known?.filter(fitsWord(tokens[start].word)) : known;
+      if (meanings?.length) match = { start, end, meanings };
     }
     return match ?? this.#matchRedone(tokens[start], start);
   }
