@@ -33,7 +33,7 @@ async function backupCommand(file, options) {
   console.log(`Backed up ${records} records and ${files} files to ${file}.`);
   if (lost.length === 0) return;
   throw new Error(
-    `The backup lacks ${lost.length} files that are not in the file store, such as ${lost[0]}. Check DATA_DIR and the S3 settings.`,
+    `The backup lacks ${lost.length} file(s) that the file store does not have, such as ${lost[0]}. Check DATA_DIR and the S3 settings.`,
   );
 }
 

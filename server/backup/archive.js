@@ -2,7 +2,6 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
-import { promisify } from 'node:util';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 import tar from 'tar-stream';
 
@@ -13,11 +12,14 @@ export class BackupError extends Error {}
 /** Calls `fill(add)`, where `add(name, contents)` resolves once there is room for more. */
 export async function writeArchive(path, fill) {
   const pack = tar.pack();
-  const entry = promisify(pack.entry.bind(pack));
+  const add = (name, contents) =>
+    new Promise((resolve, reject) => {
+      pack.entry({ name }, contents, (error) => (error ? reject(error) : resolve())).on('error', reject);
+    });
   // Most of the bytes are photos, which do not shrink. The checksum is what gzip is here for.
   const gzip = createGzip({ level: constants.Z_BEST_SPEED });
   const written = pipeline(pack, gzip, createWriteStream(path, { mode: 0o600, flush: true }));
-  const filled = fill((name, contents) => entry({ name }, contents)).then(
+  const filled = fill(add).then(
     () => pack.finalize(),
     (error) => pack.destroy(error),
   );

@@ -20,6 +20,10 @@ sharp.cache(false);
 // Half of Node's four worker threads, which leaves the rest to read and write files.
 export const inTurn = pLimit(2);
 
+export const THUMBNAIL_EDGE = 480;
+
+export const fit = (image, edge) => image.resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
+
 async function requirePngOrJpeg(bytes, thing) {
   const { ext } = (await fileTypeFromBuffer(bytes).catch(() => undefined)) ?? {};
   if (['jpg', 'png', 'apng'].includes(ext)) return;
@@ -48,7 +52,6 @@ export async function convertImage(bytes, rules, convert) {
   const open = () => sharp(bytes, { failOn: 'error', limitInputPixels: false, autoOrient: true });
   const metadata = await open().metadata().catch(damaged);
   requireFewEnoughPixels(metadata, rules);
-  const fitted = (edge) =>
-    open().flatten({ background: 'white' }).resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
+  const fitted = (edge) => fit(open().flatten({ background: 'white' }), edge);
   return inTurn(() => convert(fitted, metadata)).catch(damaged);
 }

@@ -4,15 +4,23 @@ import { refuse } from '../http/refusals.js';
 
 const MB = 1024 * 1024;
 const FORM_LIMITS = { files: 1, fields: 20, fieldSize: 4096 };
+const TOO_LARGE = 'FST_REQ_FILE_TOO_LARGE';
 const ROOM_FOR_FIELDS = MB / 8;
 
 // An upload is held in memory until it is answered.
 const UPLOADS_AT_ONCE = 16;
 
+/** Fails as soon as the limit is passed; `toBuffer` alone would wait for the rest to arrive. */
+const readFilePart = (part) =>
+  new Promise((resolve, reject) => {
+    part.file.once('limit', () => reject(Object.assign(new Error('Past the limit'), { code: TOO_LARGE })));
+    part.toBuffer().then(resolve, reject);
+  });
+
 async function readParts(request, fileSize) {
   const form = { fields: {} };
   for await (const part of request.parts({ limits: { ...FORM_LIMITS, fileSize } })) {
-    if (part.file) form.bytes = await part.toBuffer();
+    if (part.file) form.bytes = await readFilePart(part);
     else form.fields[part.fieldname] = part.value;
   }
   return form;
@@ -24,7 +32,7 @@ async function readForm(request, { thing, schema, maxBytes }) {
   if (request.headers['content-length'] > maxBytes + ROOM_FOR_FIELDS) throw tooLarge();
 
   const { fields, bytes } = await readParts(request, maxBytes).catch((error) => {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
+    if (error.code === TOO_LARGE) throw tooLarge();
     throw refuse.badInput(
       `The form cannot be read. It must be whole, with one file and at most ${FORM_LIMITS.fields} fields.`,
     );

@@ -1,8 +1,7 @@
 import { LIMITS } from '../../domain/limits.js';
-import { convertImage } from '../files/images.js';
+import { convertImage, THUMBNAIL_EDGE } from '../files/images.js';
 
 const RULES = { thing: 'photo', megapixels: 110 };
-const THUMBNAIL_EDGE = 480;
 const JPEG = { quality: LIMITS.photoQuality * 100 };
 
 /** As the app sends it. Compressing that a second time would only lose detail. */

@@ -15,9 +15,9 @@ async function loadPlan(tx, id) {
 
 export async function addPlan({ files, write }, { bytes, ...fields }) {
   const { bakeOverlay, preparePlan } = await import('./plan-images.js');
-  const { image, ...size } = await preparePlan(bytes);
+  const { image, thumbnail, ...size } = await preparePlan(bytes);
   const overlay = await bakeOverlay(image, fields.opacity);
-  return files.add({ imageKey: png(image), overlayKey: png(overlay) }, (holdFiles) =>
+  return files.add({ imageKey: png(image), overlayKey: png(overlay), thumbnailKey: png(thumbnail) }, (holdFiles) =>
     write(async (tx) => {
       const origin = { projectId: tx.project.id, uploadedBy: tx.member.userId, createdAt: tx.now };
       const plan = { id: newId(), ...fields, ...size, ...origin, ...(await holdFiles(tx)) };
@@ -48,9 +48,9 @@ export async function changePlan({ files, write }, known, { opacity = known.opac
 /** Where it was the active plan, the newest of the rest takes its place. Tickets keep their pins. */
 export const deletePlan = ({ files, write }, id) =>
   write(async (tx) => {
-    const { imageKey, overlayKey } = await loadPlan(tx, id);
+    const { imageKey, overlayKey, thumbnailKey } = await loadPlan(tx, id);
     await deletePlanRecord(tx.db, id);
-    await files.release(tx, [imageKey, overlayKey]);
+    await files.release(tx, [imageKey, overlayKey, thumbnailKey]);
     if (tx.project.activePlanId === id) {
       const next = await newestPlan(tx.db, tx.project.id);
       await updateProject(tx.db, tx.project.id, { activePlanId: next?.id ?? null });

@@ -36,6 +36,10 @@ describe('site plans', () => {
     const sheet = picture(size, box([0, 0], 8192, 1024, { fill: 'white' }), path('M4000 0h2v1024h-2z'));
     const plan = await crew.manager.call(...planRequest(crew, { bytes: await sharp(sheet).png().toBuffer() }));
     expect(plan).toMatchObject({ width: 4096, height: 512 });
+    expect(await sharp(await crew.field.call('GET', plan.thumbnailUrl)).metadata()).toMatchObject({
+      width: 480,
+      height: 60,
+    });
     const strip = { left: 1996, top: 200, width: 9, height: 1 };
     const across = await sharp(await crew.field.call('GET', plan.imageUrl))
       .extract(strip)
@@ -60,7 +64,7 @@ describe('site plans', () => {
       expect(faded.overlayUrl).not.toBe(plan.overlayUrl);
       await expectOpacity(crew.field, faded.overlayUrl, opacity);
     }
-    expect(await storedFiles(own.settings.dataDir)).toHaveLength(2);
+    expect(await storedFiles(own.settings.dataDir)).toHaveLength(3);
   });
 
   it('hand "active" on when deleted, and take their files with them', async () => {

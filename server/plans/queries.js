@@ -3,9 +3,10 @@ import { readPage } from '../database/paging.js';
 const plansOf = (db, projectId) => db.selectFrom('plans').selectAll().where('projectId', '=', projectId);
 
 /** The overlay's address changes with its file, so that no phone shows a kept copy of the old one. */
-export const presentPlan = ({ imageKey, overlayKey, ...plan }) => ({
+export const presentPlan = ({ imageKey, overlayKey, thumbnailKey, ...plan }) => ({
   ...plan,
   imageUrl: `/plans/${plan.id}/image`,
+  thumbnailUrl: `/plans/${plan.id}/thumbnail`,
   overlayUrl: `/plans/${plan.id}/overlay?v=${overlayKey}`,
 });
 

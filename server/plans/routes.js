@@ -10,6 +10,12 @@ import { addPlan, changePlan, deletePlan } from './plans.js';
 import { findPlan, pageOfPlans } from './queries.js';
 import { planShape } from './shapes.js';
 
+const PICTURES = {
+  image: 'A site plan, as an opaque PNG',
+  overlay: 'A site plan, as a PNG with its opacity',
+  thumbnail: "A site plan's thumbnail, as a PNG",
+};
+
 const onPlan = (may) => onRecord('plan', findPlan, may);
 
 // Each of these requests can take seconds of processor time.
@@ -56,15 +62,9 @@ export async function planRoutes(app) {
     (request) => deletePlan(storage(request), request.record.id),
   );
 
-  app.get(
-    '/plans/:id/image',
-    { onRequest: onPlan(), schema: { summary: 'A site plan, as an opaque PNG' } },
-    (request, reply) => sendFile(request, reply, request.record.imageKey),
-  );
-
-  app.get(
-    '/plans/:id/overlay',
-    { onRequest: onPlan(), schema: { summary: 'A site plan, as a PNG with its opacity' } },
-    (request, reply) => sendFile(request, reply, request.record.overlayKey),
-  );
+  for (const [picture, summary] of Object.entries(PICTURES)) {
+    app.get(`/plans/:id/${picture}`, { onRequest: onPlan(), schema: { summary } }, (request, reply) =>
+      sendFile(request, reply, request.record[`${picture}Key`]),
+    );
+  }
 }

@@ -6,6 +6,7 @@ export const planShape = z.object({
   projectId: z.guid(),
   name: z.string(),
   imageUrl: z.string(),
+  thumbnailUrl: z.string(),
   overlayUrl: z.string(),
   width: z.int(),
   height: z.int(),

@@ -30,3 +30,7 @@ export const planRequest = ({ path }, { bytes = PHOTO, ...fields } = {}) => [
 ];
 
 export const storedFiles = (dataDir) => readdir(filesFolder(dataDir));
+
+export const pictureForm = async (fields) => formOf(fields, PHOTO);
+
+export const addProof = (person, ticket) => person.call(...photoRequest(ticket, { kind: 'completion' }));

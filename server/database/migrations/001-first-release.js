@@ -75,6 +75,7 @@ const TABLES = {
     height: integer(required),
     imageKey: text(required),
     overlayKey: text(required),
+    thumbnailKey: text(required),
     uploadedBy: text(person),
     createdAt: text(required),
   },
