@@ -10,7 +10,7 @@ function relevance(text, { matches = [], valueKinds = [], value }) {
     Math.max(
       ...ways.map(([term, worth]) => (terms.has(term) ? worth : 0)),
       ...topics.map((topic) => (terms.has(topicTerm(topic)) ? 0.6 : 0)),
-      parts.filter((part) => terms.has(part)).length / (parts.length || 1),
+      parts.filter(({ ways: [[term] = []] }) => terms.has(term)).length / (parts.length || 1),
     );
   const valueRank = valueKinds.findIndex((kind) => valuesIn(text, kind).length > 0);
   const valueWorth = (valueRank < 0 ? 0 : 1.5 / (valueRank + 1)) + (value && text.includes(value) ? 3 : 0);

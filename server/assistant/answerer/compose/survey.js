@@ -2,7 +2,15 @@ import { isPrivate } from '../../../../domain/roles.js';
 import { isOpen } from '../../../../domain/statuses.js';
 import { emailLines, freshness } from './email-lines.js';
 import { peopleLabel, periodLabel, subjectLabel } from './labels.js';
-import { concernsIn, countOf, mostPressing, needsAttention, numbersOf, ticketLines } from './ticket-lines.js';
+import {
+  concernsIn,
+  countOf,
+  mostPressing,
+  needsAttention,
+  numbersOf,
+  ticketLine,
+  ticketLines,
+} from './ticket-lines.js';
 import { capitalise, isOrAre, paragraphs, plural, section } from './writer.js';
 
 const FEW = 4;
@@ -35,7 +43,7 @@ function openSections(pressing, total, writer) {
   ];
 }
 
-export function surveyNote({ question, tickets, emails, matches }, context) {
+export function surveyNote({ question, tickets, related, emails, matches }, context) {
   const { calendar } = context;
   const [open, accepted] = [tickets.filter(isOpen), inStatus(tickets, 'accepted')];
   const cancelled = open.length + accepted.length === 0 ? inStatus(tickets, 'cancelled').slice(0, FEW) : [];
@@ -50,6 +58,10 @@ export function surveyNote({ question, tickets, emails, matches }, context) {
     paragraphs(
       `**${capitalise(label)}: ${onlyEmails ? 'there are no tickets, but the emails have news' : lead}.**${rest}`,
       openSections(pressing, open.length, writer),
+      section(
+        'May be related',
+        related.slice(0, writer.room.emails).map((ticket) => ticketLine(ticket, writer)),
+      ),
       section('From the emails', emailLines(emails, { matches }, writer)),
       open.length + accepted.length <= FEW
         ? section('Accepted', ticketLines(accepted, writer))

@@ -3,14 +3,16 @@ import { likeness, recordsLike, SAME_MATTER } from './likeness.js';
 import { rank } from './ranking.js';
 import { lastWord } from './revisions.js';
 
-const ENOUGH = 0.5;
-const ENOUGH_WITH_TWO_TERMS = 0.4;
+const ENOUGH = 0.42;
+const ENOUGH_WITH_A_THING_MISSING = 0.58;
 const ENOUGH_WITH_TRADE_PHRASE = 0.36;
 const MOST_SOURCES = 3;
 
-function isAnswer({ coverage, firmTerms }) {
+function isAnswer({ coverage, firmTerms, lacksThing }) {
   if (firmTerms.some((term) => term.isDistinctive)) return coverage >= ENOUGH_WITH_TRADE_PHRASE;
-  return firmTerms.length > 0 && coverage >= (firmTerms.length > 1 ? ENOUGH_WITH_TWO_TERMS : ENOUGH);
+  if (firmTerms.length > 1) return coverage >= ENOUGH;
+  // One word in common is chance, when the question names another thing that the record lacks.
+  return firmTerms.length === 1 && coverage >= (lacksThing ? ENOUGH_WITH_A_THING_MISSING : ENOUGH);
 }
 
 /** Sources as { record, change }, the one to lead with first. None when no record covers enough of the subject. */

@@ -2,6 +2,7 @@
 import { assigneeTerm } from '../records/project.js';
 import { bestMatches } from './best-match.js';
 import { asksFor, ticketTest } from './conditions.js';
+import { fringeOf } from './fringe.js';
 import { matchPeople, matchTerm, recordsAboutAll } from './matching.js';
 import { firstBy, pairsKept } from './ranking.js';
 import { survey } from './survey.js';
@@ -70,7 +71,7 @@ function withoutSubject(question, context) {
   const isTheirs = ([record]) =>
     !isTicket(record) || personIds.some((id) => project.weightIn(record, assigneeTerm(id)));
   const records = new Map([...matchPeople(personIds, project).fits].filter(isTheirs));
-  return { kind: 'survey', ...survey(records, { project }) };
+  return { kind: 'survey', ...survey(records, project) };
 }
 
 /** Whether status words filter tickets ("urgent drainage tickets") or only colour a question ("is the leak fixed?"). */
@@ -82,7 +83,14 @@ function wantsList(question, matches) {
     !question.asksWhich &&
     !wantsCount &&
     ['done', 'completed', 'accepted', 'started'].some((name) => asksFor(question, name));
-  if (isSoft || (asksFact && !wantsCount)) return null;
+  // "What's left on the ponds?" is best answered with the whole picture, emails included.
+  const asksWhatIsLeft = !wantsCount && !question.personIds.length && conditions.every(({ name }) => name === 'open');
+  if (
+    isSoft ||
+    (asksWhatIsLeft && matches.every(({ term }) => term.isVague || term.topics.length > 0)) ||
+    (asksFact && !wantsCount)
+  )
+    return null;
   if (matches.every((match) => match.term.isVague || isBroad(match))) return 'surely';
   return question.asksWhich ? 'if any' : null;
 }
@@ -106,7 +114,9 @@ function withSubject(question, context) {
     const theirs = [...records].filter(
       ([record]) => people.every(({ fits }) => fits.has(record)) && isDuring(record.at),
     );
-    const finding = survey(new Map(theirs), { isTopic: isTopic && !question.period && !people.length, project });
+    const members = new Map(theirs);
+    const hasFringe = isTopic && !question.period && people.length === 0;
+    const finding = survey(members, project, hasFringe ? fringeOf(members, telling, project) : []);
     const size = finding.tickets.length + finding.emails.length;
     if (size > (telling.every(isBroad) ? 0 : 2)) return { kind: 'survey', matches, ...finding };
   }
@@ -115,9 +125,15 @@ function withSubject(question, context) {
   return sources.length ? { kind: 'answer', matches, sources } : { kind: 'nothing' };
 }
 
+/** In "urgent tickets lingering past due", a stray verb is a turn of phrase and no subject. */
+function withoutTurnsOfPhrase(question) {
+  if (!question.namesTickets || (question.conditions.length === 0 && !question.wantsCount)) return question;
+  return { ...question, terms: question.terms.filter((term) => term.isThing || term.isEveryday) };
+}
+
 export function find(asked, context) {
   const { project } = context;
-  const question = withWorkers(asked, project);
+  const question = withWorkers(withoutTurnsOfPhrase(asked), project);
   if (question.numbers.length > 0) {
     const matches = [...question.terms, ...question.hints].map((term) => matchTerm(term, project));
     return { question, kind: 'tickets', matches, tickets: question.numbers.map((n) => project.ticketNumbered(n)) };

@@ -20,28 +20,27 @@ function addWays(fits, ways, project) {
 }
 
 /** The words of a phrase, together or apart. */
-function addParts(fits, { parts, stems }, project) {
+function addParts(fits, { parts = [], stems }, project) {
   const shares = new Map();
   for (const part of parts) {
-    for (const shelf of project.shelves) {
-      for (const [record, weight] of shelf.holding(part))
-        shares.set(record, (shares.get(record) ?? 0) + weight / parts.length);
+    for (const [record, fit] of matchTerm({ topics: [], trades: [], ...part }, project).fits) {
+      shares.set(record, (shares.get(record) ?? 0) + fit / parts.length);
     }
   }
-  const phrase = ` ${stems.join(' ')} `;
+  const phrase = ` ${stems?.join(' ')} `;
   for (const [record, share] of shares) {
     raise(fits, record, share * (share < FIRM ? 0.6 : record.stems.includes(phrase) ? 1 : 0.8));
   }
 }
 
-/** `fits` maps records to how well they fit the term. For a topic, `members` are those that belong to it. */
+/** `fits` maps records to how well they fit the term. For a topic, `strengths` says how far each is in it. */
 export function matchTerm(term, project) {
-  const [fits, members] = [new Map(), new Map()];
+  const [fits, strengths] = [new Map(), new Map()];
   addWays(fits, term.ways, project);
   addParts(fits, term, project);
   for (const topic of term.topics) {
     for (const [record, strength] of topicStrengths(topic, project)) {
-      if (strength >= BELONGS) raise(members, record, strength);
+      raise(strengths, record, strength);
       raise(fits, record, strength >= BELONGS ? IN_TOPIC : strength * 0.6);
     }
   }
@@ -54,7 +53,7 @@ export function matchTerm(term, project) {
       project,
     );
   const rarity = Math.log((project.size + 10) / Math.max(1, firmCount)) / Math.log(project.size + 10);
-  return { term, fits, members, firmCount, weight: term.importance * (0.35 + 0.65 * rarity) };
+  return { term, fits, strengths, firmCount, weight: term.importance * (0.35 + 0.65 * rarity) };
 }
 
 /** A contractor's tickets, and the records that they wrote or that name them. */
@@ -73,13 +72,15 @@ export function matchPeople(personIds, project) {
       project,
     );
   }
-  return { term: { stems: [], topics: [] }, fits, members: new Map(), firmCount: fits.size, weight: 0.6 };
+  return { term: { stems: [], topics: [] }, fits, firmCount: fits.size, weight: 0.6 };
 }
 
 /** The records that are about a term. A topic takes its members, and not what only mentions it in passing. */
-function recordsAbout({ term, fits, members }) {
-  if (term.topics.length > 0) return members;
-  return new Map([...fits].filter(([, fit]) => fit >= FIRM));
+function recordsAbout({ term, fits, strengths }) {
+  const [measures, least] = term.topics.length > 0 ? [strengths, BELONGS] : [fits, FIRM];
+  const records = new Map();
+  for (const [record, measure] of measures) if (measure >= least) records.set(record, measure);
+  return records;
 }
 
 /** Record → strength, for records about every term; "curbs and sidewalks" takes either. */

@@ -2,6 +2,7 @@ import { valuesIn } from '../language/values.js';
 import { FIRM } from './matching.js';
 
 const SHORTLIST = 24;
+const NEAR = 0.28;
 
 /** The first few of a long list in order, without sorting all of it. */
 export function firstBy(items, compare, count) {
@@ -56,7 +57,8 @@ export function rank(matches, hintMatches, { valueKinds, namesEmails }) {
       const firmTerms = matches
         .filter(({ term, fits }) => !term.isVague && fits.get(record) >= FIRM - 0.05)
         .map(({ term }) => term);
-      return { record, coverage, firmTerms, score: coverage * (1 + bonus) * standing(record) };
+      const lacksThing = matches.some(({ term, fits }) => term.isThing && (fits.get(record) ?? 0) < NEAR);
+      return { record, coverage, firmTerms, lacksThing, score: coverage * (1 + bonus) * standing(record) };
     })
     .sort((a, b) => b.score - a.score || b.record.at - a.record.at);
 }

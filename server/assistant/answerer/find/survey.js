@@ -1,24 +1,12 @@
 // A question about a topic, a place or a contractor: all of its tickets, and the last word from the emails.
 import { isPrivate } from '../../../../domain/roles.js';
-import { isOpen } from '../../../../domain/statuses.js';
-import { recordsLike } from './likeness.js';
 import { firstBy } from './ranking.js';
 import { lastWord } from './revisions.js';
 
 const MOST_EMAILS = 7;
-const MOST_TRACED = 10;
-const PLAINLY_SAME_MATTER = 0.27;
-
-/** A ticket and an email may speak of one problem, though only one of them names its topic. */
-const sameMatter = (records, shelf, project) =>
-  records
-    .slice(0, MOST_TRACED)
-    .flatMap((record) => recordsLike(record, shelf, project).slice(0, 2))
-    .filter(({ likeness }) => likeness >= PLAINLY_SAME_MATTER)
-    .map(({ record }) => record);
 
 /** Each matter once, by its latest email, newest first, as { record, change }. */
-export function latestEmails(emails, project) {
+function latestEmails(emails, project) {
   const sources = new Map();
   const covered = new Set();
   for (const candidate of emails) {
@@ -33,7 +21,7 @@ export function latestEmails(emails, project) {
 }
 
 /** `strengths` maps the records on the subject to how squarely they are on it. */
-export function survey(strengths, { isTopic, project }) {
+export function survey(strengths, project, fringe = []) {
   const [tickets, emails] = [[], []];
   for (const record of strengths.keys()) {
     if (record.type === 'email') emails.push(record);
@@ -43,8 +31,6 @@ export function survey(strengths, { isTopic, project }) {
   const byRelevance = (a, b) => squareness(b) - squareness(a) || b.at - a.at;
   const correspondence = emails.filter((email) => !email.isBulk);
   const chosen = firstBy(correspondence, byRelevance, 2 * MOST_EMAILS);
-  const traced = isTopic ? sameMatter(tickets.filter(isOpen), project.emails, project) : [];
-  const discussed = isTopic ? sameMatter(chosen, project.tickets, project) : [];
-  tickets.push(...new Set(discussed.filter((ticket) => isOpen(ticket) && !strengths.has(ticket))));
-  return { tickets, emails: latestEmails([...chosen, ...traced], project), emailCount: correspondence.length };
+  const [fringeEmails, related] = ['email', 'ticket'].map((type) => fringe.filter((record) => record.type === type));
+  return { tickets, related, emails: latestEmails([...chosen, ...fringeEmails], project) };
 }

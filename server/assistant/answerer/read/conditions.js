@@ -115,12 +115,13 @@ export function takeConditions(remainder) {
   const whole = remainder.text;
   const found = [];
   for (const { name, pattern } of CUES) {
-    const match = remainder.text.match(pattern);
-    if (!match || startsTradePhrase(whole, match)) continue;
-    const before = remainder.text.slice(0, match.index);
-    const isAlternative = /\bor (?:are |is )?$/i.test(before);
-    found.push({ name, words: match[0], isNegated: NEGATION.test(before), isAlternative, at: match.index });
-    remainder.cut(match.index, match[0].length);
+    for (const match of remainder.text.matchAll(new RegExp(pattern, 'gi'))) {
+      if (startsTradePhrase(whole, match)) continue;
+      const before = remainder.text.slice(0, match.index);
+      const isAlternative = /\bor (?:are |is )?$/i.test(before);
+      found.push({ name, words: match[0], isNegated: NEGATION.test(before), isAlternative, at: match.index });
+      remainder.cut(match.index, match[0].length);
+    }
   }
   return found.sort((a, b) => a.at - b.at);
 }

@@ -5,6 +5,9 @@ import { TRADE_PHRASES } from '../vocabulary/index.js';
 const FIRM_WORDS =
   /^(inc|llc|ltd|co|corp|company|group|bros|brothers|sons|services?|systems?|solutions|construction|contractors?|contracting|builders|partners|industries|industrial|commercial|works|specialties)$/;
 
+const ROLE_WORDS =
+  /^(assistant|asst|senior|resident|quality|qa|qc|owners?|lead|chief|county|city|state|district|facilities|construction|superintendent)$/;
+
 const isTradeName = (token) => TRADE_PHRASES.matchAt([token], 0)?.meanings.some(({ isName }) => isName);
 
 /** The longest run of the name's words in the question, as { start, end, from }. */
@@ -47,16 +50,15 @@ function mentionOf(person, tokens, project) {
   const isWhole = said.length === name.length;
   const isOwnWord = (token, index) =>
     !isFiller(token) &&
+    !isVague(token) &&
     !FIRM_WORDS.test(token.word) &&
     !isTradeName(token) &&
     token.word.length > 1 &&
     (run.from + index === 0 || !(isFamiliar(token.word) || TRADE_PHRASES.matchAt([token], 0)));
-  // Staff often go by their role, and "the site" or "the field" is not the site super or the field engineer.
-  const isStaffRole =
-    person.role !== 'contractor' &&
-    isFamiliar(name[0].word) &&
-    /^(site|field|project|general|assistant|safety|quality|owner|lead|area)$/.test(name[0].word);
-  if (!isWhole && (isStaffRole || !said.some(isOwnWord))) return null;
+  const isFirmsOpening = person.role === 'contractor' && run.from === 0 && said.length > 1;
+  // Staff may go by their role, and "the owner" or "quality" is seldom a way to name them.
+  const isRoleWord = person.role !== 'contractor' && ROLE_WORDS.test(said[0].word);
+  if (!isWhole && !isFirmsOpening && (isRoleWord || !said.some(isOwnWord))) return null;
   if (said.length === 1 && (isFiller(said[0]) || isPartOfOtherName(tokens, run, project))) return null;
   return { person, ...run };
 }

@@ -6,7 +6,7 @@ import { isFiller, isNumber, isVague, stem, tokenize } from '../language/words.j
 import { EVERYDAY_PHRASES, KINDS_OF, TRADE_PHRASES } from '../vocabulary/index.js';
 
 const MOST_TERMS = 14;
-const WORTH = { trade: 0.92, looseTrade: 0.8, everyday: 0.8, kind: 0.76, synonym: 0.6, neighbour: 0.42 };
+const WORTH = { trade: 0.92, looseTrade: 0.8, everyday: 0.8, kind: 0.76, sort: 0.62, synonym: 0.6, neighbour: 0.42 };
 const CREW = /^(contractors?|subs?|subcontractors?|crews?|guys?|company|outfit|people|folks|vendor|installers?)$/;
 
 const senses = (phrase, worth) => phrase?.meanings.map(({ sense }) => [sense, worth]) ?? [];
@@ -18,11 +18,12 @@ function wordTerm(token) {
   const ways = [[token.stem, 1], ...senses(everyday, WORTH.everyday), ...kinds];
   if (isNumber(token.word)) return { ways, importance: 0.7 };
   if (isVague(token)) return { ways, importance: 0.3, isVague: true };
-  const { isThing, synonyms, neighbours } = lookUp(token.word);
+  const { isThing, synonyms, sorts, neighbours } = lookUp(token.word);
   ways.push(...synonyms.map((word) => [stem(word), WORTH.synonym]));
+  ways.push(...sorts.map((word) => [stem(word), WORTH.sort]));
   ways.push(...neighbours.map((word) => [stem(word), WORTH.neighbour]));
   const plainness = isVeryCommon(token.word) ? 0.85 : 1;
-  return { ways, isThing, importance: (isThing ? 1 : 0.7) * plainness };
+  return { ways, isThing, isEveryday: Boolean(everyday), importance: (isThing ? 1 : 0.7) * plainness };
 }
 
 function tradeTerm(tokens, { meanings }) {
@@ -93,8 +94,7 @@ export function readSubject(text, project) {
         ...term,
         words: own.map(({ raw, gap }, index) => (index ? gap : '') + raw).join(''),
         stems: own.map((token) => token.stem),
-        parts:
-          own.length > 1 && !term.isReference ? own.filter((token) => !isFiller(token)).map((token) => token.stem) : [],
+        parts: own.length > 1 && !term.isReference ? own.flatMap((token) => termAt([token], 0, []) ?? []) : [],
         isWorker: term.isWorker || (term.topics?.length > 0 && CREW.test(tokens[end]?.word ?? '')),
         isAlternative: between.some(({ word }) => /^(and|or)$/.test(word)) || /[,&/]/.test(own[0].gap),
         followsDirectly: terms.length > 0 && between.length === 0 && own[0].gap === ' ',

@@ -7,7 +7,7 @@ const ROLES = {
   title: { match: 1, topic: 1 },
   body: { match: 0.92, topic: 0.5 },
   note: { match: 0.88, topic: 0.28 },
-  sender: { match: 0.9, topic: 0.5 },
+  sender: { match: 0.9, topic: 0.65 },
 };
 const WEAK_CUE = 0.4;
 const WIDE_RANGE = 25;
@@ -17,19 +17,25 @@ const LOCATIVE = /^(at|in|near|by|behind|under|above|outside|along|beside|next|b
 export const topicTerm = (topic) => `#${topic}`;
 
 /** In "cracked tile at the elevator", the elevator is only where it is. */
-const isSetting = (tokens, { start }, first) =>
-  start > first.start &&
-  tokens.slice(Math.max(first.end, start - 3), start).some(({ word }) => LOCATIVE.test(word)) &&
-  !startsClause(tokens[start]);
+function isSetting(tokens, { start }, first) {
+  const before = tokens.slice(Math.max(first.end, start - 3), start);
+  const joint =
+    before.findLast((token) => isFiller(token) && !/^(the|a)$/.test(token.word)) ??
+    before.find(({ word }) => LOCATIVE.test(word));
+  return LOCATIVE.test(joint?.word ?? '') && !startsClause(tokens[start]);
+}
 
-function addEvidence(evidence, tokens, phrases, weight) {
+function addEvidence(evidence, { tokens, phrases, references }, weight) {
   for (const phrase of phrases) {
     const placed = weight * (isSetting(tokens, phrase, phrases[0]) ? SETTING : 1);
+    // A doubtful word with a tag after it, as in "inlet 14", is the thing itself.
+    const isTagged = references.some(({ start, isPlace }) => start === phrase.start && !isPlace);
+    const doubt = isTagged && phrase.meanings.length === 1 ? 0.9 : WEAK_CUE;
     const cue = tokens[phrase.start].stem + tokens[phrase.end - 1].stem;
     for (const { topic, isWeak } of phrase.meanings) {
       for (const broader of lineageOf(topic)) {
         const cues = evidence.get(broader) ?? evidence.set(broader, new Map()).get(broader);
-        cues.set(cue, Math.max(cues.get(cue) ?? 0, placed * (isWeak ? WEAK_CUE : 1)));
+        cues.set(cue, Math.max(cues.get(cue) ?? 0, placed * (isWeak ? doubt : 1)));
       }
     }
   }
@@ -62,12 +68,13 @@ export function analyse(parts) {
         else add(meaning.sense, match);
       }
     }
-    for (const reference of findReferences(tokens, phrases)) {
+    const references = findReferences(tokens, phrases);
+    for (const reference of references) {
       // "Lots 1-60" says little about any one lot.
       for (const term of referenceTerms(reference)) add(term, reference.ids.length > WIDE_RANGE ? match * 0.65 : match);
       for (const term of impliedLevels(reference)) add(term, match * 0.9);
     }
-    addEvidence(evidence, tokens, phrases, topic);
+    addEvidence(evidence, { tokens, phrases, references }, topic);
     stems.push(tokens.map((token) => token.stem).join(' '));
   }
   const topics = topicStrengths(evidence);

@@ -10,6 +10,7 @@ const SMALL_PRINT = new RegExp(
     '^(sent from (my|outlook)|get outlook|confidential(ity)?\\b.{0,12}:|disclaimer\\b|caution: (this|external))',
     'intended (only|solely|recipient)|received (it|this\\b.{0,20}) in error|(privileged|proprietary) (and|or) confidential',
     '(is|are|be|contain) (confidential|privileged)|public records? (law|act|request)|consider the environment',
+    'subject to (public )?disclosure|shall not be reproduced|811 before|call before you dig|for the (sole )?use of the',
     'unsubscribe|do not reply|not monitored|cannot be bound|this (opinion|report|message) is (limited|not)',
   ].join('|'),
   'i',
@@ -20,10 +21,12 @@ const CONTACT = /\||@|www\.|\d{3}[-. ]\d{4}\b/;
 const isNameLine = (line) => line.length < 60 && !/[.?!:$]|\d|^[-*•]/.test(line) && /^\p{Lu}/u.test(line);
 const isTitleCase = (line) => !/(^|\s)\p{Ll}{4}/u.test(line);
 
-function isSignature([first, ...rest], senderName) {
+function isSignature([first, ...rest], senderName, isLast) {
   if (first.length < 70 && senderName.length > 3 && first.toLowerCase().replace(/\.$/, '') === senderName) return true;
   const isCard = (line) => (isNameLine(line) && isTitleCase(line)) || (line.length < 90 && CONTACT.test(line));
-  return isNameLine(first) && isTitleCase(first) && rest.slice(0, 1).every(isCard);
+  return (
+    isNameLine(first) && isTitleCase(first) && (rest.slice(0, 1).every(isCard) || (isLast && !/\d/.test(rest.join())))
+  );
 }
 
 /** The messages in a body, as paragraphs of lines: the sender's own, then any that it forwards. */
@@ -44,11 +47,12 @@ function splitMessages(body, isForward) {
 
 function ownWords(paragraphs, senderName) {
   const kept = [];
-  for (const paragraph of paragraphs.filter((lines) => lines.length)) {
+  const written = paragraphs.filter((lines) => lines.length);
+  for (const paragraph of written) {
     const lines = paragraph.map((line) => line.trim());
     const hasSpoken = kept.length > 0;
     const isLabelled = lines.some((line) => /^[-*•]|\$/.test(line));
-    if (hasSpoken && !isLabelled && isSignature(lines, senderName)) continue;
+    if (hasSpoken && !isLabelled && isSignature(lines, senderName, paragraph === written.at(-1))) continue;
     const stop = lines.findIndex((line) => SIGN_OFF.test(line) || SMALL_PRINT.test(line));
     const said = paragraph.slice(GREETING.test(lines[0]) ? 1 : 0, stop < 0 ? undefined : stop);
     if (said.length) kept.push(said.join('\n').trim());

@@ -1,0 +1,37 @@
+// Records at the edge of a topic: they show faint signs of it, or speak of the same problem as one that belongs.
+import { isOpen } from '../../../../domain/statuses.js';
+import { recordsLike } from './likeness.js';
+import { firstBy } from './ranking.js';
+
+const MOST_TRACED = 12;
+const LIKENESS_WORTH = 2.3;
+const ENOUGH = 0.6;
+const SHARE_OF_ANSWER = 0.4;
+const MOST = 4;
+
+const isLive = (record) => (record.type === 'ticket' ? isOpen(record) : !record.isBulk);
+
+/** The likeliest of them, few enough that they never crowd out the topic's own records. */
+export function fringeOf(members, matches, project) {
+  const likenesses = new Map();
+  for (const member of firstBy(members.keys(), (a, b) => isLive(b) - isLive(a) || b.at - a.at, MOST_TRACED)) {
+    for (const { record, likeness } of project.shelves.flatMap((shelf) => recordsLike(member, shelf, project))) {
+      likenesses.set(record, Math.max(likeness, likenesses.get(record) ?? 0));
+    }
+  }
+  const isEither = matches.some(({ term }) => term.isAlternative);
+  const scoreOf = (record) => {
+    const signs = matches.map(({ strengths }) => Math.min(1, strengths.get(record) ?? 0));
+    const sign = isEither ? Math.max(...signs) : signs.reduce((a, b) => a + b) / signs.length;
+    return sign + LIKENESS_WORTH * (likenesses.get(record) ?? 0);
+  };
+  const scores = new Map();
+  for (const candidates of [likenesses, ...matches.map(({ strengths }) => strengths)]) {
+    for (const record of candidates.keys()) {
+      const score = !members.has(record) && isLive(record) && scoreOf(record);
+      if (score >= ENOUGH) scores.set(record, score);
+    }
+  }
+  const room = Math.min(MOST, Math.round(SHARE_OF_ANSWER * members.size + 0.1));
+  return room ? firstBy(scores.keys(), (a, b) => scores.get(b) - scores.get(a), room) : [];
+}
