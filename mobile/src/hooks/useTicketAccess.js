@@ -14,7 +14,7 @@ const stepsOf = (ticket, member) => ({
   canSendElsewhere: canSendToSomeoneElse(ticket, member),
 });
 
-/** A ticket as this person has it: `access` is { ticket, project, member, steps }, or null while `query` loads. */
+/** A ticket as this person has it: `access` is { ticket, project, member, steps, hasDetails }, or null while `query` loads. */
 export function useTicketAccess(ticketId) {
   const ticketQuery = useTicket(ticketId);
   const ticket = ticketQuery.data;
@@ -29,6 +29,7 @@ export function useTicketAccess(ticketId) {
       ticket,
       project,
       member,
+      hasDetails: ticketQuery.hasDetails,
       steps: project.archived ? READ_ONLY : stepsOf(ticket, member),
     };
   return { isGone, access, query: ticket ? projectQuery : ticketQuery };

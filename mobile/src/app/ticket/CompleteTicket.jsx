@@ -20,12 +20,13 @@ import { ReopenReason } from '@/components/ticket/Situation';
 import WithTicket from '@/components/ticket/WithTicket';
 import { useKeptCompletion } from '@/hooks/useKeptCompletion';
 import { useNameOf } from '@/hooks/usePeople';
+import { usePosition } from '@/hooks/usePosition';
 import { useTicketWrites } from '@/hooks/useTicketWrites';
 import { issuePhotosOf, proofOf } from '@/utils/ticketHistory';
 
 const SCHEMA = moveNoteInput('complete').loose();
 
-function Fields({ ticket, project, member }) {
+function Fields({ ticket, project, member, save }) {
   const { values, setFieldValue, isSubmitting } = useFormikContext();
   const nameOf = useNameOf(project.id);
   const [isPreparing, setIsPreparing] = useState(false);
@@ -33,6 +34,12 @@ function Fields({ ticket, project, member }) {
   const earlier = proofOf(ticket).filter(({ id }) => !values.photos.some((photo) => photo.id === id));
   const missing = missingInput('complete', { hasProof: values.photos.length + earlier.length > 0 });
   const obstacle = project.archived ? 'This project is archived.' : refuseMove(ticket, member, 'complete')?.message;
+
+  function changePhotos(photos) {
+    setFieldValue('photos', photos);
+    // A photo may finish resizing after the screen has closed.
+    save({ ...values, photos });
+  }
 
   return (
     <Screen
@@ -75,7 +82,7 @@ function Fields({ ticket, project, member }) {
           before={before}
           max={LIMITS.completionPhotos}
           photos={values.photos}
-          onChange={(photos) => setFieldValue('photos', photos)}
+          onChange={changePhotos}
           onBusyChange={setIsPreparing}
         />
       </Labelled>
@@ -89,6 +96,8 @@ function Completion(access) {
   const navigation = useNavigation();
   const { move } = useTicketWrites();
   const kept = useKeptCompletion(ticket);
+  // The GPS needs some seconds, so it starts before the camera opens.
+  usePosition();
   if (!kept.ready) return <Screen white title={`Complete ${ticketLabel(ticket)}`} subtitle={ticket.title} />;
 
   async function submit({ photos, note }) {
@@ -101,7 +110,7 @@ function Completion(access) {
     <Form schema={SCHEMA} initialValues={kept.values} onSubmit={submit}>
       <>
         <KeepTyping save={kept.save} />
-        <Fields {...access} />
+        <Fields {...access} save={kept.save} />
       </>
     </Form>
   );

@@ -1,11 +1,13 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import Car from 'lucide-react-native/icons/car';
-import { useMemo } from 'react';
+import Scan from 'lucide-react-native/icons/scan';
+import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { isAssignee } from '@domain/roles';
 import { ticketLabel } from '@domain/ticket-label';
 import Button from '@/components/controls/Button';
 import Screen from '@/components/controls/Screen';
+import MapButton from '@/components/map/MapButton';
 import PlanMap from '@/components/map/PlanMap';
 import Guidance from '@/components/navigate/Guidance';
 import PhotoTile from '@/components/photo/PhotoTile';
@@ -23,9 +25,16 @@ function WayToPin({ ticket, member, steps }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const location = useWayToPin(ticket);
   const { way, position } = location;
+  const map = useRef(null);
+  const [isPanned, setIsPanned] = useState(false);
   const pins = useMemo(() => [ticket], [ticket]);
   const [before] = issuePhotosOf(ticket);
   const next = isAssignee(ticket, member) && steps.next;
+
+  function recentre() {
+    map.current.showFocus();
+    setIsPanned(false);
+  }
 
   const drive = () => openDrivingDirections(ticket).catch(() => showError('This phone has no maps app to open.'));
 
@@ -44,13 +53,20 @@ function WayToPin({ ticket, member, steps }) {
       <Guidance {...location} />
       <View className="flex-1">
         <PlanMap
+          ref={map}
           interactive
           projectId={ticket.projectId}
           planId={ticket.planId}
           tickets={pins}
           position={position}
           focus={way?.distance <= ON_SITE_M ? [ticket, position] : pins}
+          onGesture={() => setIsPanned(true)}
         />
+        {isPanned && (
+          <View className="absolute bottom-3 right-3 z-[1000]">
+            <MapButton icon={Scan} text="Back to the pin" onPress={recentre} />
+          </View>
+        )}
         {before && (
           <View className="absolute right-3 top-3 z-[1000] rounded-2xl border-2 border-white">
             <PhotoTile ticket={ticket} photo={before} label="What to look for" className="h-16 w-16" />

@@ -41,7 +41,7 @@ function Detail(access) {
       footer={footer}
     >
       {refusal && <RefusalNotice {...about} refusal={refusal} />}
-      <Situation {...about} project={project} member={member} />
+      <Situation {...access} nameOf={nameOf} />
       <UnsubmittedProof ticket={ticket} />
       <Summary {...about} />
       <Particulars {...about} />

@@ -3,22 +3,16 @@ import { issuePhotosOf, proofOf } from '@/utils/ticketHistory';
 import PhotoFacts from './PhotoFacts';
 import PhotoTile from './PhotoTile';
 
-function Side({ ticket, name, photos }) {
+function Cell({ ticket, name, photo, number }) {
   return (
-    <View className="flex-1 gap-2">
-      <Text className="text-base font-semibold text-ink">{name}</Text>
-      {photos.map((photo, index) => (
-        <View key={photo.id} className="gap-1">
-          <PhotoTile
-            ticket={ticket}
-            photo={photo}
-            label={`${name} photo ${index + 1}`}
-            className={index === 0 ? 'aspect-square' : 'aspect-[3/2]'}
-          />
+    <View className="w-[48.5%] gap-1">
+      <Text className="text-base font-semibold text-ink">{number > 1 ? `${name} ${number}` : name}</Text>
+      {photo ? (
+        <>
+          <PhotoTile ticket={ticket} photo={photo} label={`${name} photo ${number}`} className="aspect-square" />
           <PhotoFacts photo={photo} ticket={ticket} />
-        </View>
-      ))}
-      {photos.length === 0 && (
+        </>
+      ) : (
         <View className="aspect-square items-center justify-center rounded-xl bg-page p-3">
           <Text className="text-center text-sm text-muted">
             {ticket.photoCount > ticket.photos.length ? 'Not loaded yet' : 'No photo'}
@@ -29,12 +23,16 @@ function Side({ ticket, name, photos }) {
   );
 }
 
-/** The problem beside this round's proof. Every photo is there, so that no doubtful one hides behind another. */
+/** The problem beside this round's proof. The other photos follow, so that no doubtful one hides behind the first. */
 export default function BeforeAndAfter({ ticket }) {
+  const cellsOf = (name, [first, ...rest]) =>
+    [first, ...rest].map((photo, index) => (
+      <Cell key={`${name}${index}`} ticket={ticket} name={name} photo={photo} number={index + 1} />
+    ));
+  const [before, ...moreBefore] = cellsOf('Before', issuePhotosOf(ticket));
   return (
-    <View className="flex-row gap-3">
-      <Side ticket={ticket} name="Before" photos={issuePhotosOf(ticket)} />
-      <Side ticket={ticket} name="After" photos={proofOf(ticket)} />
+    <View className="flex-row flex-wrap justify-between gap-y-3">
+      {[before, ...cellsOf('After', proofOf(ticket)), ...moreBefore]}
     </View>
   );
 }

@@ -5,13 +5,13 @@ import { useImageUri } from '@/hooks/useImageUri';
 import { colors } from '@/styles/colors';
 
 /**
- * A stored or a queued photo, in a box that `className` or `style` sizes. It is a cropped thumbnail unless `whole`,
- * which shows all of it at full size, and the thumbnail until that arrives.
+ * A stored or a queued photo, in a box that `className` or `style` sizes. It is cropped to the box unless `whole`.
+ * The thumbnail is shown, and with `sharp` the full-size photo takes its place on arriving.
  */
-export default function Photo({ photo, label = '', whole, className = '', style }) {
+export default function Photo({ photo, label = '', whole, sharp = whole, className = '', style }) {
   const { file, url, thumbnailUrl } = photo;
   const small = useImageUri(file ? { file } : { url: thumbnailUrl });
-  const large = useImageUri({ url: whole && !file ? url : null });
+  const large = useImageUri({ url: sharp && !file ? url : null });
   const uri = large ?? small;
   return (
     <View

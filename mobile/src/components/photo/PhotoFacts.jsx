@@ -19,13 +19,15 @@ export default function PhotoFacts({ photo, ticket, onDark }) {
   const text = `text-sm ${onDark ? 'text-muted-on-ink' : 'text-muted'}`;
   return (
     <View>
-      <Text className={text}>{photo.takenAt ? `Taken ${formatMoment(photo.takenAt)}` : 'Time not recorded'}</Text>
+      <Text className={text}>{photo.takenAt ? formatMoment(photo.takenAt) : 'Time not recorded'}</Text>
       <Text className={text}>
         {distance === null ? 'Place not recorded' : `${formatDistance(distance)} from the pin`}
       </Text>
       {doubts.length > 0 && (
         <View className="mt-1 flex-row items-center gap-1.5 self-start rounded-lg bg-warning-pale px-2 py-1">
-          <TriangleAlert size={16} color={colors.warning} />
+          <View>
+            <TriangleAlert size={16} color={colors.warning} />
+          </View>
           <Text className="shrink text-sm font-semibold text-warning">Taken {doubts.join(', and ')}</Text>
         </View>
       )}

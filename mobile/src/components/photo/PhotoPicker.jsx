@@ -1,11 +1,9 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Trash from 'lucide-react-native/icons/trash';
 import { ActivityIndicator, Text, View } from 'react-native';
 import Button from '@/components/controls/Button';
-import IconButton from '@/components/controls/IconButton';
 import Notice from '@/components/controls/Notice';
+import TextButton from '@/components/controls/TextButton';
 import { usePhotoPicking } from '@/hooks/usePhotoPicking';
 import { colors } from '@/styles/colors';
 import { counted } from '@/utils/counted';
@@ -28,17 +26,19 @@ export default function PhotoPicker({ photos, onChange, max, before, required, o
           {photos.map((photo, index) => (
             <View key={photo.id} className={TILE}>
               <Photo photo={photo} label={`Photo ${index + 1}`} className="aspect-[4/3] w-full" />
-              <View className="flex-row justify-around">
-                <IconButton
-                  icon={RefreshCw}
-                  label={`Retake photo ${index + 1}`}
+              <View className="flex-row">
+                <TextButton
+                  className="grow"
+                  label="Retake"
+                  aria-label={`Retake photo ${index + 1}`}
                   disabled={isBusy}
                   onPress={() => picking.openCamera(photo)}
                 />
-                <IconButton
-                  icon={Trash}
-                  color={colors.danger}
-                  label={`Remove photo ${index + 1}`}
+                <TextButton
+                  className="grow"
+                  danger
+                  label="Remove"
+                  aria-label={`Remove photo ${index + 1}`}
                   disabled={isBusy}
                   onPress={() => picking.remove(photo)}
                 />

@@ -17,6 +17,7 @@ jest.mock('expo-camera', () => ({
     return null;
   },
 }));
+jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ bytes: async () => new Uint8Array() })) }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('@/hooks/useImageUri', () => ({ useImageUri: () => null }));

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import PhotoTile from './PhotoTile';
 
-/** `name` starts each photo's accessible name: "Before photo". */
-export default function PhotoStrip({ ticket, photos, name }) {
+/** `name` starts each photo's accessible name: "Before photo". With `lead`, the first one is as wide as the card. */
+export default function PhotoStrip({ ticket, photos, name, lead }) {
   if (photos.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -12,7 +12,8 @@ export default function PhotoStrip({ ticket, photos, name }) {
           ticket={ticket}
           photo={photo}
           label={`${name} ${index + 1}`}
-          className="h-[88px] w-[88px]"
+          sharp={lead && index === 0}
+          className={lead && index === 0 ? 'aspect-[7/4] w-full' : 'h-20 w-20'}
         />
       ))}
     </View>

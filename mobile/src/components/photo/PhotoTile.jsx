@@ -20,16 +20,16 @@ function Upload({ ticketId, outboxId }) {
 }
 
 /** A ticket's photo that opens full screen, and shows how its upload is going. */
-export default function PhotoTile({ ticket, photo, label, className }) {
+export default function PhotoTile({ ticket, photo, label, sharp, className }) {
   const navigation = useNavigation();
   return (
     <Pressable
       role="button"
       aria-label={label}
-      className={`overflow-hidden rounded-xl active:opacity-70 ${className}`}
+      className={`overflow-hidden rounded-xl border border-line active:opacity-70 ${className}`}
       onPress={() => navigation.navigate('ComparePhotos', { ticketId: ticket.id, photoId: photo.id })}
     >
-      <Photo photo={photo} className="absolute inset-0" />
+      <Photo photo={photo} sharp={sharp} className="absolute inset-0" />
       {photo.pending && <Upload ticketId={ticket.id} outboxId={photo.outboxId} />}
     </Pressable>
   );

@@ -7,6 +7,7 @@ import { Modal, Pressable, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '@/components/controls/IconButton';
 import { usePosition } from '@/hooks/usePosition';
+import { raiseResolution } from '@/services/photos/cameraResolution';
 import { shoot } from '@/services/photos/photoSources';
 import Photo from './Photo';
 
@@ -47,7 +48,7 @@ export default function Viewfinder({ before, onShot, onFail, onClose }) {
         </View>
 
         <View className="flex-1 items-center justify-center">
-          <View className="aspect-[3/4] max-h-full w-full max-w-2xl overflow-hidden bg-black">
+          <View ref={raiseResolution} className="aspect-[3/4] max-h-full w-full max-w-2xl overflow-hidden bg-black">
             <CameraView
               ref={camera}
               style={{ flex: 1 }}

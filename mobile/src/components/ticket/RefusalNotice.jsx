@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
 import { MOVES, STALE_TICKET_MESSAGE } from '@domain/moves';
-import Button from '@/components/controls/Button';
 import ConfirmSheet from '@/components/controls/ConfirmSheet';
 import Notice from '@/components/controls/Notice';
+import TextButton from '@/components/controls/TextButton';
 import PhotoStrip from '@/components/photo/PhotoStrip';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { describeChanges } from '@/utils/ticketChanges';
@@ -33,18 +33,20 @@ export default function RefusalNotice({ ticket, refusal, nameOf }) {
       title={seen ? STALE_TICKET_MESSAGE : 'The server refused this'}
       text={changes ?? refusal.reason}
     >
-      <View className="gap-3 rounded-xl bg-white p-3">
-        <Text className="text-base text-body">
-          <Text className="font-semibold text-ink">
-            {canRetry ? 'Kept for your retry: ' : 'Kept, but can no longer be sent: '}
+      <View className="gap-2 rounded-xl bg-white px-3 pt-3">
+        <View>
+          <Text className="text-base font-semibold text-ink">Not sent: {unsent}</Text>
+          <Text className="text-sm text-body">
+            {canRetry
+              ? 'Nothing is lost. Tap Retry to send it again.'
+              : 'It can no longer be sent, and stays here until you discard it.'}
           </Text>
-          {unsent}
-        </Text>
+        </View>
         <PhotoStrip ticket={ticket} photos={photos} name="Kept photo" />
         {parked.map(({ id, payload: { note } }) => Boolean(note) && <Quote key={id} text={note} />)}
-        <View className="flex-row gap-2">
-          {mendable && canRetry && <Button className="flex-1" variant="secondary" label="Edit" onPress={mend} />}
-          <Button className="flex-1" variant="secondary" label="Discard" onPress={() => setIsAsking(true)} />
+        <View className="-mr-2 -mt-2 flex-row justify-end">
+          {mendable && canRetry && <TextButton label="Edit" onPress={mend} />}
+          <TextButton danger label="Discard" onPress={() => setIsAsking(true)} />
         </View>
       </View>
       <ConfirmSheet

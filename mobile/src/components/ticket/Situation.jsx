@@ -1,6 +1,8 @@
 import Archive from 'lucide-react-native/icons/archive';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { isAssignee, isAssignor } from '@domain/roles';
 import Notice from '@/components/controls/Notice';
+import { useOnline } from '@/hooks/useOnline';
 import { statusIcons } from '@/styles/status';
 import { lastMoveOf } from '@/utils/ticketHistory';
 
@@ -36,11 +38,15 @@ function noticeFor({ ticket, member, nameOf }) {
 }
 
 /** What a person must know before anything else on the ticket. */
-export default function Situation({ project, ...props }) {
+export default function Situation({ project, hasDetails, ...props }) {
+  const online = useOnline();
   const notice = noticeFor(props);
   return (
     <>
       {project.archived && <Notice icon={Archive} text="This project is archived, so its tickets are read-only." />}
+      {!hasDetails && !online && (
+        <Notice icon={WifiOff} text="This ticket's photos, timeline and comments will load when you have signal." />
+      )}
       {notice && <Notice {...notice} />}
       <ReopenReason {...props} />
     </>

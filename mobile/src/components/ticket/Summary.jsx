@@ -35,7 +35,7 @@ export default function Summary({ ticket, nameOf }) {
           {ticket.description}
         </Text>
       )}
-      {!hasComeBack && <PhotoStrip ticket={ticket} photos={issuePhotosOf(ticket)} name="Before photo" />}
+      {!hasComeBack && <PhotoStrip lead ticket={ticket} photos={issuePhotosOf(ticket)} name="Before photo" />}
     </Section>
   );
 }

@@ -1,10 +1,11 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Notice from '@/components/controls/Notice';
 import { useKeptCompletion } from '@/hooks/useKeptCompletion';
 import { counted } from '@/utils/counted';
 
-function Reminder({ ticket }) {
+/** Leads back to photos that were taken and left behind, even on a ticket that can no longer be completed. */
+export default function UnsubmittedProof({ ticket }) {
   const navigation = useNavigation();
   const { photos } = useKeptCompletion(ticket).values;
   if (photos.length === 0) return null;
@@ -15,10 +16,4 @@ function Reminder({ ticket }) {
       action={{ label: 'Open', onPress: () => navigation.navigate('CompleteTicket', { ticketId: ticket.id }) }}
     />
   );
-}
-
-/** Leads back to photos that were taken and left behind, even on a ticket that can no longer be completed. */
-export default function UnsubmittedProof({ ticket }) {
-  // What is kept is read on mounting, so it mounts again on each return to the screen.
-  return useIsFocused() ? <Reminder ticket={ticket} /> : null;
 }

@@ -7,7 +7,7 @@ import Screen from '@/components/controls/Screen';
 import { useTicketAccess } from '@/hooks/useTicketAccess';
 import { openTab } from '@/utils/navigation';
 
-/** Draws `view` with { ticket, project, member, steps } and the other props, or a screen that says why it can't. */
+/** Draws `view` with useTicketAccess's `access` and the other props, or a screen that says why it can't. */
 export default function WithTicket({ ticketId, title, view: TicketView, ...props }) {
   const navigation = useNavigation();
   const { isGone, access, query } = useTicketAccess(ticketId);

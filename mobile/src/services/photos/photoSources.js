@@ -1,7 +1,8 @@
-// A source is a photo as the camera or the library gave it: { uri, mimeType?, fileName?, origin }.
+// A source is a photo as the camera or the library gave it: { uri, mimeType?, fileName?, isCutOff?, origin }.
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { readExifTags } from './exifTags';
+import { isCutOffJpeg } from './cutOffJpeg';
 import { originFromExif } from './photoOrigin';
+import { readBytes, readExifTags } from './pickedFile';
 
 /** Library photos keep their own time and place, or have none. The system's picker needs no permission. */
 export async function chooseFromLibrary(limit) {
@@ -15,6 +16,7 @@ export async function chooseFromLibrary(limit) {
     uri: asset.uri,
     mimeType: asset.mimeType,
     fileName: asset.fileName,
+    isCutOff: isCutOffJpeg(await readBytes(asset)),
     origin: originFromExif(await readExifTags(asset)),
   });
   return Promise.all((assets ?? []).map(toSource));
