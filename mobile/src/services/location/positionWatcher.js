@@ -1,22 +1,13 @@
 import * as Location from 'expo-location';
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
 import { log } from '@/utils/logger';
+import { watchFixes } from './gps';
 
 /** Someone walking has left an older fix well behind. */
 export const STALE_AFTER_MS = 20_000;
 
 // iOS and browsers report nothing while a person stands still, but they answer a new watch at once.
 const RENEW_AFTER_MS = 8000;
-
-const WATCH = {
-  accuracy: Location.Accuracy.BestForNavigation,
-  timeInterval: 1000,
-  distanceInterval: 0,
-  mayShowUserSettingsDialog: false,
-  // A browser gets these two as they are.
-  enableHighAccuracy: true,
-  maximumAge: 0,
-};
 
 const listeners = new Set();
 let state = { permission: 'unknown', position: null };
@@ -31,9 +22,7 @@ function update(changes) {
 
 const freshFor = ({ at }) => at + STALE_AFTER_MS - Date.now();
 
-function receive({ coords, timestamp }) {
-  // A phone may open with its last known fix. A browser vouches for each one, and dates it from the last movement.
-  const at = Platform.OS === 'web' ? Date.now() : timestamp;
+function receive(coords, at) {
   const position = { lat: coords.latitude, lng: coords.longitude, accuracy: coords.accuracy, at };
   if (freshFor(position) <= 0) return;
   update({ position });
@@ -71,9 +60,7 @@ async function renew() {
     const allowed = await isAllowed();
     if (mine !== attempt) return;
     update(allowed ? { permission: 'granted' } : { permission: 'denied', position: null });
-    const started = allowed
-      ? await Location.watchPositionAsync(WATCH, (fix) => mine === attempt && receive(fix))
-      : null;
+    const started = allowed ? await watchFixes((coords, at) => mine === attempt && receive(coords, at)) : null;
     if (mine !== attempt) return started?.remove();
     watch = started;
   } catch (error) {
