@@ -1,3 +1,5 @@
+const ignore = () => {};
+
 /**
  * A worker thread for the functions that the module at `file` exports, so that heavy work never delays an alert.
  * It starts on first use and ends after `idleMs`. A task that overruns `timeoutMs` or the heap ends the thread,
@@ -5,6 +7,7 @@
  */
 export function createThread(file, { idleMs, timeoutMs, heapMb }) {
   let pool;
+  let queue = Promise.resolve();
 
   async function startPool() {
     const { Tinypool } = await import('tinypool');
@@ -19,9 +22,17 @@ export function createThread(file, { idleMs, timeoutMs, heapMb }) {
     });
   }
 
+  async function runNow(name, input) {
+    return (await (pool ??= startPool())).run(input, { name, signal: AbortSignal.timeout(timeoutMs) });
+  }
+
   return {
-    run: async (name, input) =>
-      (await (pool ??= startPool())).run(input, { name, signal: AbortSignal.timeout(timeoutMs) }),
+    // Tasks wait here and not in the pool, so that waiting does not count against their time.
+    run(name, input) {
+      const result = queue.then(() => runNow(name, input));
+      queue = result.then(ignore, ignore);
+      return result;
+    },
     isRunning: async () => Boolean((await pool)?.threads.length),
     close: async () => (await pool)?.destroy(),
   };

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { storableText } from '../../../domain/inputs/fields.js';
+import { escape } from '../answerer/compose/writer.js';
 import { ModelProblem } from './problem.js';
 
 const MOST_STATEMENTS = 8;
@@ -13,12 +14,8 @@ export function replySchema(keys) {
 // Not every server enforces the schema.
 const givenReply = z.object({ statements: z.array(z.object({ text: z.string(), sources: z.array(z.string()) })) });
 
-/** One line that Markdown shows as it is written. */
-const asMarkdown = (text) =>
-  storableText(text)
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(/[\\`*_[\]<>&~|]|^[#+-]|(?<=^\d+)[.)]/g, '\\$&');
+/** A statement starts a line, where a leading mark would make a list or a heading. */
+const asParagraph = (text) => escape(storableText(text)).replace(/^[#+-]|(?<=^\d+)[.)]/, '\\$&');
 
 const numbersIn = (text) =>
   (text.match(/\d+(?:,\d{3})*(?:\.\d+)?/g) ?? []).map((number) => Number(number.replaceAll(',', '')));
@@ -42,7 +39,7 @@ function supported({ text, sources: keys }, { sources, computed }) {
 }
 
 const linkTo = ({ key, citation: { type, id, label } }) =>
-  `[${type === 'ticket' ? key : asMarkdown(label)}](${type}:${id})`;
+  `[${type === 'ticket' ? key : escape(label)}](${type}:${id})`;
 
 /** The model's reply as an answer, without what the prompt does not support. */
 export function readReply(reply, prompt) {
@@ -59,7 +56,7 @@ export function readReply(reply, prompt) {
   }
   const idsOf = (kind) => [...citations.values()].filter(({ type }) => type === kind).map(({ id }) => id);
   const paragraph = ({ text, cited }) =>
-    asMarkdown(text) + (cited.length > 0 ? ` (${cited.map(linkTo).join(', ')})` : '');
+    asParagraph(text) + (cited.length > 0 ? ` (${cited.map(linkTo).join(', ')})` : '');
   return {
     text: statements.map(paragraph).join('\n\n'),
     citations: [...citations.values()],
