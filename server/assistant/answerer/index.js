@@ -22,10 +22,11 @@ export function createAnswerer() {
       const finding = find(readQuestion(text, context), context);
       const { citations, ...note } = compose(finding, context);
       const sourceTicketIds = idsOf(citations, 'ticket');
-      const isParticular =
-        ['tickets', 'answer'].includes(finding.kind) || finding.question.within || sourceTicketIds.length === 1;
-      const shown = isParticular ? sourceTicketIds.map((id) => project.tickets.records.get(id).number) : [];
-      const memo = memoOf(finding.question, shown);
+      const memo = memoOf(finding.question, {
+        citedNumbers: sourceTicketIds.map((id) => project.tickets.records.get(id).number),
+        isParticular: ['tickets', 'answer'].includes(finding.kind) || Boolean(finding.question.within),
+        ledByEmail: citations[0]?.type === 'email',
+      });
       return { ...note, citations, sourceTicketIds, sourceEmailIds: idsOf(citations, 'email'), memo };
     },
 

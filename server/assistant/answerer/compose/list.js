@@ -1,5 +1,5 @@
 import { isPrivate } from '../../../../domain/roles.js';
-import { isOpen } from '../../../../domain/statuses.js';
+import { isOpen, UNFINISHED_STATUSES } from '../../../../domain/statuses.js';
 import { asksFor, CONDITIONS, groupConditions, isAboutHistory, periodUse } from '../find/conditions.js';
 import { firstBy } from '../find/ranking.js';
 import { peopleLabel, periodLabel, subjectLabel } from './labels.js';
@@ -9,7 +9,7 @@ import { isOrAre, joinWithAnd, paragraphs, plural, section } from './writer.js';
 const ORDERS = {
   oldest: { says: 'The oldest', compare: (a, b) => a.createdAt - b.createdAt || a.number - b.number },
   newest: { says: 'The newest', compare: (a, b) => b.createdAt - a.createdAt || b.number - a.number },
-  mostOverdue: { says: 'The latest against its due date', compare: (a, b) => a.dueDate.localeCompare(b.dueDate) },
+  mostOverdue: { says: 'The most overdue', compare: (a, b) => a.dueDate.localeCompare(b.dueDate) },
 };
 const MOST_CONTRACTORS = 10;
 
@@ -49,6 +49,7 @@ function qualification(tickets, scope, question, today) {
     const parts = [
       [countOf(tickets, hasStatus('accepted')), 'accepted'],
       [countOf(tickets, hasStatus('completed')), 'still awaiting review'],
+      [countOf(tickets, ({ status }) => UNFINISHED_STATUSES.includes(status)), 'back with the contractor'],
     ];
     return tally(parts) && `Of those, ${tally(parts)}.`;
   }
@@ -85,7 +86,7 @@ export function listNote({ question, tickets, scope }, context) {
   const { today } = context.calendar;
   const lead = headline(tickets.length, question, context);
   // Asked for by priority or contractor alone, closed tickets are counted but are no news.
-  const namesState = question.conditions.some(({ name }) => CONDITIONS[name].family !== 'priority');
+  const namesState = question.conditions.some(({ name }) => CONDITIONS[name].actions);
   const open = tickets.filter(isOpen);
   const listed = namesState || question.wantsAll || question.period || open.length === 0 ? tickets : open;
   if (question.order && listed.length > 0) {
@@ -104,7 +105,7 @@ export function listNote({ question, tickets, scope }, context) {
   const drafts = question.conditions.length
     ? 0
     : countOf(scope, (ticket) => isPrivate(ticket) && ticket.status === 'draft');
-  const named = question.wantsCount && listed.length > 8 ? pressing.slice(0, 3) : pressing;
+  const named = question.wantsCount && listed.length > 8 ? pressing.slice(0, 3).filter(isOpen) : pressing;
   return (writer) => {
     const lines = ticketLines(named, writer);
     const rest = named.slice(lines.length);

@@ -1,7 +1,7 @@
 // Answers about particular records: tickets asked for by number, and the best match for a question.
 import { CONDITIONS } from '../find/conditions.js';
 import { changeLine, emailLine, emailLines, emailQuote, emailSource, freshness } from './email-lines.js';
-import { periodLabel } from './labels.js';
+import { peopleLabel, periodLabel } from './labels.js';
 import { bestPassage, excerpt } from './passages.js';
 import { holderOf, noteLine, stateOf, ticketLine, ticketLines } from './ticket-lines.js';
 import { paragraphs, plural, section, shorten } from './writer.js';
@@ -38,7 +38,8 @@ function ticketAccount(ticket, key, focus, writer) {
 function keyNote(ticket, question, focus) {
   const actions = question.conditions.flatMap(({ name }) => CONDITIONS[name].actions ?? []);
   const move = ticket.moves.findLast(({ action, text }) => text && actions.includes(action));
-  return move ?? (question.asksFact && focus.matches.length ? bestPassage(ticket, focus) : ticket.notes.at(-1));
+  if (!question.asksFact) return ticket.notes.at(-1);
+  return move ?? (focus.matches.length ? bestPassage(ticket, focus) : ticket.notes.at(-1));
 }
 
 export function ticketsNote({ question, tickets, matches }) {
@@ -87,11 +88,12 @@ export function answerNote({ question, sources: [first, ...others], matches }, c
 }
 
 export function emailsNote({ question, count, emails }, context) {
+  const people = peopleLabel(question, context);
   const period = question.period ? ` ${periodLabel(question.period, context.calendar)}` : '';
   const footer = freshness(context);
   return (writer) =>
     paragraphs(
-      `**${plural(count, 'email')}${period || ' on file'}.**`,
+      `**${plural(count, 'email')}${people && ` from or about ${people}`}${period || (people ? '' : ' on file')}.**`,
       section(emails.length < count && 'The latest', emailLines(emails, {}, writer)),
       footer,
     );

@@ -52,11 +52,11 @@ export function surveyNote({ question, tickets, related, emails, matches }, cont
   const { lead, rest } = standingOf(open, accepted, calendar.today);
   const period = question.period?.from <= calendar.today && periodLabel(question.period, calendar);
   const label = [peopleLabel(question, context), subjectLabel(question), period].filter(Boolean).join(', ');
-  const onlyEmails = tickets.length === 0 && emails.length > 0;
+  const onlyEmails = tickets.length === 0;
   const footer = freshness(context);
   return (writer) =>
     paragraphs(
-      `**${capitalise(label)}: ${onlyEmails ? 'there are no tickets, but the emails have news' : lead}.**${rest}`,
+      `**${capitalise(label)}: ${onlyEmails ? 'this is what the emails say' : lead}.**${rest}`,
       openSections(pressing, open.length, writer),
       section(
         'May be related',

@@ -6,6 +6,8 @@ import { lastWord } from './revisions.js';
 const ENOUGH = 0.42;
 const ENOUGH_WITH_A_THING_MISSING = 0.58;
 const ENOUGH_WITH_TRADE_PHRASE = 0.36;
+const TWINS = 0.29;
+const TWINS_FOR_A_FACT = 0.45;
 const MOST_SOURCES = 3;
 
 function isAnswer({ coverage, firmTerms, lacksThing }) {
@@ -13,6 +15,15 @@ function isAnswer({ coverage, firmTerms, lacksThing }) {
   if (firmTerms.length > 1) return coverage >= ENOUGH;
   // One word in common is chance, when the question names another thing that the record lacks.
   return firmTerms.length === 1 && coverage >= (lacksThing ? ENOUGH_WITH_A_THING_MISSING : ENOUGH);
+}
+
+/** The ticket on an email's problem, or the email on a ticket's. */
+function twinOf(record, ranked, least, project) {
+  const coverageOf = (other) => ranked.find((entry) => entry.record === other)?.coverage ?? 0;
+  const [twin] = recordsLike(record, record.type === 'ticket' ? project.emails : project.tickets, project)
+    .map((other) => ({ ...other, score: other.likeness + 0.3 * coverageOf(other.record) }))
+    .sort((a, b) => b.score - a.score);
+  return twin?.score >= least ? twin.record : null;
 }
 
 /** Sources as { record, change }, the one to lead with first. None when no record covers enough of the subject. */
@@ -31,12 +42,11 @@ export function bestMatches(question, matches, hintMatches, project) {
       .filter(bearsOnIt),
   ].map(({ record }) => record);
 
-  const otherShelf = best.record.type === 'ticket' ? project.emails : project.tickets;
-  const [twin] = recordsLike(best.record, otherShelf, project);
-  if (twin?.likeness >= 1.5 * SAME_MATTER) records.push(twin.record);
+  const twin = twinOf(best.record, ranked, question.asksFact ? TWINS_FOR_A_FACT : TWINS, project);
+  if (twin) records.splice(1, 0, twin);
 
   const sources = new Map();
-  for (const record of records.slice(0, MOST_SOURCES)) {
+  for (const record of [...new Set(records)].slice(0, MOST_SOURCES)) {
     if (record.type === 'ticket') sources.set(record, { record });
     else {
       const { email, change } = lastWord(record, question.valueKinds, project);

@@ -17,7 +17,7 @@ export const CONDITIONS = {
   unfinished: { says: 'not finished', holds: isUnfinished },
   overdue: { says: 'overdue', holds: isOverdue },
   due: { says: 'due', holds: (ticket) => isUnfinished(ticket) && Boolean(ticket.dueDate) },
-  undated: { says: 'open with no due date', holds: (ticket) => isOpen(ticket) && !ticket.dueDate },
+  undated: { says: 'without a due date', holds: (ticket) => isOpen(ticket) && !ticket.dueDate },
   unseen: { says: 'not yet seen by the contractor', holds: (ticket) => ticket.isUnseen },
   unassigned: { says: 'without a contractor', holds: (ticket) => isOpen(ticket) && Boolean(ticket.assigneeRemoved) },
   notStarted: { says: 'not started', holds: inStatus('sent'), family: 'status' },

@@ -7,7 +7,7 @@ const MOST_TRACED = 12;
 const LIKENESS_WORTH = 2.3;
 const ENOUGH = 0.6;
 const SHARE_OF_ANSWER = 0.4;
-const MOST = 4;
+const MOST = 3;
 
 const isLive = (record) => (record.type === 'ticket' ? isOpen(record) : !record.isBulk);
 

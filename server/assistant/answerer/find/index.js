@@ -57,15 +57,18 @@ function emailList(question, { project, calendar }) {
   return { kind: 'emails', count: emails.length, emails: shown.map((record) => ({ record })) };
 }
 
+const overview = (project) => ({ kind: 'overview', tickets: [...project.tickets.records.values()] });
+
 function withoutSubject(question, context) {
   const { project } = context;
   const { conditions, period, personIds, wantsCount, namesTickets, order, byContractor, within } = question;
   if (question.namesEmails && !namesTickets) return emailList(question, context);
+  if (question.wantsAttention && conditions.length === 0 && personIds.length === 0) return overview(project);
   if (conditions.length || period || wantsCount || order || byContractor || within)
     return list(question, null, context);
   if (personIds.length === 0) {
-    const isUnclear = !question.asksStanding && !question.wantsAttention && !namesTickets && !question.namesProject;
-    return isUnclear ? { kind: 'unclear' } : { kind: 'overview', tickets: [...project.tickets.records.values()] };
+    const isUnclear = !question.asksStanding && !namesTickets && !question.namesProject;
+    return isUnclear ? { kind: 'unclear' } : overview(project);
   }
   if (namesTickets) return list(question, null, context);
   const isTheirs = ([record]) =>
@@ -95,6 +98,14 @@ function wantsList(question, matches) {
   return question.asksWhich ? 'if any' : null;
 }
 
+/** "What did the county say?" asks for the emails whose sender the subject names. */
+function emailsFrom(records, matches) {
+  const stems = matches.flatMap(({ term }) => term.stems);
+  return [...records].filter(
+    ([record]) => !isTicket(record) && stems.every((stem) => record.senderStems.includes(stem)),
+  );
+}
+
 function withSubject(question, context) {
   const { project, calendar } = context;
   const matches = question.terms.map((term) => matchTerm(term, project));
@@ -108,7 +119,10 @@ function withSubject(question, context) {
   const people = question.personIds.length ? [matchPeople(question.personIds, project)] : [];
   const telling = matches.filter(({ term }) => !term.isVague);
   const isTopic = telling.every(({ term }) => term.topics.length > 0);
-  const isSweeping = telling.every(isBroad) || question.asksStanding || telling.every(({ term }) => term.isThing);
+  const letters = question.asksWhatWasSaid || question.namesEmails ? emailsFrom(records, telling) : [];
+  if (letters.length > 0) return { kind: 'survey', matches, ...survey(new Map(letters), project) };
+  const isSweeping =
+    telling.every(isBroad) || question.asksStanding || telling.every(({ term }) => term.isThing || term.isName);
   if (!question.asksFact && isSweeping) {
     const isDuring = question.period?.from <= calendar.today ? calendar.during(question.period) : () => true;
     const theirs = [...records].filter(
@@ -118,7 +132,7 @@ function withSubject(question, context) {
     const hasFringe = isTopic && !question.period && people.length === 0;
     const finding = survey(members, project, hasFringe ? fringeOf(members, telling, project) : []);
     const size = finding.tickets.length + finding.emails.length;
-    if (size > (telling.every(isBroad) ? 0 : 2)) return { kind: 'survey', matches, ...finding };
+    if (size > (telling.every(isBroad) ? 0 : 1)) return { kind: 'survey', matches, ...finding };
   }
   const hints = question.hints.map((term) => matchTerm(term, project));
   const sources = bestMatches(question, [...matches, ...people], hints, project);

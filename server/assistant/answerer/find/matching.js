@@ -7,6 +7,7 @@ import { BELONGS, topicStrengths } from './topics.js';
 /** From here up, a record is about the term; below, it is only near it. */
 export const FIRM = 0.7;
 const IN_TOPIC = 0.82;
+const ASKERS_WORD_IN_TITLE = 0.4;
 const SAME_TRADE = 0.3;
 
 const raise = (fits, record, fit) => fit > (fits.get(record) ?? 0) && fits.set(record, fit);
@@ -39,7 +40,8 @@ export function matchTerm(term, project) {
   addWays(fits, term.ways, project);
   addParts(fits, term, project);
   for (const topic of term.topics) {
-    for (const [record, strength] of topicStrengths(topic, project)) {
+    for (const [record, signs] of topicStrengths(topic, project)) {
+      const strength = signs + (fits.get(record) === 1 ? ASKERS_WORD_IN_TITLE : 0);
       raise(strengths, record, strength);
       raise(fits, record, strength >= BELONGS ? IN_TOPIC : strength * 0.6);
     }
@@ -83,15 +85,23 @@ function recordsAbout({ term, fits, strengths }) {
   return records;
 }
 
+const either = (first, second) => new Map([...first, ...second]);
+
+function both(first, second) {
+  const [small, large] = first.size <= second.size ? [first, second] : [second, first];
+  return new Map([...small].filter(([record]) => large.has(record)));
+}
+
 /** Record → strength, for records about every term; "curbs and sidewalks" takes either. */
 export function recordsAboutAll(matches) {
   const groups = [];
   for (const match of matches) {
+    const { isAlternative, followsDirectly } = match.term;
+    const group = groups.at(-1);
     const records = recordsAbout(match);
-    if (match.term.isAlternative && groups.length) groups.push(new Map([...groups.pop(), ...records]));
-    else groups.push(records);
+    if (group && isAlternative) group.push(records);
+    else if (group?.length > 1 && followsDirectly) group.push(both(group.pop(), records));
+    else groups.push([records]);
   }
-  const [smallest, ...others] = groups.sort((a, b) => a.size - b.size);
-  if (others.length === 0) return smallest;
-  return new Map([...smallest].filter(([record]) => others.every((group) => group.has(record))));
+  return groups.map((group) => group.reduce(either)).reduce(both);
 }

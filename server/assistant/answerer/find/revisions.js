@@ -56,7 +56,8 @@ function changeBetween(earlier, later, kinds) {
 export function lastWord(email, valueKinds, project) {
   const chain = [...companions(email, project), email].sort((a, b) => a.at - b.at);
   const [kind] = valueKinds;
-  const tells = (other) => (kind ? valuesIn(textOf(other), kind).length > 0 : textOf(other).length > 40);
+  const holdsValue = (other) => Boolean(kind) && valuesIn(textOf(other), kind).length > 0;
+  const tells = holdsValue(email) ? holdsValue : (other) => textOf(other).length > 40;
   const latest = chain.findLast((other) => other.at > email.at && tells(other)) ?? email;
   const earlier = chain.filter((other) => other.at < latest.at).reverse();
   const kinds = ['date', 'sum'].filter((candidate) => !['date', 'sum'].includes(kind) || candidate === kind);

@@ -26,7 +26,14 @@ export function contractorsIn(topic, project) {
       const trades = tradesInName(displayName).map((trade) => lineageOf(trade).includes(topic));
       const count = counts.get(id) ?? 0;
       const share = count / (project.tickets.holding(assigneeTerm(id)).size || 1);
-      return { id, count, share, isNamedForIt: trades.includes(true), hasOneTrade: !trades.includes(false) };
+      return {
+        id,
+        count,
+        share,
+        isNamedForIt: trades.includes(true),
+        isNamedExactly: tradesInName(displayName).includes(topic),
+        hasOneTrade: !trades.includes(false),
+      };
     });
 }
 
@@ -49,8 +56,7 @@ export function topicStrengths(topic, project) {
 
 /** Who "the electrician" or "the paving crew" is. */
 export function contractorsFor(topics, project) {
-  const firms = topics.flatMap((topic) => contractorsIn(topic, project));
-  const named = firms.filter(({ isNamedForIt }) => isNamedForIt);
-  const busiest = firms.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count);
-  return (named.length ? named : busiest.slice(0, 1)).map(({ id }) => id);
+  const claim = ({ count, share, isNamedExactly }) => count * share + (isNamedExactly ? count + 2 : 0);
+  const [firm] = topics.flatMap((topic) => contractorsIn(topic, project)).sort((a, b) => claim(b) - claim(a));
+  return firm && claim(firm) > 0 ? [firm.id] : [];
 }

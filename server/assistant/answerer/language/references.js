@@ -51,18 +51,25 @@ function readIds(tokens, start, label) {
   return { ids, end };
 }
 
+// A small word is a tag when it is in capitals, or stands where only a name could: "OR 1", "in or 1".
+const canBeTag = (token, before) =>
+  !isNumber(token.word) &&
+  (!isFiller(token) ||
+    /^[A-Z]{2,3}$/.test(token.raw) ||
+    (/^(or|us|it)$/.test(token.word) && /^(in|at|on|about)$/.test(before?.word)));
+
 function labelAt(tokens, index, phrases) {
   const place = PLACES.get(tokens[index].stem);
   const phrase = phrases.find(({ end }) => end === index + 1);
-  if (!place && !phrase && (isFiller(tokens[index]) || isNumber(tokens[index].word))) return null;
+  if (!place && !phrase && !canBeTag(tokens[index], tokens[index - 1])) return null;
   const senses = phrase?.meanings.filter(({ isName }) => !isName).map(({ sense }) => sense) ?? [];
   const names = [place ?? tokens[index].stem, ...senses];
-  return { names, start: phrase?.start ?? index, isPlace: Boolean(place), isKnown: Boolean(place ?? phrase) };
+  return { names, start: phrase?.start ?? index, isPlace: Boolean(place) };
 }
 
 function referenceAt(tokens, index, phrases) {
   const [token, next] = [tokens[index], tokens[index + 1]];
-  const station = { names: ['station'], start: index, isPlace: true, isKnown: true };
+  const station = { names: ['station'], start: index, isPlace: true };
   if (token.word.includes('+')) return { ...station, ...readIds(tokens, index, station) };
   if (!next) return null;
   if (isOrdinal(token.word) && numberIn(token.word) && PLACES.has(next.stem)) {
@@ -73,7 +80,7 @@ function referenceAt(tokens, index, phrases) {
   return label && { ...label, ...readIds(tokens, index + 1, label) };
 }
 
-/** Each reference as { start, end, names, ids, isPlace, isKnown }. `phrases` are the tokens' trade phrases. */
+/** Each reference as { start, end, names, ids, isPlace }. `phrases` are the tokens' trade phrases. */
 export function findReferences(tokens, phrases) {
   const references = [];
   for (let index = 0; index < tokens.length; index += 1) {

@@ -26,7 +26,7 @@ export const fold = (text) =>
   text
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
-    .replace(/(?<=\p{L})['’](?:s\b)?/gu, '')
+    .replace(/(?<=\p{L})['’](?:(?:s|d|ll|ve|re)\b)?/gu, '')
     .replace(/\b(\p{L})[&/](\p{L})\b/gu, '$1$2');
 
 /** Each token keeps the `gap` before it, since "lots 4-9" and "lots 4, 9" differ only there. */

@@ -1,21 +1,29 @@
 // A memo holds what a question was about, never a record's words, so a deleted email cannot come back through it.
+import { numberIn } from '../language/references.js';
+
 const THOSE =
-  /\b(?:(?:of|among|are|were|about|list|show|show me|has|have|on) (?:those|these|them)|those ones|which ones?|of (?:which|that))\b|^\W*(?:those|these)\b/i;
+  /\b(?:(?:of|among|are|were|about|list|show|show me|has|have|on) (?:those|these|them)|those ones|of (?:which|that))\b|^\W*(?:those|these)\b/i;
 const PLAINLY_THOSE = /\b(?:of|among) (?:those|these|them)\b/i;
 const IT =
   /\b(?:it|its|(?:this|that) (?:one|ticket)|them|those|these)\b|\b(?:that|this|they)(?: \w+)?\W*$|^\W*(?:why|who|when|how come|how much|more|details?)\W*$/i;
 const NO_REFERENT =
   /\b(?:how(?:s| is)? it (?:going|looking|coming)|tickets|items|anything|everything|all|project|job|week|month)\b/i;
-const WHAT_ABOUT = /^\W*(?:(?:and|ok|okay|so),? )?(?:(?:what|how) about|and|same for|just|only)\b/i;
+const WHICH_ONES = /\bwhich ones?\b/i;
+const WHAT_ABOUT = /^\W*(?:(?:and|ok|okay|so),? )?(?:(?:what|how) about|and|same for)\b/i;
+const ONLY = /^\W*(?:just|only)\b/i;
+const NTH = /\bthe (first|second|third|fourth|fifth|last) one\b/i;
 
-const CRITERIA = ['subjects', 'conditions', 'personIds', 'period', 'numbers'];
+const CRITERIA = ['subjects', 'conditions', 'personIds', 'period'];
 
 const isSet = (value) => (Array.isArray(value) ? value.length > 0 : Boolean(value));
 
-export const memoOf = (question, numbers) => ({
+export const memoOf = (question, { citedNumbers, isParticular, ledByEmail }) => ({
   ...Object.fromEntries(CRITERIA.map((name) => [name, question[name]])),
   wantsCount: question.wantsCount,
-  shownNumbers: numbers,
+  citedNumbers,
+  ledByEmail,
+  // Otherwise "those" means all that fit the criteria, which may be more than were cited.
+  isParticular: isParticular || citedNumbers.length === 1,
 });
 
 function narrow(question, previous) {
@@ -29,7 +37,8 @@ function narrow(question, previous) {
     personIds: isSet(question.personIds) ? question.personIds : previous.personIds,
     period: question.period ?? previous.period,
     namesTickets: true,
-    ...(isSet(previous.shownNumbers) && { within: previous.shownNumbers, subjects: question.subjects }),
+    ...(previous.isParticular &&
+      isSet(previous.citedNumbers) && { within: previous.citedNumbers, subjects: question.subjects }),
   };
 }
 
@@ -48,10 +57,18 @@ function swap(question, previous) {
 /** Fills in what "those", "it" and "what about" leave unsaid. A question that stands alone is left as it is. */
 export function resolveFollowUp(question, text, previous) {
   if (!previous?.subjects || isSet(question.numbers)) return question;
+  const nth = text.match(NTH)?.[1].toLowerCase();
+  const picked = nth && previous.citedNumbers.at(nth === 'last' ? -1 : numberIn(nth) - 1);
+  if (picked) return { ...question, numbers: [picked] };
   const standsAlone = isSet(question.subjects) || isSet(question.personIds);
   const pointsBack = !standsAlone && IT.test(text) && !NO_REFERENT.test(text);
-  if (pointsBack && previous.shownNumbers?.length === 1) return { ...question, numbers: previous.shownNumbers };
-  if (PLAINLY_THOSE.test(text) || (THOSE.test(text) && !isSet(question.subjects))) return narrow(question, previous);
+  if (pointsBack && previous.isParticular && isSet(previous.citedNumbers) && !THOSE.test(text) && !previous.ledByEmail)
+    return { ...question, numbers: previous.citedNumbers.slice(0, 1) };
+  if (PLAINLY_THOSE.test(text) || ONLY.test(text) || (THOSE.test(text) && !isSet(question.subjects)))
+    return narrow(question, previous);
+  // After one list of states, "which ones are late?" may start afresh, and the wider answer hides nothing.
+  const startsAfresh = standsAlone || (isSet(question.conditions) && isSet(previous.conditions));
+  if (WHICH_ONES.test(text) && !startsAfresh) return narrow(question, previous);
   if (WHAT_ABOUT.test(text)) return swap(question, previous);
   if (!pointsBack) return question;
   return isSet(question.conditions) ? narrow(question, previous) : { ...question, subjects: previous.subjects };

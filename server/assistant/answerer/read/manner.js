@@ -2,9 +2,19 @@
 import { anyOf } from './remainder.js';
 
 const TICKETS = anyOf('tickets?|tix|tkts?|items?|tasks?|work orders?|ones');
+const PUNCH_ITEMS = /\bpunch(?: ?list)?(?= items?\b)/i;
 const PROBLEMS = anyOf('issues?|problems?|things|jobs');
-const COUNT = anyOf('how many', 'number of', '(?<!head |blow )counts?', 'tally', 'total(?= (?:\\w+ )?tickets)');
+const COUNT = anyOf(
+  'how many',
+  'number of',
+  '(?<!head |blow )counts?',
+  'tally',
+  '^\\W*number(?= [a-z])',
+  '^total',
+  'total(?= (?:\\w+ )?tickets)',
+);
 const EMAILS = anyOf('e-?mails?|e-?mailed|inbox|correspondence');
+const SAID = anyOf('say|said|saying|wrote|write|want', '(?:hear|heard|anything|word|news) (?:back )?from');
 const BY_CONTRACTOR = anyOf(
   '(?:which|what) (?:of (?:the|our) )?(?:contractors?|subs?|subcontractors?|crews?|company|trades?)',
   '(?:by|per|each) (?:contractor|sub|subcontractor)',
@@ -17,9 +27,10 @@ const ORDERS = {
 };
 const ATTENTION = anyOf(
   'needs? (?:my |our |some )?attention',
-  '(?:should|do) (?:i|we) (?:need to )?(?:be )?(?:worr(?:y|ied)|focus|know|look|chase|concerned)(?: about| on| at)?',
+  '(?:(?:should|do) (?:i|we)|(?:i|we) (?:should|need to)) (?:need to )?(?:be )?(?:worr(?:y|ied)|focus|know|look|chase|concerned)(?: about| on| at)?',
   '(?:biggest|main|top|major) (?:risks?|problems?|issues?|concerns?|priorities)',
-  'on fire|stuck|stalled',
+  '(?:are )?we (?:still )?(?:on|behind) (?:schedule|track|time)',
+  'big picture|(?:for )?the (?:owners? |status |weekly )?meeting(?<=for the .*)',
 );
 // "What's the scoop on drainage": whatever fills the gap, the subject comes after it.
 const FRAME =
@@ -58,11 +69,13 @@ const STANDING = anyOf(
 export function takeManner(remainder) {
   const { text } = remainder;
   const isFramed = Boolean(remainder.take(FRAME));
-  const wantsCount = COUNT.test(text);
+  const wantsCount = COUNT.test(text) || /^# ?[a-z]/i.test(text);
   const fact = FACTS.find(([, pattern]) => pattern.test(text));
   const asksStanding = isFramed || STANDING.test(text);
   const namesTickets = TICKETS.test(text) || (wantsCount && PROBLEMS.test(text));
   if (namesTickets) remainder.take(COUNT);
+  if (wantsCount) remainder.take(PUNCH_ITEMS);
+  const wantsAttention = Boolean(remainder.take(ATTENTION));
   return {
     wantsCount,
     namesTickets,
@@ -70,12 +83,13 @@ export function takeManner(remainder) {
     asksFact: Boolean(fact) && !(asksStanding && !/^\W*(when|how (much|many|long)|who|why)/i.test(text)),
     valueKinds: fact?.[0] ?? [],
     asksWhich: /^\W*(which|what|list|show|give|(are|is) there|any(thing)?|do we have)\b/i.test(text),
-    namesProject: /\b(project|job|site|things|everything|we|going)\b/i.test(text),
+    namesProject: /\b(project|job|site|things|everything|we|going|new)\b/i.test(text),
     wantsAll: /\b(all|total|ever|every|altogether)\b/i.test(text),
     wantsEver: /\b(ever|at (some|any) point|at least once)\b/i.test(text),
     order: Object.keys(ORDERS).find((name) => remainder.take(ORDERS[name])) ?? null,
     byContractor: Boolean(remainder.take(BY_CONTRACTOR)),
-    wantsAttention: Boolean(remainder.take(ATTENTION)),
+    wantsAttention,
+    asksWhatWasSaid: SAID.test(text),
     namesEmails: Boolean(remainder.take(EMAILS)),
   };
 }

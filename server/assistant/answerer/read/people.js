@@ -63,7 +63,7 @@ function mentionOf(person, tokens, project) {
   return { person, ...run };
 }
 
-/** The members named in the question, in full or in part. */
+/** The members named in the question, in full or in part. A pronoun takes each name's place. */
 export function takePeople(remainder, project) {
   const tokens = tokenize(remainder.text);
   const mentions = [...project.people.values()].map((person) => mentionOf(person, tokens, project)).filter(Boolean);
@@ -74,7 +74,7 @@ export function takePeople(remainder, project) {
   const named = mentions.filter((mention) => !isOutdone(mention));
   for (const { start, end } of named) {
     const words = tokens.slice(start, end).map(({ raw }) => raw);
-    remainder.take(new RegExp(`(?<!\\p{L})${words.join('[^\\p{L}\\d]*')}(?!\\p{L})`, 'u'));
+    remainder.take(new RegExp(`(?<!\\p{L})${words.join('[^\\p{L}\\d]*')}(?!\\p{L})`, 'u'), 'they');
   }
   return named.map(({ person }) => person.id);
 }

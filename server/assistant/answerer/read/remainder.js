@@ -5,14 +5,14 @@ export class Remainder {
   }
 
   /** Removes the first match, and returns it. Positions stay as they were. */
-  take(pattern) {
+  take(pattern, mark) {
     const match = this.text.match(pattern);
-    if (match) this.cut(match.index, match[0].length);
+    if (match) this.cut(match.index, match[0].length, mark);
     return match;
   }
 
-  cut(start, length) {
-    this.text = this.text.slice(0, start) + '|'.padEnd(length) + this.text.slice(start + length);
+  cut(start, length, mark = '|') {
+    this.text = this.text.slice(0, start) + mark.slice(0, length).padEnd(length) + this.text.slice(start + length);
   }
 }
 

@@ -1,5 +1,5 @@
 // A subject is a list of terms. Each has `ways` to be found in the index, as [index term, worth] pairs.
-import { isVeryCommon } from '../language/english.js';
+import { isCommon, isVeryCommon } from '../language/english.js';
 import { findReferences, referenceTerms } from '../language/references.js';
 import { lookUp } from '../language/wordnet.js';
 import { isFiller, isNumber, isVague, stem, tokenize } from '../language/words.js';
@@ -8,6 +8,16 @@ import { EVERYDAY_PHRASES, KINDS_OF, TRADE_PHRASES } from '../vocabulary/index.j
 const MOST_TERMS = 14;
 const WORTH = { trade: 0.92, looseTrade: 0.8, everyday: 0.8, kind: 0.76, sort: 0.62, synonym: 0.6, neighbour: 0.42 };
 const CREW = /^(contractors?|subs?|subcontractors?|crews?|guys?|company|outfit|people|folks|vendor|installers?)$/;
+
+const DOER = /^(we|i|anyone|anybody|someone|somebody|it)$/;
+
+const STREET = /^(st|street|rd|road|dr|drive|ln|lane|ct|court|ave|avenue|blvd|boulevard|loop|way|circle|trail|pkwy)$/;
+
+/** People write "Larkspur" for Larkspur Drive, but "Mill" alone is not Mill Road. */
+function isStreetSuffix(tokens, index) {
+  const name = tokens[index - 1];
+  return Boolean(name) && STREET.test(tokens[index].word) && !isCommon(name.word) && !TRADE_PHRASES.matchAt([name], 0);
+}
 
 const senses = (phrase, worth) => phrase?.meanings.map(({ sense }) => [sense, worth]) ?? [];
 const exactly = (book, tokens) => [book.matchAt(tokens, 0)].find((match) => match?.end === tokens.length);
@@ -92,6 +102,9 @@ export function readSubject(text, project) {
         topics: [],
         trades: [],
         ...term,
+        isName: (start > 0 && /^\p{Lu}/u.test(own[0].raw)) || STREET.test(tokens[end]?.word ?? ''),
+        ...(isStreetSuffix(tokens, start) && { isVague: true, topics: [], importance: 0.3 }),
+        ...(DOER.test(tokens[start - 1]?.word ?? '') && !term.isReference && { isThing: false }),
         words: own.map(({ raw, gap }, index) => (index ? gap : '') + raw).join(''),
         stems: own.map((token) => token.stem),
         parts: own.length > 1 && !term.isReference ? own.flatMap((token) => termAt([token], 0, []) ?? []) : [],

@@ -56,7 +56,17 @@ export function takeBareNumbers(remainder, project) {
   const isAlone = !tokenize(`${before} ${after}`).some(isContent);
   const isSetOff = !tokenize(before).some(isContent) && (!next || !isContent(next) || /(ed|ing)$/.test(next.word));
   const numbers = numbersIn(match[0]);
-  if (isQuantity || !(isAlone || isSetOff) || !numbers.every((number) => project.ticketNumbered(number))) return [];
+  const fitsTicket = () =>
+    !next &&
+    tokenize(before).some(
+      (token) => isContent(token) && project.ticketNumbered(numbers[0])?.terms.includes(token.stem),
+    );
+  if (
+    isQuantity ||
+    !(isAlone || isSetOff || fitsTicket()) ||
+    !numbers.every((number) => project.ticketNumbered(number))
+  )
+    return [];
   remainder.cut(match.index, match[0].length);
   return numbers;
 }

@@ -1,3 +1,4 @@
+import { stemsOf } from '../language/words.js';
 import { isBulk, newsIn, senderName, threadOf } from './email-news.js';
 import { Shelf } from './shelf.js';
 
@@ -33,6 +34,7 @@ function emailRecord(email) {
   return {
     ...{ type: 'email', id: email.id, title: email.subject, at },
     sender: senderName(email.sender),
+    senderStems: stemsOf(senderName(email.sender)),
     thread: threadOf(email.subject),
     isBulk: isBulk(email),
     passages: newsIn(email).map((text) => ({ text, at })),
