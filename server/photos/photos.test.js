@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { request } from 'node:http';
 import { describe, expect, it } from 'vitest';
 import { createCrew } from '../testing/crew.js';
-import { Person, signIn } from '../testing/person.js';
+import { eventually, Person, signIn } from '../testing/person.js';
 import { serverForTest, useServer } from '../testing/server.js';
 import { PHOTO, photoRequest, storedFiles } from '../testing/uploads.js';
 
 const server = useServer();
 const PROOF = { kind: 'completion' };
 
-const statusOf = async (person, ...request) => (await person.send(...request)).status;
+const statusOf = async (person, ...args) => (await person.send(...args)).status;
 
 describe('adding a photo', () => {
   it('records its time and place, tells the others, and leaves the version alone', async () => {
@@ -108,4 +109,23 @@ describe('a photo', () => {
     const photo = await crew.field.call(...photoRequest(await crew.ticket()));
     expect(await crew.contractor.call('GET', photo.url)).toEqual(PHOTO);
   });
+});
+
+it('takes 16 uploads at once from one person, and more as those end', async () => {
+  const crew = await createCrew(server);
+  const ticket = await crew.ticket();
+  const [method, path] = photoRequest(ticket);
+  const headers = { authorization: `Bearer ${crew.field.token}`, 'content-type': 'multipart/form-data; boundary=edge' };
+  const stalled = Array.from({ length: 16 }, () =>
+    request(server.url + path, { method, headers }).on('error', () => {}),
+  );
+  for (const upload of stalled)
+    upload.write('--edge\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\nabc');
+
+  const withoutFile = () => statusOf(crew.field, ...photoRequest(ticket, { bytes: null }));
+  await eventually(async () => expect(await withoutFile()).toBe(429));
+  expect(await statusOf(crew.manager, ...photoRequest(ticket))).toBe(200);
+  for (const upload of stalled) upload.destroy();
+  await eventually(async () => expect(await withoutFile()).toBe(400));
+  expect((await crew.field.read(ticket)).photos).toHaveLength(1);
 });

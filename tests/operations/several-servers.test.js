@@ -117,7 +117,8 @@ describe.skipIf(!findProgram('postgres') || !findProgram('weed'))('two servers o
 
   it('say so while the database is lost, and alert across again once it is back', async () => {
     const crew = await createCrew(east);
-    const socket = await crew.contractor.on(west).connect();
+    // A server that cannot check a socket's session drops it, and a phone connects again.
+    const socket = await crew.contractor.on(west).connect({ reconnection: true });
     await postgres.pause();
     await expect(crew.ticket()).rejects.toThrow(/503 The server cannot reach its storage/);
     await postgres.resume();
