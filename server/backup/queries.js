@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { FEED_ERA } from '../../domain/feed.js';
 
 // Few enough for the longest records, and for one statement's parameters on either database.
 const ROWS_AT_ONCE = 500;
@@ -34,8 +35,8 @@ export const clearTable = (db, table) => db.deleteFrom(table).execute();
 
 export const insertRows = (db, table, rows) => db.insertInto(table).values(rows).execute();
 
-export const advanceFeeds = (db, positions) =>
+export const startNewFeedEra = (db) =>
   db
     .updateTable('projects')
-    .set({ seq: sql`seq + ${positions}` })
+    .set({ seq: sql`seq - seq % ${sql.lit(FEED_ERA)} + ${sql.lit(FEED_ERA)}` })
     .execute();

@@ -3,13 +3,10 @@ import { DAY, timeIn } from '../database/times.js';
 import { deleteFiles, insertFiles } from '../files/queries.js';
 import { hasUsers } from '../sign-in/user-queries.js';
 import { BackupError, FORMAT, readArchive } from './archive.js';
-import { advanceFeeds, clearTable, insertRows, migrationsOf } from './queries.js';
+import { clearTable, insertRows, migrationsOf, startNewFeedEra } from './queries.js';
 import { withStorage } from './storage.js';
 
 const FILE_KEY = /^[\da-f-]{36}\.\w+$/;
-
-// Phones may have seen changes made after the backup. What happens from now on has to count as newer than those.
-const FEED_LEAP = 1_000_000;
 
 /** Reads the whole backup and changes nothing. Gives its manifest. */
 async function verify(path) {
@@ -57,7 +54,7 @@ async function restoreRecords(db, path) {
     await insertRows(db, name, rows);
     count += rows.length;
   }
-  await advanceFeeds(db, FEED_LEAP);
+  await startNewFeedEra(db);
   return count;
 }
 
