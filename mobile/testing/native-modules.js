@@ -20,3 +20,13 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void secrets.delete(key),
   };
 });
+
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+jest.mock('expo-location', () => require('./expo-location'));
+// Only the native half: the library's own code still turns each prop into what Google's map would get.
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+// An iOS build has Google's views only when it is given a key.
+require('react-native').UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap';

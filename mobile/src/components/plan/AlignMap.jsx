@@ -26,7 +26,7 @@ export default function AlignMap({ map, uri, aspect, opacity, bounds, keepShape,
   }
 
   return (
-    <View className="flex-1 overflow-hidden">
+    <View className="flex-1 select-none overflow-hidden">
       <FittedMap ref={map} interactive satellite focus={focus} margin={64} onMove={setView}>
         {() => position && <PositionDot position={position} />}
       </FittedMap>

@@ -1,8 +1,7 @@
-import Slider from '@react-native-community/slider';
 import { useField } from 'formik';
 import { Text, View } from 'react-native';
 import { LIMITS } from '@domain/limits';
-import { colors } from '@/styles/colors';
+import Slider from './Slider';
 
 const percentOf = (opacity) => Math.round(opacity * 100);
 
@@ -13,18 +12,12 @@ export default function OpacitySlider() {
     <View className="flex-row items-center gap-3">
       <Text className="text-base font-semibold text-ink">Opacity</Text>
       <Slider
-        aria-label="Opacity"
-        aria-valuenow={now}
-        style={{ flex: 1, height: 48 }}
-        minimumValue={min}
-        maximumValue={max}
+        label="Opacity"
+        min={min}
+        max={max}
         step={5}
         value={now}
-        thumbSize={28}
-        thumbTintColor={colors.ink}
-        minimumTrackTintColor={colors.ink}
-        maximumTrackTintColor={colors.edge}
-        onValueChange={(percent) => setValue(Math.round(percent) / 100)}
+        onChange={(percent) => setValue(Math.round(percent) / 100)}
       />
       <Text className="min-w-12 text-right text-base text-body">{now}%</Text>
     </View>
