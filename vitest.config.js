@@ -4,7 +4,11 @@ import { findProgram } from './scripts/programs.js';
 
 const folder = (path) => fileURLToPath(new URL(path, import.meta.url));
 
-const everything = { name: 'sqlite', include: ['{domain,server,tests,bench}/**/*.test.js'] };
+const everything = {
+  name: 'sqlite',
+  include: ['{domain,server,tests,bench}/**/*.test.js'],
+  exclude: ['**/*.postgres.test.js'],
+};
 
 const serverOnPostgres = {
   name: 'postgres',

@@ -23,6 +23,15 @@ async function runApart(trx, job) {
   return settle;
 }
 
+/** Lets requests that have already arrived join the group. It never waits for one that has not. */
+async function gather(waiting) {
+  let before;
+  do {
+    before = waiting.length;
+    await setImmediate();
+  } while (waiting.length > before && waiting.length < LARGEST_GROUP);
+}
+
 async function commitGroup(db, jobs) {
   const transaction = db.transaction();
   try {
@@ -46,8 +55,7 @@ export function createGroupCommit(db) {
 
   async function drain(lane, waiting) {
     while (waiting.length > 0) {
-      // Requests that have already arrived get to join the group.
-      await setImmediate();
+      await gather(waiting);
       await commitGroup(db, waiting.splice(0, LARGEST_GROUP));
     }
     lanes.delete(lane);

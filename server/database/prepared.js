@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, SqliteAdapter } from 'kysely';
 
 class Slot {
   constructor(name) {
@@ -31,3 +31,7 @@ export function preparedRow(build) {
 
 /** `{ a: $.a, b: $.b }`, for an insert or an update. */
 export const slotsFor = ($, columns) => Object.fromEntries(columns.map((column) => [column, $[column]]));
+
+/** Long text that is only passed on. SQLite can give its bytes, which saves decoding and encoding it again. */
+export const readyToSend = (db, text) =>
+  db.getExecutor().adapter instanceof SqliteAdapter ? sql`cast(${text} as blob)` : text;

@@ -1,4 +1,5 @@
 import helmet from 'helmet';
+import { compressLongJson } from './compression.js';
 import { parseInput, sendError } from './errors.js';
 import { isFromThisComputer } from './fence.js';
 import { requireSessions } from './guards.js';
@@ -53,6 +54,7 @@ export async function applyConventions(app) {
     if (request.user && !reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
     done();
   });
+  app.addHook('onSend', compressLongJson);
   app.addHook('preClose', async () => {
     isClosing = true;
   });

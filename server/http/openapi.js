@@ -3,7 +3,10 @@ import Fastify from 'fastify';
 import * as z from 'zod';
 import { errorShape } from './shapes.js';
 
-function describedSchema({ config, schema: { form, response, ...schema } }) {
+const withFile = (form) => z.object({ ...form.shape, file: z.file() });
+
+function describedSchema({ config, schema: { form: formFields, response, ...schema } }) {
+  const form = formFields && withFile(formFields);
   return {
     ...schema,
     ...(form && {

@@ -53,8 +53,8 @@ export async function attachLive(app) {
     serveClient: false,
     maxHttpBufferSize: LARGEST_MESSAGE_BYTES,
     allowRequest: (request, decide) => decide(null, app.settings.mode !== 'local' || isFromThisComputer(request)),
-    ...(app.pool && { adapter: await (await import('./postgres-adapter.js')).postgresAdapter(app) }),
   });
+  if (app.pool) app.addHook('onClose', await (await import('./postgres-adapter.js')).connectServers(app, io));
   io.use((socket, next) => authenticate(app, socket, next));
   io.on('connection', (socket) => welcome(app, socket));
   app.decorate('live', createAnnouncer(app, io));
@@ -65,5 +65,4 @@ export async function attachLive(app) {
   });
 
   app.addHook('preClose', async () => void io.engine.close());
-  app.addHook('onClose', async () => io.sockets.adapter.close());
 }

@@ -6,7 +6,7 @@ import { announceProject } from '../projects/announce.js';
 import { ensureUser } from '../sign-in/users.js';
 import { openTicketsOf, privateTickets } from '../tickets/queries.js';
 import { changeTicket } from '../tickets/store.js';
-import { findMembership, saveMembership } from './queries.js';
+import { findMembership, saveMembership, updateMembership } from './queries.js';
 
 async function flagOpenTickets(tx, userId, assigneeRemoved) {
   for (const ticket of await openTicketsOf(tx.db, tx.project.id, userId)) {
@@ -19,9 +19,8 @@ async function revealDrafts(tx) {
   for (const ticket of await privateTickets(tx.db, tx.project.id)) await changeTicket(tx, ticket, {});
 }
 
-async function saveAccess(tx, membership) {
-  await saveMembership(tx.db, membership);
-  tx.afterCommit(({ live }) => live.accessChanged([membership.userId]));
+function announceAccess(tx, { userId }) {
+  tx.afterCommit(({ live }) => live.accessChanged([userId]));
   announceProject(tx);
 }
 
@@ -40,7 +39,8 @@ export async function addMember(tx, { email, role }) {
     status: user.hasSignedIn ? 'active' : 'invited',
     displayName: user.displayName,
   };
-  await saveAccess(tx, membership);
+  await saveMembership(tx.db, membership);
+  announceAccess(tx, membership);
   if (earlier) await flagOpenTickets(tx, user.id, false);
   return membership;
 }
@@ -56,7 +56,8 @@ export async function changeRole(tx, id, { role }) {
   if (role === before.role) return before;
   if (isOwner(tx.project, before)) throw refuse.notNow("The project's owner is always a manager.");
   const membership = { ...before, role };
-  await saveAccess(tx, membership);
+  await updateMembership(tx.db, id, { role });
+  announceAccess(tx, membership);
   if (canManage(membership)) await revealDrafts(tx);
   return membership;
 }
@@ -65,7 +66,7 @@ export async function removeMember(tx, id) {
   const membership = await loadMembership(tx, id);
   const { projectId, userId } = membership;
   if (isOwner(tx.project, membership)) throw refuse.notNow("The project's owner cannot be removed.");
-  await saveMembership(tx.db, { ...membership, status: 'removed' });
+  await updateMembership(tx.db, id, { status: 'removed' });
   // First, so that they hear nothing of what follows.
   tx.afterCommit(({ live }) => live.projectRemoved(projectId, [userId]));
   await deleteAlertsOf(tx.db, membership);

@@ -56,6 +56,9 @@ export const saveMembership = (db, { id, projectId, userId, role, invitedEmail, 
     .onConflict((conflict) => conflict.columns(['projectId', 'userId']).doUpdateSet({ role, status }))
     .execute();
 
+export const updateMembership = (db, id, changes) =>
+  db.updateTable('memberships').set(changes).where('id', '=', id).execute();
+
 export const activateInvitations = (db, userId) =>
   db
     .updateTable('memberships')

@@ -20,7 +20,7 @@ export const upsertUser = (db, user) =>
   db
     .insertInto('users')
     .values({ ...user, notifications: JSON.stringify(user.notifications) })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email: user.email }))
+    .onConflict((conflict) => conflict.column('email').doUpdateSet((eb) => ({ createdAt: eb.ref('users.createdAt') })))
     .returningAll()
     .executeTakeFirstOrThrow();
 

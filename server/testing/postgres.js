@@ -26,7 +26,7 @@ function ordinaryUser() {
 }
 
 /** Gives { url, stop() }, and `pause()` and `resume()` for an outage. */
-export async function startPostgres() {
+export async function startPostgres({ fsync = 'on' } = {}) {
   const programs = dirname(await realpath(findProgram('postgres')));
   const folder = await mkdtemp(join(tmpdir(), 'jobsite-postgres-'));
   const [user, port] = [ordinaryUser(), await freePort()];
@@ -34,7 +34,7 @@ export async function startPostgres() {
   const run = (program, ...args) =>
     promisify(execFile)(join(programs, program), ['-D', folder, ...args], { ...user, cwd: folder });
 
-  const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=300`;
+  const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=300 -c fsync=${fsync}`;
   const resume = () => run('pg_ctl', 'start', '--wait', '-l', join(folder, 'log'), '-o', options);
   const pause = () => run('pg_ctl', 'stop', '--wait', '-m', 'immediate');
   await run('initdb', '--username=jobsite', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync');

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { canManage } from '../../domain/roles.js';
 import { pageLimit } from '../database/paging.js';
 import { feedPosition } from '../projects/queries.js';
-import { documentsBy } from './queries.js';
+import { pageBy } from './queries.js';
 
 const LARGEST_PAGE = 2500;
 
@@ -34,14 +34,14 @@ async function placeInWalk(db, projectId, { since, after }) {
   return isCatchingUp ? { order: 'seq', last: Number(since), cursor } : { order: 'number', last: 0, cursor };
 }
 
-/** One page as JSON text, joined from the stored tickets without parsing them. */
+/** One page as JSON, joined from the stored tickets without parsing them. */
 export async function pageOfTickets(db, member, query) {
   const { projectId, userId } = member;
   const { limit } = query;
   const { order, last, cursor } = await placeInWalk(db, projectId, query);
   const seesPrivate = Number(canManage(member));
-  const rows = await documentsBy[order](db, { projectId, userId, seesPrivate, after: last, limit: limit + 1 });
-  const documents = rows.slice(0, limit).map((row) => row.document);
-  const next = rows.length > limit ? `${order}.${JSON.parse(documents.at(-1))[order]}.${cursor}` : null;
-  return `{"items":[${documents.join(',')}],"next":${JSON.stringify(next)},"cursor":"${cursor}"}`;
+  const page = await pageBy[order](db, { projectId, userId, seesPrivate, after: last, limit });
+  const next = page.count === limit ? `${order}.${page.last}.${cursor}` : null;
+  const parts = ['{"items":[', page.documents ?? '', `],"next":${JSON.stringify(next)},"cursor":"${cursor}"}`];
+  return Buffer.concat(parts.map((part) => (Buffer.isBuffer(part) ? part : Buffer.from(part))));
 }

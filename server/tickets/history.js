@@ -3,7 +3,7 @@ import { ticketsChangedSince } from './queries.js';
 
 const PARTS = { photos: photosOf, events: eventsOf, comments: commentsOf };
 
-const AT_ONCE = 500;
+const AT_ONCE = 100;
 
 /** The tickets, each with its `photos`, `events` and `comments`. */
 export async function withHistory(db, tickets) {

@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import { isPrivate } from '../../domain/roles.js';
 import { OPEN_STATUSES } from '../../domain/statuses.js';
-import { prepared, preparedRow, slotsFor } from '../database/prepared.js';
+import { prepared, preparedRow, readyToSend, slotsFor } from '../database/prepared.js';
 
 const CHANGING = ['seq', 'assigneeId', 'status', 'private', 'document'];
 
@@ -39,14 +40,23 @@ export const privateTickets = (db, projectId) => readAll(documentsIn(db, project
 export const ticketsChangedSince = (db, projectId, seq, limit) =>
   readAll(documentsIn(db, projectId).where('seq', '>', seq).orderBy('seq').limit(limit));
 
-/** Rows of { document }, unparsed, in the order of `column`. This is canSeeTicket, in SQL. */
-const visibleDocuments = (column) =>
-  prepared((db, $) =>
-    documentsIn(db, $.projectId)
+/** A page in the order of `column`, as { count, last, documents }, the last being their JSON with commas between. */
+const visiblePage = (column) =>
+  preparedRow((db, $) => {
+    const page = documentsIn(db, $.projectId)
+      .select(column)
       .where(column, '>', $.after)
+      // canSeeTicket, in SQL.
       .where((eb) => eb.or([eb('private', '<=', $.seesPrivate), eb('creatorId', '=', $.userId)]))
       .orderBy(column)
-      .limit($.limit),
-  );
+      .limit($.limit);
+    return db
+      .selectFrom(page.as('page'))
+      .select([
+        db.fn.countAll().as('count'),
+        db.fn.max(column).as('last'),
+        readyToSend(db, sql`string_agg(document, ',')`).as('documents'),
+      ]);
+  });
 
-export const documentsBy = { number: visibleDocuments('number'), seq: visibleDocuments('seq') };
+export const pageBy = { number: visiblePage('number'), seq: visiblePage('seq') };
