@@ -2,7 +2,7 @@ import { escape, joinWithAnd, shorten } from './writer.js';
 
 /** The subject in the asker's own words, with typos mended. */
 export function subjectLabel({ terms }) {
-  const telling = terms.filter((term, index) => !term.isVague || (term.followsDirectly && terms[index - 1].isName));
+  const telling = terms.filter((term, index) => !term.isVague || (term.followsDirectly && terms[index - 1]?.isName));
   const joint = (term) => (term.isAlternative ? ' and ' : term.followsDirectly || !term.isReference ? ' ' : ', ');
   return shorten(telling.map((term, index) => (index ? joint(term) : '') + term.words).join(''), 60);
 }

@@ -71,11 +71,12 @@ function supportingLine(source, question, focus, writer) {
   return [line, ...[...notes].map((note) => noteLine(record, note, writer, length))].join(' ');
 }
 
-export function answerNote({ question, sources: [first, ...others], matches }, context) {
+export function answerNote({ question, sources: [first, ...others], matches, isSure }, context) {
   const focus = { matches, valueKinds: question.valueKinds };
   const footer = !question.asksFact && freshness(context);
   return (writer) =>
     paragraphs(
+      !isSure && 'Nothing says that in so many words. This is the closest:',
       first.record.type === 'email'
         ? leadingEmail(first, focus, writer)
         : ticketAccount(first.record, keyNote(first.record, question, focus), focus, writer),

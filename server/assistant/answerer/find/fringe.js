@@ -6,9 +6,11 @@ import { firstBy } from './ranking.js';
 const MOST_TRACED = 12;
 const LIKENESS_WORTH = 2.3;
 const ENOUGH = 0.6;
+const ENOUGH_BESIDE_ONE = 0.75;
 const SHARE_OF_ANSWER = 0.4;
 const MOST = 3;
 
+const signsOf = ({ term, strengths, fits }) => (term.topics.length > 0 ? strengths : fits);
 const isLive = (record) => (record.type === 'ticket' ? isOpen(record) : !record.isBulk);
 
 /** The likeliest of them, few enough that they never crowd out the topic's own records. */
@@ -21,15 +23,15 @@ export function fringeOf(members, matches, project) {
   }
   const isEither = matches.some(({ term }) => term.isAlternative);
   const scoreOf = (record) => {
-    const signs = matches.map(({ strengths }) => Math.min(1, strengths.get(record) ?? 0));
+    const signs = matches.map((match) => Math.min(1, signsOf(match).get(record) ?? 0));
     const sign = isEither ? Math.max(...signs) : signs.reduce((a, b) => a + b) / signs.length;
     return sign + LIKENESS_WORTH * (likenesses.get(record) ?? 0);
   };
   const scores = new Map();
-  for (const candidates of [likenesses, ...matches.map(({ strengths }) => strengths)]) {
+  for (const candidates of [likenesses, ...matches.filter(({ term }) => term.topics.length > 0).map(signsOf)]) {
     for (const record of candidates.keys()) {
       const score = !members.has(record) && isLive(record) && scoreOf(record);
-      if (score >= ENOUGH) scores.set(record, score);
+      if (score >= (members.size > 1 ? ENOUGH : ENOUGH_BESIDE_ONE)) scores.set(record, score);
     }
   }
   const room = Math.min(MOST, Math.round(SHARE_OF_ANSWER * members.size + 0.1));

@@ -9,7 +9,8 @@ function signature(record, project) {
   const words = record.words
     .slice(0, MOST_WORDS)
     .map((word) => ({ word, stem: stem(word) }))
-    .filter((token) => token.word.length > 1 && !isFiller(token) && !isVague(token));
+    .filter((token) => token.word.length > 1 && !isFiller(token) && !isVague(token))
+    .filter((token) => !record.senderStems?.includes(token.stem) || project.weightIn(record, token.stem) === 1);
   const references = record.terms.filter((term) => /^[^=]+@/.test(term)).slice(0, 3);
   const rarity = (term) => Math.log((project.size + 10) / project.count(term));
   const plainness = ({ word }) => (isNumber(word) || isVeryCommon(word) ? 0.6 : 1);
@@ -28,10 +29,8 @@ function cosine(first, second) {
   return shared / lengthOf(first) / lengthOf(second);
 }
 
-/** From 0 to 1. Two write-ups of one problem usually score above SAME_MATTER. */
+/** From 0 to 1. Two write-ups of one problem usually score above 0.2. */
 export const likeness = (a, b, project) => cosine(signature(a, project), signature(b, project));
-
-export const SAME_MATTER = 0.2;
 
 /** The few records on a shelf that are most like this one, as { record, likeness }, best first. */
 export function recordsLike(record, shelf, project) {

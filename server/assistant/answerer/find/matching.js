@@ -30,7 +30,7 @@ function addParts(fits, { parts = [], stems }, project) {
   }
   const phrase = ` ${stems?.join(' ')} `;
   for (const [record, share] of shares) {
-    raise(fits, record, share * (share < FIRM ? 0.6 : record.stems.includes(phrase) ? 1 : 0.8));
+    raise(fits, record, share * (share < FIRM || parts.length === 1 ? 0.6 : record.stems.includes(phrase) ? 1 : 0.8));
   }
 }
 

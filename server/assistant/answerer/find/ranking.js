@@ -2,7 +2,8 @@ import { valuesIn } from '../language/values.js';
 import { FIRM } from './matching.js';
 
 const SHORTLIST = 24;
-const NEAR = 0.28;
+const NEARLY_FIRM = FIRM - 0.05;
+const NEAR = 0.45;
 
 /** The first few of a long list in order, without sorting all of it. */
 export function firstBy(items, compare, count) {
@@ -26,7 +27,7 @@ export function coverageOf(matches) {
   return coverage;
 }
 
-export const holdsValue = (record, kinds) =>
+const holdsValue = (record, kinds) =>
   record.passages.some(({ text }) => kinds.some((kind) => valuesIn(text, kind).length > 0));
 
 /** Words that stand together in the question, and in the record too. */
@@ -42,23 +43,34 @@ function standing(record) {
   return ['cancelled', 'draft'].includes(record.status) ? 0.88 : 1;
 }
 
-/** The best records for a subject, as { record, coverage, firmTerms, score }. */
-export function rank(matches, hintMatches, { valueKinds, namesEmails }) {
+/** A thing that the record lacks tells against it when the project has none at all, or it is half of a name. */
+function lacksThing(record, matches) {
+  const isThing = (match) => match?.term.isThing && !match.term.isAspect && !match.term.isVague;
+  return matches.some((match, index) => {
+    const [before, after] = [matches[index - 1], matches[index + 1]];
+    const isInName = (match.term.followsDirectly && isThing(before)) || (after?.term.followsDirectly && isThing(after));
+    return isThing(match) && (match.fits.get(record) ?? 0) < NEAR && (match.firmCount === 0 || isInName);
+  });
+}
+
+/** The best records for a subject, as { record, coverage, firmTerms, lacksThing, score }. */
+export function rank(matches, hintMatches, { valueKinds, namesEmails, asksWhatWasSaid }) {
   const byCoverage = ([a, first], [b, second]) => second - first || b.at - a.at;
   const hinted = coverageOf(hintMatches);
+  const weigh = (some) => some.reduce((sum, { weight }) => sum + weight, 0);
   return firstBy(coverageOf(matches), byCoverage, SHORTLIST)
     .map(([record, coverage]) => {
+      const firm = matches.filter(({ fits }) => fits.get(record) >= NEARLY_FIRM);
       const hasValue = holdsValue(record, valueKinds.slice(0, 1)) ? 1 : holdsValue(record, valueKinds) ? 0.5 : 0;
       const bonus =
         (valueKinds[0] === 'number' ? 0.1 : 0.4) * hasValue +
+        0.25 * (weigh(firm) / weigh(matches)) +
         0.12 * pairsKept(record, matches) +
         0.08 * (hinted.get(record) ?? 0) +
-        (namesEmails && record.type === 'email' ? 0.3 : 0);
-      const firmTerms = matches
-        .filter(({ term, fits }) => !term.isVague && fits.get(record) >= FIRM - 0.05)
-        .map(({ term }) => term);
-      const lacksThing = matches.some(({ term, fits }) => term.isThing && (fits.get(record) ?? 0) < NEAR);
-      return { record, coverage, firmTerms, lacksThing, score: coverage * (1 + bonus) * standing(record) };
+        ((namesEmails || asksWhatWasSaid) && record.type === 'email' ? 0.2 : 0);
+      const firmTerms = firm.map(({ term }) => term).filter((term) => !term.isVague);
+      const score = coverage * (1 + bonus) * standing(record);
+      return { record, coverage, firmTerms, lacksThing: lacksThing(record, matches), score };
     })
     .sort((a, b) => b.score - a.score || b.record.at - a.record.at);
 }

@@ -5,6 +5,7 @@ import { lineageOf, TRADE_PHRASES } from '../vocabulary/index.js';
 
 /** The strength from which a record belongs to a topic, and does not just mention it. */
 export const BELONGS = 0.8;
+const AT_THE_EDGE = 0.62;
 const SPECIALIST_SHARE = 0.5;
 const SPECIALIST_BONUS = 0.45;
 
@@ -44,11 +45,10 @@ export function topicStrengths(topic, project) {
   for (const [email, strength] of project.emails.holding(term)) strengths.set(email, strength);
   for (const { id, count, share, isNamedForIt, hasOneTrade } of contractorsIn(topic, project)) {
     if (!isNamedForIt && (share < SPECIALIST_SHARE || count < 2)) continue;
-    const isTheirWholeTrade = isNamedForIt && hasOneTrade && share >= SPECIALIST_SHARE;
+    const least = !isNamedForIt ? 0 : hasOneTrade && share >= SPECIALIST_SHARE ? BELONGS : AT_THE_EDGE;
     for (const ticket of project.tickets.holding(assigneeTerm(id)).keys()) {
       const own = strengths.get(ticket) ?? 0;
-      const isUnclaimed = isTheirWholeTrade && !ticket.hasClearTrade;
-      strengths.set(ticket, Math.max(own + SPECIALIST_BONUS, isUnclaimed ? BELONGS : 0));
+      strengths.set(ticket, Math.max(own + SPECIALIST_BONUS, least));
     }
   }
   return strengths;

@@ -87,7 +87,8 @@ export function findReferences(tokens, phrases) {
     const reference = referenceAt(tokens, index, phrases);
     if (!reference?.ids) continue;
     references.push(reference);
-    index = reference.end - 1;
+    // The letter that ends "column F" may start "F-9".
+    index = reference.end - (/^[a-z]$/.test(reference.ids.at(-1)) && reference.end - index > 1 ? 2 : 1);
   }
   return references;
 }

@@ -5,6 +5,7 @@ import { BRIDGE, CUES, NOT } from './cues.js';
 const NEGATION = new RegExp(`\\b(?:${NOT}${BRIDGE}|non|excluding|except|other than)[ -]$`, 'i');
 // "What hasn't the roofer started?"
 const DISTANT_NEGATION = /\b(?:has|have|did)(?:nt| not)(?: +\w+){1,3} +$/i;
+const LATER_STEPS = ['awaitingReview', 'accepted', 'reopened'];
 const OPPOSITES = { started: 'notStarted', done: 'unfinished', completed: 'unfinished', accepted: 'open' };
 
 /** "Open" is no status in "open trench", nor "critical" in "critical lift". */
@@ -28,9 +29,12 @@ function conditionAt(name, match, remainder) {
 /** The conditions asked for, in the question's order. */
 export function takeConditions(remainder) {
   const whole = remainder.text;
-  return CUES.flatMap(({ name, pattern }) =>
+  const conditions = CUES.flatMap(({ name, pattern }) =>
     [...remainder.text.matchAll(pattern)]
       .filter((match) => !startsTradePhrase(whole, match))
       .map((match) => conditionAt(name, match, remainder)),
   ).sort((a, b) => a.at - b.at);
+  // In "finished work that we accepted", the later step is the one that is meant.
+  const hasLaterStep = conditions.some(({ name, isAlternative }) => LATER_STEPS.includes(name) && !isAlternative);
+  return conditions.filter(({ name }) => !(hasLaterStep && ['done', 'completed'].includes(name)));
 }

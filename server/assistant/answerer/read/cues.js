@@ -88,7 +88,7 @@ const PHRASES = [
   ['cancelled', 'cancell?(?:ed|ations?)?', 'voided|called off|scrapped|withdrawn'],
   ['accepted', 'accept(?:ed)?', 'sign(?:ed)?[- ]off', 'closed(?: out)?', 'close out', 'approved', 'resolved'],
   ['completed', 'completed'],
-  ['done', '(?<!be |get )(?:done|finished|finish|complete|fixed|wrapped up)'],
+  ['done', '(?<!be |get |before .*)(?:done|finished|finish|complete|fixed|wrapped up)'],
   ['started', 'started'],
   ['draft', 'drafts?(?! (?:at|from|in|by|around))', 'unsent', `${NOT}${BRIDGE} sent`],
   ['unassigned', 'unassigned', '(?:no|without an?) (?:assignee|contractor)', 'assignee removed'],

@@ -1,6 +1,8 @@
 // What kind of reply a question wants, whatever it is about.
+import { readGroups } from '../vocabulary/files.js';
 import { anyOf } from './remainder.js';
 
+const IDIOM = anyOf(...readGroups('idioms.txt').flat());
 const TICKETS = anyOf('tickets?|tix|tkts?|items?|tasks?|work orders?|ones');
 const PUNCH_ITEMS = /\bpunch(?: ?list)?(?= items?\b)/i;
 const PROBLEMS = anyOf('issues?|problems?|things|jobs');
@@ -32,9 +34,6 @@ const ATTENTION = anyOf(
   '(?:are )?we (?:still )?(?:on|behind) (?:schedule|track|time)',
   'big picture|(?:for )?the (?:owners? |status |weekly )?meeting(?<=for the .*)',
 );
-// "What's the scoop on drainage": whatever fills the gap, the subject comes after it.
-const FRAME =
-  /\b(?:what(?:s| is)? the|give me (?:an?|the)|gimme (?:an?|the)) (?:\w+ )?(?:scoop|skinny|deal|story|word|score|read|picture|state|lowdown|verdict|damage|rundown|latest) (?:on|with|of|for)\b/i;
 
 // The first that fits decides which kind of value the answer should hold.
 const FACTS = [
@@ -53,7 +52,7 @@ const FACTS = [
   [
     ['number'],
     anyOf(
-      'how (?:many|much|deep|wide|thick|high|tall|big|far|low|hot|cold|fast|heavy|often)',
+      'how (?:many|much(?! .*\\bleft)|deep|wide|thick|high|tall|big|far|low|hot|cold|fast|heavy|often)',
       'what (?:size|percent\\w*)',
       'readings?|results?',
     ),
@@ -63,18 +62,19 @@ const FACTS = [
 
 const STANDING = anyOf(
   'status|updates?|rundown|summary|summari[sz]e|overview|recap|progress|situation|latest|news|stand(?:s|ing)?',
-  'going(?: on)?|coming(?: along)?|looking|doing|happen(?:ing|ed)|where (?:are )?we|up with|tell me about|catch me up|fill me in',
+  '^how (?:is|are|about|goes)|^hows?(?= the)|brief me|looks? like|going(?: on)?|coming(?: along)?|looking|doing|happen(?:ing|ed)|where (?:are )?we|up with|tell me about|catch me up|fill me in',
 );
 
 export function takeManner(remainder) {
+  let hasIdiom = false;
+  while (remainder.take(IDIOM)) hasIdiom = true;
   const { text } = remainder;
-  const isFramed = Boolean(remainder.take(FRAME));
   const wantsCount = COUNT.test(text) || /^# ?[a-z]/i.test(text);
   const fact = FACTS.find(([, pattern]) => pattern.test(text));
-  const asksStanding = isFramed || STANDING.test(text);
+  const asksStanding = hasIdiom || STANDING.test(text);
   const namesTickets = TICKETS.test(text) || (wantsCount && PROBLEMS.test(text));
   if (namesTickets) remainder.take(COUNT);
-  if (wantsCount) remainder.take(PUNCH_ITEMS);
+  if (wantsCount || namesTickets) remainder.take(PUNCH_ITEMS);
   const wantsAttention = Boolean(remainder.take(ATTENTION));
   return {
     wantsCount,
@@ -82,7 +82,9 @@ export function takeManner(remainder) {
     asksStanding,
     asksFact: Boolean(fact) && !(asksStanding && !/^\W*(when|how (much|many|long)|who|why)/i.test(text)),
     valueKinds: fact?.[0] ?? [],
-    asksWhich: /^\W*(which|what|list|show|give|(are|is) there|any(thing)?|do we have)\b/i.test(text),
+    asksWhich: /^\W*(which|what(?! (?:is |are )?the\b)|list|show|give|(are|is) there|any(thing)?|do we have)\b/i.test(
+      text,
+    ),
     namesProject: /\b(project|job|site|things|everything|we|going|new)\b/i.test(text),
     wantsAll: /\b(all|total|ever|every|altogether)\b/i.test(text),
     wantsEver: /\b(ever|at (some|any) point|at least once)\b/i.test(text),

@@ -25,7 +25,12 @@ function correct(word, project, names) {
     if (steps > allowed + 0.4 || candidate[0] !== word[0]) return Infinity;
     if (isRisky && !(soundsAlike && steps < 1) && (isEnglish(word) || candidate.length < word.length)) return Infinity;
     if (isRisky && !soundsAlike && [...word].some((letter) => !candidate.includes(letter))) return Infinity;
-    return steps - (isExpected ? 0.7 : 0) - (candidate.length >= word.length ? 0.2 : 0);
+    return (
+      steps -
+      (isExpected ? 0.7 : 0) -
+      (candidate.at(-1) === word.at(-1) ? 0.1 : 0) -
+      (candidate.length >= word.length ? 0.2 : 0)
+    );
   };
   const [best] = [...candidates].map((text) => ({ text, cost: costOf(text) })).sort((a, b) => a.cost - b.cost);
   return best?.cost < Infinity ? best.text : word;
@@ -36,6 +41,7 @@ export function correctSpelling(text, project) {
   const nameWords = [...project.people.values()].flatMap(({ displayName }) => tokenize(displayName));
   const names = SearchableMap.from(nameWords.map(({ word }) => [word, 1]));
   return text.replace(/\b[a-z]{4,24}\b/gi, (typed) => {
+    if (/^[A-Z]{4,5}$/.test(typed) && /[a-z]/.test(text)) return typed;
     const word = correct(typed.toLowerCase(), project, names);
     return word === typed.toLowerCase() ? typed : word;
   });

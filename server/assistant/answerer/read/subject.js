@@ -3,7 +3,7 @@ import { isCommon, isVeryCommon } from '../language/english.js';
 import { findReferences, referenceTerms } from '../language/references.js';
 import { lookUp } from '../language/wordnet.js';
 import { isFiller, isNumber, isVague, stem, tokenize } from '../language/words.js';
-import { EVERYDAY_PHRASES, KINDS_OF, TRADE_PHRASES } from '../vocabulary/index.js';
+import { EVERYDAY_PHRASES, isAspect, KINDS_OF, TRADE_PHRASES } from '../vocabulary/index.js';
 
 const MOST_TERMS = 14;
 const WORTH = { trade: 0.92, looseTrade: 0.8, everyday: 0.8, kind: 0.76, sort: 0.62, synonym: 0.6, neighbour: 0.42 };
@@ -14,9 +14,11 @@ const DOER = /^(we|i|anyone|anybody|someone|somebody|it)$/;
 const STREET = /^(st|street|rd|road|dr|drive|ln|lane|ct|court|ave|avenue|blvd|boulevard|loop|way|circle|trail|pkwy)$/;
 
 /** People write "Larkspur" for Larkspur Drive, but "Mill" alone is not Mill Road. */
-function isStreetSuffix(tokens, index) {
+function streetSuffix(tokens, index) {
   const name = tokens[index - 1];
-  return Boolean(name) && STREET.test(tokens[index].word) && !isCommon(name.word) && !TRADE_PHRASES.matchAt([name], 0);
+  if (!name || isFiller(name) || !STREET.test(tokens[index].word)) return null;
+  const isNeeded = isCommon(name.word) || TRADE_PHRASES.matchAt([name], 0);
+  return { topics: [], isLoose: false, isName: true, ...(!isNeeded && { isVague: true, importance: 0.3 }) };
 }
 
 const senses = (phrase, worth) => phrase?.meanings.map(({ sense }) => [sense, worth]) ?? [];
@@ -28,12 +30,18 @@ function wordTerm(token) {
   const ways = [[token.stem, 1], ...senses(everyday, WORTH.everyday), ...kinds];
   if (isNumber(token.word)) return { ways, importance: 0.7 };
   if (isVague(token)) return { ways, importance: 0.3, isVague: true };
-  const { isThing, synonyms, sorts, neighbours } = lookUp(token.word);
+  const { isThing, isConcrete, synonyms, sorts, neighbours } = lookUp(token.word);
   ways.push(...synonyms.map((word) => [stem(word), WORTH.synonym]));
   ways.push(...sorts.map((word) => [stem(word), WORTH.sort]));
   ways.push(...neighbours.map((word) => [stem(word), WORTH.neighbour]));
   const plainness = isVeryCommon(token.word) ? 0.85 : 1;
-  return { ways, isThing, isEveryday: Boolean(everyday), importance: (isThing ? 1 : 0.7) * plainness };
+  return {
+    ways,
+    isThing,
+    isEveryday: Boolean(everyday),
+    isChatter: !everyday && !isConcrete,
+    importance: (isThing ? 1 : 0.7) * plainness,
+  };
 }
 
 function tradeTerm(tokens, { meanings }) {
@@ -50,6 +58,8 @@ function tradeTerm(tokens, { meanings }) {
     trades: [...new Set(meanings.filter(({ isWeak }) => !isWeak).map(({ topic }) => topic))],
     isWorker: names.some(({ isWorker }) => isWorker),
     isThing: true,
+    isAspect: meanings.every(({ topic }) => isAspect(topic)),
+    isLoose,
     isDistinctive: tokens.length > 1 && !meanings.some(({ isWeak }) => isWeak),
     importance: isLoose ? 0.9 : 1.1 + 0.2 * (tokens.length - 1),
   };
@@ -89,9 +99,9 @@ function termAt(tokens, start, references) {
 
 export function readSubject(text, project) {
   const tokens = tokenize(text);
-  const references = findReferences(tokens, TRADE_PHRASES.matchAll(tokens)).filter(
-    (reference) => reference.isPlace || referenceTerms(reference).some((term) => project.count(term)),
-  );
+  const references = findReferences(tokens, TRADE_PHRASES.matchAll(tokens))
+    .filter((reference) => reference.isPlace || referenceTerms(reference).some((term) => project.count(term)))
+    .filter((reference, index, all) => !(all[index + 1]?.start < reference.end));
   const terms = [];
   for (let start = 0, previousEnd = 0; start < tokens.length && terms.length < MOST_TERMS;) {
     const { end = start + 1, ...term } = termAt(tokens, start, references) ?? {};
@@ -103,12 +113,13 @@ export function readSubject(text, project) {
         trades: [],
         ...term,
         isName: (start > 0 && /^\p{Lu}/u.test(own[0].raw)) || STREET.test(tokens[end]?.word ?? ''),
-        ...(isStreetSuffix(tokens, start) && { isVague: true, topics: [], importance: 0.3 }),
+        ...streetSuffix(tokens, start),
         ...(DOER.test(tokens[start - 1]?.word ?? '') && !term.isReference && { isThing: false }),
         words: own.map(({ raw, gap }, index) => (index ? gap : '') + raw).join(''),
         stems: own.map((token) => token.stem),
         parts: own.length > 1 && !term.isReference ? own.flatMap((token) => termAt([token], 0, []) ?? []) : [],
         isWorker: term.isWorker || (term.topics?.length > 0 && CREW.test(tokens[end]?.word ?? '')),
+        followsPreposition: between.some(({ word }) => /^(on|with|about|of|regarding|for|re)$/.test(word)),
         isAlternative: between.some(({ word }) => /^(and|or)$/.test(word)) || /[,&/]/.test(own[0].gap),
         followsDirectly: terms.length > 0 && between.length === 0 && own[0].gap === ' ',
       });

@@ -81,6 +81,5 @@ export function analyse(parts) {
   for (const [topic, strength] of topics) add(topicTerm(topic), strength);
   // A "panel" is a solar panel only in a record that is otherwise about solar work.
   for (const { sense, topic, match } of doubtful) add(sense, match * (terms.get(topicTerm(topic)) >= 0.7 ? 0.9 : 0.4));
-  const hasClearTrade = topics.some(([topic, strength]) => strength >= 1 && !isAspect(topic));
-  return { terms, words, hasClearTrade, stems: ` ${stems.join(' | ')} ` };
+  return { terms, words, stems: ` ${stems.join(' | ')} ` };
 }

@@ -22,9 +22,9 @@ export class Shelf {
   /** `labels` are further terms to find the record by. */
   put(record, parts, labels) {
     this.remove(record.id);
-    const { terms, words, ...traits } = analyse(parts);
+    const { terms, words, stems } = analyse(parts);
     for (const label of labels) terms.set(label, 1);
-    Object.assign(record, traits, { terms: [...terms.keys()], words: [...words] });
+    Object.assign(record, { stems, terms: [...terms.keys()], words: [...words] });
     for (const [term, weight] of terms) {
       if (!this.#postings.has(term)) this.#postings.set(term, new Map());
       this.#postings.get(term).set(record, weight);

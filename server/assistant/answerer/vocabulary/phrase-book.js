@@ -4,7 +4,10 @@ import { isFormOf, startsClause, stem, stemsOf } from '../language/words.js';
 const LONGEST_PHRASE = 4;
 
 // The stemmer makes "later" a lateral and "allow" an allowance, so a familiar word must be a plain form of the entry.
-const fitsWord = (word) => (meaning) => (!isFamiliar(word) && !meaning.isWorker) || isFormOf(word, meaning.phrase);
+function meaningsOfWord(word, meanings) {
+  const plain = meanings.filter(({ phrase }) => isFormOf(word, phrase));
+  return plain.length > 0 || isFamiliar(word) ? plain : meanings.filter(({ isWorker }) => !isWorker);
+}
 
 /** Phrases and what each means. Spaces do not count, so "rip rap" is "riprap". */
 export class PhraseBook {
@@ -23,7 +26,7 @@ export class PhraseBook {
       if (end > start + 1 && startsClause(tokens[end - 1])) break;
       key += tokens[end - 1].stem;
       const known = this.#meanings.get(key);
-      const meanings = end === start + 1 ? known?.filter(fitsWord(tokens[start].word)) : known;
+      const meanings = known && end === start + 1 ? meaningsOfWord(tokens[start].word, known) : known;
       if (meanings?.length) match = { start, end, meanings };
     }
     return match ?? this.#matchRedone(tokens[start], start);
