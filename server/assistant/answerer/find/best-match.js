@@ -4,7 +4,9 @@ import { rank } from './ranking.js';
 import { lastWord } from './revisions.js';
 
 // The share of the subject that a record must cover.
-const ENOUGH = { withThing: 0.36, usually: 0.42, lackingThing: 0.58, inAnAdvert: 0.9, toBeSure: 0.55 };
+const ENOUGH = { ifTelling: 0.36, otherwise: 0.58, inAnAdvert: 0.9, toBeSure: 0.55 };
+// The weight of the terms that it must firmly hold: about one uncommon thing, or two.
+const TELLING = { usually: 0.7, despiteALack: 1.25 };
 // How alike another record must be, and how near in score, to be given too. A plain fact needs little company.
 const COMPANY = {
   forFact: { likeness: 0.3, score: 0.7, twin: 0.45 },
@@ -13,11 +15,11 @@ const COMPANY = {
 const TIE = 0.96;
 const MOST_SOURCES = 3;
 
-function isAnswer({ record, coverage, firmTerms, lacksThing }) {
+function isAnswer({ record, coverage, firmTerms, tellingWeight, lacksThing }) {
   if (firmTerms.length === 0 || (record.isBulk && coverage < ENOUGH.inAnAdvert)) return false;
-  // One word in common is chance, when the question names another thing that the record lacks.
-  if (lacksThing && firmTerms.length === 1 && !firmTerms[0].isDistinctive) return coverage >= ENOUGH.lackingThing;
-  return coverage >= (firmTerms.some(({ isThing }) => isThing) ? ENOUGH.withThing : ENOUGH.usually);
+  // A word in common is chance when it is a plain one, or the question names another thing that the record lacks.
+  const isTelling = tellingWeight >= (lacksThing ? TELLING.despiteALack : TELLING.usually);
+  return coverage >= (isTelling ? ENOUGH.ifTelling : ENOUGH.otherwise);
 }
 
 /** The ticket on an email's problem, or the email on a ticket's. */

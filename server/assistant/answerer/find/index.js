@@ -30,9 +30,17 @@ function withoutTurnsOfPhrase(question) {
   return isFrame ? { ...question, asksStanding: true, terms: terms.slice(start) } : question;
 }
 
+/** "The state" is a vague word, until it is asked what the state said and a sender goes by that name. */
+function withSenderNamed(question, project) {
+  if (!question.asksWhatWasSaid || question.terms.length > 0) return question;
+  const isSender = ({ stems: [stem] }) =>
+    [...project.emails.holding(stem).keys()].some(({ senderStems }) => senderStems.includes(stem));
+  return { ...question, terms: question.hints.filter(isSender).map((term) => ({ ...term, isVague: false })) };
+}
+
 export function find(asked, context) {
   const { project } = context;
-  const question = withWorkerNamed(withoutTurnsOfPhrase(asked), project);
+  const question = withWorkerNamed(withSenderNamed(withoutTurnsOfPhrase(asked), project), project);
   if (question.numbers.length > 0) {
     const matches = [...question.terms, ...question.hints].map((term) => matchTerm(term, project));
     return { question, kind: 'tickets', matches, tickets: question.numbers.map((n) => project.ticketNumbered(n)) };

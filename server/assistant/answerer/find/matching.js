@@ -74,14 +74,15 @@ export function matchPeople(personIds, project) {
       project,
     );
   }
-  return { term: { stems: [], topics: [] }, fits, firmCount: fits.size, weight: 0.6 };
+  return { term: { stems: [], topics: [], isPerson: true }, fits, firmCount: fits.size, weight: 0.8 };
 }
 
-/** The records that are about a term. A topic takes its members, and not what only mentions it in passing. */
-function recordsAbout({ term, fits, strengths }) {
+/** The records that are about a term. A topic takes its members; a title's word will do when other terms narrow it. */
+function recordsAbout({ term, fits, strengths }, isNarrowed) {
   const [measures, least] = term.topics.length > 0 ? [strengths, BELONGS] : [fits, FIRM];
   const records = new Map();
   for (const [record, measure] of measures) if (measure >= least) records.set(record, measure);
+  if (isNarrowed) for (const [record, fit] of fits) if (fit === 1) raise(records, record, fit);
   return records;
 }
 
@@ -98,7 +99,7 @@ export function recordsAboutAll(matches) {
   for (const match of matches) {
     const { isAlternative, followsDirectly } = match.term;
     const group = groups.at(-1);
-    const records = recordsAbout(match);
+    const records = recordsAbout(match, matches.length > 1 && !matches.some(({ term }) => term.isAlternative));
     if (group && isAlternative) group.push(records);
     else if (group?.length > 1 && followsDirectly) group.push(both(group.pop(), records));
     else groups.push([records]);

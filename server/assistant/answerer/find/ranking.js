@@ -46,10 +46,15 @@ function standing(record) {
 /** A thing that the record lacks tells against it when the project has none at all, or it is half of a name. */
 function lacksThing(record, matches) {
   const isThing = (match) => match?.term.isThing && !match.term.isAspect && !match.term.isVague;
+  const nameGoesOn = (index) =>
+    matches[index + 1]?.term.followsDirectly && (isThing(matches[index + 1]) || nameGoesOn(index + 1));
   return matches.some((match, index) => {
-    const [before, after] = [matches[index - 1], matches[index + 1]];
-    const isInName = (match.term.followsDirectly && isThing(before)) || (after?.term.followsDirectly && isThing(after));
-    return isThing(match) && (match.fits.get(record) ?? 0) < NEAR && (match.firmCount === 0 || isInName);
+    const { term, fits, firmCount } = match;
+    if ((fits.get(record) ?? 0) >= NEAR || term.isVague) return false;
+    if (!isThing(match)) return !term.isEveryday && !term.isAspect && term.stems.length === 1 && nameGoesOn(index);
+    return (
+      (firmCount === 0 && !term.isPerson) || nameGoesOn(index) || (term.followsDirectly && isThing(matches[index - 1]))
+    );
   });
 }
 
@@ -69,8 +74,9 @@ export function rank(matches, hintMatches, { valueKinds, namesEmails, asksWhatWa
         0.08 * (hinted.get(record) ?? 0) +
         ((namesEmails || asksWhatWasSaid) && record.type === 'email' ? 0.2 : 0);
       const firmTerms = firm.map(({ term }) => term).filter((term) => !term.isVague);
+      const tellingWeight = weigh(firm.filter(({ term }) => !term.isVague));
       const score = coverage * (1 + bonus) * standing(record);
-      return { record, coverage, firmTerms, lacksThing: lacksThing(record, matches), score };
+      return { record, coverage, firmTerms, tellingWeight, lacksThing: lacksThing(record, matches), score };
     })
     .sort((a, b) => b.score - a.score || b.record.at - a.record.at);
 }

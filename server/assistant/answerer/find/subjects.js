@@ -25,7 +25,7 @@ function coreOf(matches) {
     !term.isReference &&
     (term.isChatter ||
       (matches[index + 1]?.term.followsDirectly &&
-        (term.isLoose || !term.isThing || matches[index + 1].term.isReference)));
+        ((term.isLoose && term.topics.length > 0) || !term.isThing || matches[index + 1].term.isReference)));
   const core = matches.filter((match, index) => !isLoose(match, index));
   const isSafeToDrop = (match, index) =>
     core.includes(match) || !(match.term.followsDirectly && core.includes(matches[index - 1]));
@@ -47,7 +47,8 @@ function listingWanted(question, matches) {
 
 function asList(question, matches, records, context) {
   const wanted = listingWanted(question, matches);
-  if (!wanted || records.size === 0) return null;
+  if (!wanted) return null;
+  if (records.size === 0) return wanted === 'surely' && question.namesTickets ? { kind: 'nothing' } : null;
   const finding = findList(question, records, context);
   const isSure = wanted === 'surely' && (question.namesTickets || finding.scope.length > 0);
   return isSure || finding.tickets.length > 0 ? finding : null;
@@ -92,7 +93,7 @@ function asAnswer(question, matches, { project }) {
 function asTopicAlone(question, matches, answer, context) {
   const topics = matches.filter((match) => isTopic(match) && !match.term.isLoose);
   const others = matches.filter((match) => !topics.includes(match)).map(({ term }) => term);
-  const isTalk = (term) => term.isChatter || !term.isThing || term.isLoose;
+  const isTalk = (term) => term.isChatter || !term.isThing || (term.isLoose && term.topics.length > 0);
   const isAnswered = answer?.firmTerms.some((term) => others.includes(term));
   if (topics.length === 0 || isAnswered || !others.every(isTalk)) return null;
   const terms = topics.map(({ term }) => term);

@@ -25,6 +25,7 @@ const ENDINGS = [
 ];
 // WordNet's classes for animals, artifacts, foods, places, objects, people, phenomena, plants, money and substances.
 const CONCRETE = ['05', '06', '13', '15', '17', '18', '19', '20', '21', '27'];
+const PERSON = '18';
 const MOST_SENSES = 3;
 const MOST_LINKS = 30;
 const buffer = Buffer.alloc(8192);
@@ -68,12 +69,7 @@ function meaningOf({ part, offset }) {
     part: PARTS[letter],
     offset: Number(target),
   }));
-  return {
-    part,
-    isConcrete: CONCRETE.includes(fields[1]),
-    words: words.map((word) => word.replace(/\(.*/, '')),
-    links,
-  };
+  return { part, wordClass: fields[1], words: words.map((word) => word.replace(/\(.*/, '')), links };
 }
 
 const linked = (meanings, kinds) =>
@@ -98,7 +94,8 @@ export function lookUp(word) {
   const isThing = usual.length === 0 || usual[0].part === 'noun';
   return {
     isThing,
-    isConcrete: usual[0]?.isConcrete ?? true,
+    isConcrete: usual.length === 0 || CONCRETE.includes(usual[0].wordClass),
+    isPerson: usual[0]?.wordClass === PERSON,
     synonyms: wordsOf(usual),
     sorts: isThing ? wordsOf(linked(usual.slice(0, 1), '~')) : [],
     neighbours: wordsOf(linked(usual, '~@&+')),

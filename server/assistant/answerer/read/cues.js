@@ -57,7 +57,7 @@ const PHRASES = [
   [
     'overdue',
     'over[- ]?due',
-    `(?:(?:slipped|blown|blew|gone|run|ran) )?(?:past|missed|blown|blew|passed|beyond)${THEIR}[ -](?:due(?: dates?)?|deadlines?|dates?)`,
+    `(?:(?:slipped|blown|blew|gone|run|ran) )?(?:past|missed|blown|blew|passed|beyond|behind|over|overran|overshot|exceeded)${THEIR}[ -](?:due(?: dates?)?|deadlines?|dates?)`,
   ],
   [
     'overdue',

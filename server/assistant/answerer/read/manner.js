@@ -5,7 +5,9 @@ import { anyOf } from './remainder.js';
 const IDIOM = anyOf(...readGroups('idioms.txt').flat());
 const TICKETS = anyOf('tickets?|tix|tkts?|items?|tasks?|work orders?|ones');
 const PUNCH_ITEMS = /\bpunch(?: ?list)?(?= items?\b)/i;
-const PROBLEMS = anyOf('issues?|problems?|things|jobs');
+const PROBLEMS = anyOf(
+  '(?:how many|number of|count of)(?: (?!did|do|does|were|was|are|have)[\\w-]+){0,3} (?:issues|problems|things|jobs)',
+);
 const COUNT = anyOf(
   'how many',
   'number of',
@@ -44,10 +46,16 @@ const FACTS = [
       'costs?|price[ds]?|amount|fees?|dollars?|charg(?:e|ed|ing)|quoted?|owed?(?! us)',
     ),
   ],
-  [['duration', 'date'], anyOf('how long', 'lead time')],
+  [['duration', 'date'], anyOf('how long', 'lead time', 'how many (?:\\w+ )?(?:hours|days|weeks|months)')],
   [
     ['date', 'time', 'duration'],
-    anyOf('whens?', 'what (?:day|date|time)', 'how soon', 'eta', '(?:the|a|new) (?:\\w+ ){0,3}(?:date|deadline)(?!s)'),
+    anyOf(
+      'whens?',
+      'what (?:day|date|time|night|week|month)',
+      'how soon',
+      'eta',
+      '(?:the|a|new) (?:\\w+ ){0,3}(?:date|deadline)(?!s)',
+    ),
   ],
   [
     ['number'],

@@ -30,7 +30,7 @@ function wordTerm(token) {
   const ways = [[token.stem, 1], ...senses(everyday, WORTH.everyday), ...kinds];
   if (isNumber(token.word)) return { ways, importance: 0.7 };
   if (isVague(token)) return { ways, importance: 0.3, isVague: true };
-  const { isThing, isConcrete, synonyms, sorts, neighbours } = lookUp(token.word);
+  const { isThing, isConcrete, isPerson, synonyms, sorts, neighbours } = lookUp(token.word);
   ways.push(...synonyms.map((word) => [stem(word), WORTH.synonym]));
   ways.push(...sorts.map((word) => [stem(word), WORTH.sort]));
   ways.push(...neighbours.map((word) => [stem(word), WORTH.neighbour]));
@@ -38,6 +38,7 @@ function wordTerm(token) {
   return {
     ways,
     isThing,
+    isPerson,
     isEveryday: Boolean(everyday),
     isChatter: !everyday && !isConcrete,
     importance: (isThing ? 1 : 0.7) * plainness,
@@ -120,6 +121,8 @@ export function readSubject(text, project) {
         parts: own.length > 1 && !term.isReference ? own.flatMap((token) => termAt([token], 0, []) ?? []) : [],
         isWorker: term.isWorker || (term.topics?.length > 0 && CREW.test(tokens[end]?.word ?? '')),
         followsPreposition: between.some(({ word }) => /^(on|with|about|of|regarding|for|re)$/.test(word)),
+        // "Safe for our operators" is about safety, whoever the records say is at risk.
+        ...(term.isPerson && between.some(({ word }) => word === 'for') && { isVague: true }),
         isAlternative: between.some(({ word }) => /^(and|or)$/.test(word)) || /[,&/]/.test(own[0].gap),
         followsDirectly: terms.length > 0 && between.length === 0 && own[0].gap === ' ',
       });
