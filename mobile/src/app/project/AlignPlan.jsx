@@ -9,6 +9,7 @@ import Screen from '@/components/controls/Screen';
 import SubmitButton from '@/components/controls/SubmitButton';
 import AlignEditor from '@/components/plan/AlignEditor';
 import { alignInput, cornerTexts } from '@/components/plan/alignForm';
+import LeaveGuard from '@/components/plan/LeaveGuard';
 import { sheetOver } from '@/components/plan/sheetGeometry';
 import { useChosenSheet } from '@/hooks/useChosenSheet';
 import { useImageUri } from '@/hooks/useImageUri';
@@ -69,6 +70,7 @@ export default function AlignPlan({ navigation, route }) {
     <Form schema={alignInput} initialValues={initialValues} onSubmit={save}>
       <Screen wide white title={TITLE} subtitle="Drag the corners, or type them" footer={footer}>
         <AlignEditor uri={plan ? storedImage : sheet.uri} aspect={aspect} />
+        <LeaveGuard />
       </Screen>
     </Form>
   );

@@ -9,8 +9,10 @@ export default function MapNote({ icon: Icon, text, action }) {
       className="max-w-full flex-row items-center gap-2 rounded-3xl border border-edge bg-white px-4"
       style={{ pointerEvents: action ? 'auto' : 'none' }}
     >
-      <Icon size={18} color={colors.ink} />
-      <Text numberOfLines={2} className="shrink py-2 text-sm font-semibold text-ink">
+      <View>
+        <Icon size={18} color={colors.ink} />
+      </View>
+      <Text numberOfLines={2} className="my-1.5 shrink text-sm font-semibold text-ink">
         {text}
       </Text>
       {action && (

@@ -17,7 +17,7 @@ import MapNote from './MapNote';
 import SavedTicket from './SavedTicket';
 
 /** What Site Map has to say about the tickets, the plan and the position. */
-export default function MapNotes({ project, plan, canPin, query, isLocating, citedCount, saved }) {
+export default function MapNotes({ project, plan, canPin, query, isLocating, citedCount, saved, onDismissSaved }) {
   const navigation = useNavigation();
   const online = useOnline();
   const { position } = usePosition();
@@ -27,7 +27,7 @@ export default function MapNotes({ project, plan, canPin, query, isLocating, cit
 
   return (
     <View className="absolute inset-x-3 top-3 items-center gap-2" pointerEvents="box-none">
-      {saved && <SavedTicket ticket={saved} onClose={() => navigation.setParams({ savedId: undefined })} />}
+      {saved && <SavedTicket ticket={saved} onClose={onDismissSaved} />}
       {citedCount !== null && (
         <MapNote
           icon={Quote}
@@ -63,7 +63,7 @@ export default function MapNotes({ project, plan, canPin, query, isLocating, cit
       )}
       {plan && position && !isInside(position, plan) && <MapNote icon={MapPinOff} text="You are off the plan area" />}
       {isLocating && <MapNote icon={Satellite} text="Finding your position…" />}
-      {canPin && Boolean(unfinished) && (
+      {canPin && Boolean(unfinished) && !saved && citedCount === null && (
         <MapNote
           icon={PencilLine}
           text={`Unfinished: ${unfinished.values.title || 'a ticket'}`}

@@ -35,7 +35,14 @@ export default function ProjectMap({ project, citedIds, savedId }) {
   const [isDrawn, setDrawn] = useState(false);
   const canPin = canCreateTickets(project) && !project.archived;
 
-  const pin = (point = aim.point()) => navigation.navigate('NewTicket', { projectId: project.id, ...point });
+  // The card of the last ticket gives way to the next thing that the user does.
+  const dismissSaved = () => savedId && navigation.setParams({ savedId: undefined });
+
+  function pin(point = aim.point()) {
+    dismissSaved();
+    navigation.navigate('NewTicket', { projectId: project.id, ...point });
+  }
+
   const isReady = isDrawn && Boolean(plan || !project.activePlanId);
   const isAdding = useAddRequest({ isReady, awaitsFix: aim.awaitsFix, onAdd: () => canPin && pin() });
 
@@ -70,6 +77,7 @@ export default function ProjectMap({ project, citedIds, savedId }) {
             tickets={filters.shown}
             focus={citedIds && tickets.length > 0 ? tickets : undefined}
             aim={aim}
+            onGesture={dismissSaved}
             onPin={canPin ? pin : undefined}
             onShowList={() => setListed(true)}
             onReady={() => setDrawn(true)}
@@ -78,6 +86,7 @@ export default function ProjectMap({ project, citedIds, savedId }) {
             {...{ project, plan, canPin, query }}
             isLocating={aim.awaitsFix && (aim.isFollowing || isAdding)}
             citedCount={citedIds ? tickets.length : null}
+            onDismissSaved={dismissSaved}
             saved={savedId && tickets.find(({ id }) => id === savedId)}
           />
         </View>

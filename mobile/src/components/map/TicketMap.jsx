@@ -15,7 +15,7 @@ import PlanMap from './PlanMap';
 const LISTED_AT_ONCE = 5;
 
 /** Site Map's map. `aim` is from usePinAim; without `onPin` it has no crosshair. */
-export default function TicketMap({ projectId, tickets, focus, aim, onPin, onShowList, onReady }) {
+export default function TicketMap({ projectId, tickets, focus, aim, onGesture, onPin, onShowList, onReady }) {
   const navigation = useNavigation();
   const [stackedIds, setStackedIds] = useState(null);
   const stacked = stackedIds ? tickets.filter(({ id }) => stackedIds.has(id)) : [];
@@ -41,7 +41,10 @@ export default function TicketMap({ projectId, tickets, focus, aim, onPin, onSho
         {...{ projectId, tickets, focus }}
         position={aim.position}
         onReady={onReady}
-        onGesture={aim.aimByHand}
+        onGesture={() => {
+          aim.aimByHand();
+          onGesture();
+        }}
         onLongPress={onPin}
         onPressTicket={openTicket}
         onPressGroup={openGroup}

@@ -12,11 +12,14 @@ import DraggableSheet from './DraggableSheet';
 import { sheetAt, sheetOver, stretchOf } from './sheetGeometry';
 
 const NOTICEABLE_STRETCH = 0.05;
+const TOWN_ZOOM = 13;
 
 /** The sheet over the satellite map. `map` is the ref by which the form shows corners that were typed. */
 export default function AlignMap({ map, uri, aspect, opacity, bounds, keepShape, position, onChange }) {
   const [view, setView] = useState(null);
   const [focus] = useState(bounds ? cornersOf(bounds) : []);
+  // From farther out, the sheet would land miles from where it was meant to.
+  const isOverGround = view?.zoom >= TOWN_ZOOM;
   const stretch = bounds ? stretchOf(bounds, aspect) : 0;
 
   function placeHere() {
@@ -27,7 +30,7 @@ export default function AlignMap({ map, uri, aspect, opacity, bounds, keepShape,
 
   return (
     <View className="flex-1 select-none overflow-hidden">
-      <FittedMap ref={map} interactive satellite focus={focus} margin={64} onMove={setView}>
+      <FittedMap ref={map} interactive satellite focus={focus} margin={78} onMove={setView}>
         {() => position && <PositionDot position={position} />}
       </FittedMap>
       {bounds && view && <DraggableSheet {...{ uri, aspect, opacity, bounds, view, keepShape, onChange }} />}
@@ -35,8 +38,8 @@ export default function AlignMap({ map, uri, aspect, opacity, bounds, keepShape,
         {!bounds && (
           <MapNote
             icon={Crop}
-            text="Type the corners, or find the site"
-            action={{ label: 'Place here', onPress: placeHere }}
+            text={isOverGround ? 'Is this the site?' : 'Type the corners to place the sheet'}
+            action={isOverGround && { label: 'Place here', onPress: placeHere }}
           />
         )}
         {stretch > NOTICEABLE_STRETCH && (

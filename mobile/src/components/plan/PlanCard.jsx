@@ -7,7 +7,6 @@ import Button from '@/components/controls/Button';
 import IconButton from '@/components/controls/IconButton';
 import Photo from '@/components/photo/Photo';
 import { colors } from '@/styles/colors';
-import { formatDay } from '@/utils/dates';
 import { formatDistance } from '@/utils/distances';
 
 function sizeOf({ swLat, swLng, neLat, neLng }) {
@@ -24,9 +23,7 @@ export default function PlanCard({ plan, isActive, readOnly, isActivating, onAli
           <Text numberOfLines={2} className="text-lg font-semibold leading-6 text-ink">
             {plan.name}
           </Text>
-          <Text className="text-sm text-muted">
-            {sizeOf(plan)} · Added {formatDay(plan.createdAt)}
-          </Text>
+          <Text className="text-sm text-muted">{sizeOf(plan)}</Text>
           {isActive && <Badge icon={Check} label="Active" color={colors.success} ground={colors['success-pale']} />}
         </View>
       </View>

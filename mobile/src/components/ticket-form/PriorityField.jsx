@@ -9,7 +9,14 @@ import { colors } from '@/styles/colors';
 const WHEEL = { height: 120, fontSize: 18, color: colors.ink };
 const STYLE = Platform.select({
   android: { height: 54, color: colors.ink },
-  web: { height: 54, paddingLeft: 4, fontSize: 16, color: colors.ink, backgroundColor: colors.white },
+  web: {
+    height: 54,
+    paddingLeft: 4,
+    fontFamily: 'System',
+    fontSize: 16,
+    color: colors.ink,
+    backgroundColor: colors.white,
+  },
 });
 
 export default function PriorityField() {

@@ -13,7 +13,7 @@ export default function ResumeChoice({ title, distance, onResume, onMoveHere, on
     >
       <Button label="Continue it" onPress={onResume} />
       <Button variant="secondary" label="Continue it at the new pin" onPress={onMoveHere} />
-      <Button variant="danger" label="Discard it and start anew" onPress={onStartOver} />
+      <Button variant="danger" label="Discard it and start over" onPress={onStartOver} />
     </EmptyState>
   );
 }

@@ -7,7 +7,7 @@ import Notice from '@/components/controls/Notice';
 export default function TicketFormActions({ canSend, isWaiting }) {
   const { values, errors, status, submitCount, isSubmitting, setFieldValue, submitForm } = useFormikContext();
   // The field at fault may be scrolled out of sight.
-  const [fault] = submitCount > 0 ? Object.keys(errors) : [];
+  const [fault] = submitCount > 0 ? Object.values(errors) : [];
   const submits = (send) => ({
     disabled: isWaiting,
     busy: isSubmitting && Boolean(values.send) === send,
@@ -17,7 +17,7 @@ export default function TicketFormActions({ canSend, isWaiting }) {
   return (
     <>
       {Boolean(status) && <Notice tone="danger" text={status} />}
-      {Boolean(fault) && <Text className="text-center text-sm text-danger">Check the fields marked in red.</Text>}
+      {Boolean(fault) && <Text className="text-center text-sm text-danger">{fault}</Text>}
       {canSend ? (
         <View className="flex-row gap-2">
           <Button className="flex-[2]" variant="secondary" label="Save draft" {...submits(false)} />
