@@ -14,7 +14,7 @@ const stepsOf = (ticket, member) => ({
   canSendElsewhere: canSendToSomeoneElse(ticket, member),
 });
 
-/** A ticket as this person has it: `access` is { ticket, project, member, steps, hasDetails }, or null while `query` loads. */
+/** `access` is { ticket, project, member, hasDetails, steps }: the ticket as this person has it, once `query` loads. */
 export function useTicketAccess(ticketId) {
   const ticketQuery = useTicket(ticketId);
   const ticket = ticketQuery.data;

@@ -7,6 +7,7 @@ import { formatDistance } from './distances';
 /** How a ticket differs from an earlier copy, one sentence a field. */
 export function describeChanges(before, after, nameOf) {
   const sentences = {
+    round: () => 'It went back for more work.',
     status: (status) => `It is now ${STATUS_LABELS[status].toLowerCase()}.`,
     assigneeId: (id) => (id ? `The contractor is now ${nameOf(id)}.` : 'It has no contractor now.'),
     title: (title) => `The title is now “${title}”.`,

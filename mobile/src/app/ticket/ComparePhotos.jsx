@@ -1,21 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { ticketLabel } from '@domain/ticket-label';
 import EmptyState from '@/components/controls/EmptyState';
 import Screen from '@/components/controls/Screen';
-import PhotoPane from '@/components/photo/PhotoPane';
+import PhotoComparison from '@/components/photo/PhotoComparison';
 import MoveControl from '@/components/ticket/MoveControl';
 import WithTicket from '@/components/ticket/WithTicket';
 import { issuePhotosOf, proofOf } from '@/utils/ticketHistory';
 
-const isWide = ({ width, height }) => width > height;
-
 function Comparison({ ticket, steps, photoId }) {
   const navigation = useNavigation();
-  const screen = useWindowDimensions();
-  const [alone, setAlone] = useState(null);
 
   const round = ticket.photos.find(({ id, kind }) => id === photoId && kind === 'completion')?.round ?? ticket.round;
   const sides = [
@@ -23,8 +18,6 @@ function Comparison({ ticket, steps, photoId }) {
     { name: 'After', photos: proofOf(ticket, round) },
   ].filter(({ photos }) => photos.length > 0);
   const isPair = sides.length === 2;
-  // Two wide photos abreast would be stamps on an upright phone.
-  const isStacked = !isWide(screen) && sides.every(({ photos }) => isWide(photos[0]));
   const canJudge = steps.next === 'accept' && round === ticket.round;
 
   return (
@@ -54,20 +47,7 @@ function Comparison({ ticket, steps, photoId }) {
           text="Photos that are added to this ticket appear here."
         />
       ) : (
-        <View className={`flex-1 gap-0.5 bg-ink ${isStacked ? '' : 'flex-row'}`}>
-          {sides.map(({ name, photos }) => (
-            <PhotoPane
-              key={name}
-              ticket={ticket}
-              name={name}
-              photos={photos}
-              photoId={photoId}
-              isAlone={alone === name}
-              isHidden={isPair && alone !== null && alone !== name}
-              onToggleAlone={isPair ? () => setAlone(alone ? null : name) : undefined}
-            />
-          ))}
-        </View>
+        <PhotoComparison ticket={ticket} sides={sides} photoId={photoId} />
       )}
     </Screen>
   );

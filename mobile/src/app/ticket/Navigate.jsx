@@ -43,11 +43,18 @@ function WayToPin({ ticket, member, steps }) {
       wide
       title={`Navigate to ${ticketLabel(ticket)}`}
       subtitle={ticket.title}
+      actions={
+        before && <PhotoTile ticket={ticket} photo={before} label="What to look for" className="mx-1 h-12 w-12" />
+      }
       footer={
-        <>
-          {!way?.hasArrived && <Button variant="secondary" icon={Car} label="Driving directions" onPress={drive} />}
-          {next && <MoveControl ticket={ticket} action={next} />}
-        </>
+        (next || !way?.hasArrived) && (
+          <View className="flex-row gap-2">
+            {!way?.hasArrived && (
+              <Button variant="secondary" className="flex-1" icon={Car} label="Drive there" onPress={drive} />
+            )}
+            {next && <MoveControl ticket={ticket} action={next} className="flex-1" />}
+          </View>
+        )
       }
     >
       <Guidance {...location} />
@@ -65,11 +72,6 @@ function WayToPin({ ticket, member, steps }) {
         {isPanned && (
           <View className="absolute bottom-3 right-3 z-[1000]">
             <MapButton icon={Scan} text="Back to the pin" onPress={recentre} />
-          </View>
-        )}
-        {before && (
-          <View className="absolute right-3 top-3 z-[1000] rounded-2xl border-2 border-white">
-            <PhotoTile ticket={ticket} photo={before} label="What to look for" className="h-16 w-16" />
           </View>
         )}
       </View>

@@ -1,4 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useEffect, useRef } from 'react';
 import { isAssignor } from '@domain/roles';
 import { ticketLabel } from '@domain/ticket-label';
 import Button from '@/components/controls/Button';
@@ -26,6 +27,11 @@ function Detail(access) {
   const [retry, isRetrying] = useOneAtATime(() => refusal.retry());
   useMarkSeen(ticket.id);
 
+  // A new status and its reason are at the top, and the button that caused it may be far down.
+  const page = useRef(null);
+  const isRefused = Boolean(refusal);
+  useEffect(() => void page.current?.scrollTo({ y: 0 }), [ticket.status, isRefused]);
+
   const about = { ticket, nameOf };
   const footer = refusal?.canRetry ? (
     <Button icon={RefreshCw} label="Retry" busy={isRetrying} onPress={retry} />
@@ -36,6 +42,7 @@ function Detail(access) {
   return (
     <Screen
       scroll
+      scrollRef={page}
       title={ticket.number ? `Ticket ${ticketLabel(ticket)}` : ticketLabel(ticket)}
       subtitle={project.name}
       footer={footer}

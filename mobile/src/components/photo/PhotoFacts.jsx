@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Text, View } from 'react-native';
 import { distanceFromPin, doubtsAbout } from '@domain/photo-evidence';
 import { colors } from '@/styles/colors';
+import { capitalised } from '@/utils/capitalised';
 import { formatMoment } from '@/utils/dates';
 import { formatDistance } from '@/utils/distances';
 
@@ -19,7 +20,7 @@ export default function PhotoFacts({ photo, ticket, onDark }) {
   const text = `text-sm ${onDark ? 'text-muted-on-ink' : 'text-muted'}`;
   return (
     <View>
-      <Text className={text}>{photo.takenAt ? formatMoment(photo.takenAt) : 'Time not recorded'}</Text>
+      <Text className={text}>{photo.takenAt ? capitalised(formatMoment(photo.takenAt)) : 'Time not recorded'}</Text>
       <Text className={text}>
         {distance === null ? 'Place not recorded' : `${formatDistance(distance)} from the pin`}
       </Text>

@@ -13,7 +13,7 @@ export default function PhotoStrip({ ticket, photos, name, lead }) {
           photo={photo}
           label={`${name} ${index + 1}`}
           sharp={lead && index === 0}
-          className={lead && index === 0 ? 'aspect-[7/4] w-full' : 'h-20 w-20'}
+          className={lead && index === 0 ? 'aspect-[3/2] w-full' : 'h-20 w-20'}
         />
       ))}
     </View>

@@ -11,10 +11,12 @@ function Upload({ ticketId, outboxId }) {
   const percent = Math.round((item.progress ?? 0) * 100);
   return (
     <View className={`absolute inset-x-0 bottom-0 ${item.state === 'refused' ? 'bg-danger' : 'bg-ink'}`}>
+      {item.state === 'sending' && (
+        <View className="absolute inset-y-0 left-0 bg-link" style={{ width: `${percent}%` }} />
+      )}
       <Text numberOfLines={1} className="py-0.5 text-center text-xs font-semibold text-white">
         {WAITING[item.state] ?? `Sending ${percent}%`}
       </Text>
-      {item.state === 'sending' && <View className="h-1 bg-white" style={{ width: `${percent}%` }} />}
     </View>
   );
 }

@@ -71,9 +71,9 @@ export default function Viewfinder({ before, onShot, onFail, onClose }) {
                 className={`overflow-hidden rounded-xl border-2 active:opacity-70 ${isOverlaid ? 'border-white' : 'border-edge'}`}
                 onPress={() => setIsOverlaid(!isOverlaid)}
               >
-                <Photo photo={before} className="h-20 w-28" />
+                <Photo photo={before} className="h-20 w-24" />
                 <Text className="py-0.5 text-center text-sm font-semibold text-white">
-                  {isOverlaid ? 'Hide overlay' : 'Tap to overlay'}
+                  {isOverlaid ? 'Hide' : 'Overlay'}
                 </Text>
               </Pressable>
             )}

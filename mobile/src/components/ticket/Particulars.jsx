@@ -6,6 +6,7 @@ import { PRIORITY_LABELS } from '@domain/priorities';
 import { isOverdue } from '@domain/statuses';
 import PlanMap from '@/components/map/PlanMap';
 import { colors } from '@/styles/colors';
+import { capitalised } from '@/utils/capitalised';
 import { calendarDate, formatDay } from '@/utils/dates';
 
 function Fact({ name, value, isAlarming }) {
@@ -22,14 +23,13 @@ export default function Particulars({ ticket, nameOf }) {
   const navigation = useNavigation();
   const pins = useMemo(() => [ticket], [ticket]);
   const isLate = isOverdue(ticket, calendarDate());
-  const due = ticket.dueDate && `${isLate ? 'Overdue since' : 'By'} ${formatDay(ticket.dueDate)}`;
   return (
     <View className="overflow-hidden rounded-2xl bg-white">
       <View className="h-44">
         <PlanMap projectId={ticket.projectId} planId={ticket.planId} tickets={pins} focus={pins} />
         <Pressable
           role="button"
-          className="absolute inset-0 z-[1000] items-end justify-start p-2 active:bg-black/10"
+          className="absolute inset-0 z-[1000] items-end justify-end p-2 active:bg-black/10"
           onPress={() => navigation.navigate('Navigate', { ticketId: ticket.id })}
         >
           <View className="flex-row items-center gap-1.5 rounded-full border border-line bg-white px-3 py-1.5">
@@ -42,7 +42,11 @@ export default function Particulars({ ticket, nameOf }) {
         <Fact name="From" value={nameOf(ticket.creatorId)} />
         <Fact name="Contractor" value={ticket.assigneeId ? nameOf(ticket.assigneeId) : 'Not chosen'} />
         <Fact name="Priority" value={PRIORITY_LABELS[ticket.priority]} />
-        <Fact name="Due" value={due || 'No date'} isAlarming={isLate} />
+        <Fact
+          name={isLate ? 'Overdue since' : 'Due'}
+          value={ticket.dueDate ? capitalised(formatDay(ticket.dueDate)) : 'No date'}
+          isAlarming={isLate}
+        />
       </View>
     </View>
   );
