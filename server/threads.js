@@ -22,14 +22,14 @@ export function createThread(file, { idleMs, timeoutMs, heapMb }) {
     });
   }
 
-  async function runNow(name, input) {
-    return (await (pool ??= startPool())).run(input, { name, signal: AbortSignal.timeout(timeoutMs) });
+  async function runNow(name, input, transferList) {
+    return (await (pool ??= startPool())).run(input, { name, transferList, signal: AbortSignal.timeout(timeoutMs) });
   }
 
   return {
     // Tasks wait here and not in the pool, so that waiting does not count against their time.
-    run(name, input) {
-      const result = queue.then(() => runNow(name, input));
+    run(name, input, transferList) {
+      const result = queue.then(() => runNow(name, input, transferList));
       queue = result.then(ignore, ignore);
       return result;
     },

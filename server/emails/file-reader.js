@@ -14,7 +14,9 @@ export function createFileReader() {
   });
 
   async function read(bytes) {
-    const { email, refusal } = await thread.run('readFile', bytes).catch((error) => {
+    // A large file has its memory to itself, and is handed over without a copy.
+    const handedOver = bytes.length > Buffer.poolSize && bytes.length === bytes.buffer.byteLength ? [bytes.buffer] : [];
+    const { email, refusal } = await thread.run('readFile', bytes, handedOver).catch((error) => {
       throw isOverrun(error) ? refuse.tooLarge(OVERRUN) : error;
     });
     if (!refusal) return email;

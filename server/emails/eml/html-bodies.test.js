@@ -36,3 +36,8 @@ it('reads every HTML piece around inline photos', async () => {
   const source = multipart('mixed', [piece('Before'), part('image/jpeg', 'x'), piece('After')]);
   expect(await bodyOf(source)).toBe('Before\nAfter');
 });
+
+it('reads past a large picture that is embedded in the HTML', async () => {
+  const html = `Before <img src="data:image/jpeg;base64,${'A'.repeat(17_000_000)}">after`;
+  expect(await bodyOf(message({ 'Content-Type': 'text/html' }, html))).toBe('Before after');
+});

@@ -1,4 +1,8 @@
 import { compile } from 'html-to-text';
+import { UnreadableEmail } from './unreadable.js';
+
+const LONGEST_HTML = 5_000_000;
+const EMBEDDED_PICTURE = /(["'(])data:image\/[^"')]*/g;
 
 // Marks the edges of table cells while their row is laid out. Unicode reserves it for such private use.
 const CELL_EDGE = '\uFDD0';
@@ -33,8 +37,7 @@ const each = (selectors, rule) => selectors.map((selector) => ({ selector, ...ru
 const UNSEEN = ['head', 'title', 'img', '[hidden]', '[style*="display:none" i]', '[style*="display: none" i]'];
 const STRUCK = ['s', 'strike', 'del', '[style*="line-through" i]'];
 
-/** The text that a mail client shows for an HTML body. */
-export const htmlText = compile({
+const convert = compile({
   wordwrap: false,
   // Outlook and Gmail put quoted messages and footers after the first </body>.
   baseElements: { selectors: [] },
@@ -51,3 +54,10 @@ export const htmlText = compile({
     { selector: 'p.MsoNormal', format: 'block', options: LINE },
   ],
 });
+
+/** The text that a mail client shows for an HTML body. */
+export function htmlText(html) {
+  const markup = html.replace(EMBEDDED_PICTURE, '$1');
+  if (markup.length > LONGEST_HTML) throw new UnreadableEmail('tooComplex');
+  return convert(markup);
+}

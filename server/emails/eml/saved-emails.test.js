@@ -90,6 +90,7 @@ describe('an unreadable file', () => {
     [/character set/, message({ 'Content-Type': 'text/plain; charset=utf-7' }, 'Caf+AOk-')],
     [/too many parts/, multipart('mixed', Array(1001).fill(part('text/plain', 'a')))],
     [/too many parts/, message({ 'Content-Type': 'text/html' }, `${'<div>'.repeat(30_000)}deep`)],
+    [/too much layout/, message({ 'Content-Type': 'text/html' }, '<br>'.repeat(1_300_000))],
   ])('is refused with %s', async (cause, source) => {
     await expect(read(source, 'latin1')).rejects.toThrow(cause);
   });

@@ -10,7 +10,7 @@ const CAUSES = {
   attachmentsOnly: 'This email has attachments but no text, and attachments are not read.',
   noText: 'This email has no text.',
   charset: `Some of this email's characters cannot be read in the character set that it declares. ${PASTE}`,
-  tooComplex: `This email has too many parts or levels to read. ${PASTE}`,
+  tooComplex: `This email has too many parts, or too much layout, to read. ${PASTE}`,
 };
 
 const WRONG_KIND = ['outlookMsg', 'notEmail', 'mailbox'];

@@ -1,7 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Composer from '@/components/assistant/Composer';
 import Conversation from '@/components/assistant/Conversation';
-import { SUGGESTIONS } from '@/components/assistant/suggestions';
 import Welcome from '@/components/assistant/Welcome';
 import IconButton from '@/components/controls/IconButton';
 import QueryState from '@/components/controls/QueryState';
@@ -18,8 +17,6 @@ export default function AskStatus({ navigation, route }) {
   const canAsk = useOnline() && !assistant.isAsking;
   const { history, unanswered, ask } = assistant;
   const hasBegun = Boolean(unanswered || history.data?.length);
-  const lastQuestion = history.data?.at(-1)?.question;
-  const suggestions = hasBegun ? SUGGESTIONS.filter((question) => question !== lastQuestion) : [];
 
   return (
     <Screen
@@ -33,7 +30,7 @@ export default function AskStatus({ navigation, route }) {
           onPress={() => navigation.navigate('ProjectEmails', { projectId })}
         />
       }
-      footer={<Composer draft={draft} suggestions={suggestions} canAsk={canAsk} onAsk={ask} />}
+      footer={<Composer draft={draft} canAsk={canAsk} onAsk={ask} />}
     >
       {hasBegun ? (
         <Conversation projectId={projectId} assistant={assistant} canAsk={canAsk} />

@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
-import { Text } from 'react-native';
-import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import { Pressable, Text } from 'react-native';
+import Markdown, { MarkdownIt, renderRules } from 'react-native-markdown-display';
 import { colors } from '@/styles/colors';
 
 // Answers quote what other people wrote, so only these rules are on: no images, HTML or bare addresses.
@@ -17,27 +17,49 @@ const STYLES = {
   link: { color: colors.link, fontWeight: '600' },
 };
 
+const linksIn = (node) => (node.type === 'link' ? [node] : node.children.flatMap(linksIn));
+
 /** A link works only if it is one of the answer's citations. */
-function AnswerText({ answer: { text, citations }, onOpen }) {
-  const rules = useMemo(
-    () => ({
-      link({ key, attributes: { href }, children: parts }, children) {
-        const citation = citations.find(({ type, id }) => href === `${type}:${id}`);
-        if (!citation)
-          return (
-            <Text key={key} style={STYLES.body}>
-              {parts.map(({ content }) => content).join('')}
-            </Text>
-          );
+function rulesFor(citations, onOpen) {
+  const citationOf = ({ attributes: { href } }) => citations.find(({ type, id }) => href === `${type}:${id}`);
+  return {
+    link(node, children) {
+      const citation = citationOf(node);
+      if (!citation)
         return (
-          <Text key={key} role="link" style={STYLES.link} onPress={() => onOpen(citation)}>
-            {children}
+          <Text key={node.key} style={STYLES.body}>
+            {node.children.map(({ content }) => content).join('')}
           </Text>
         );
-      },
-    }),
-    [citations, onOpen],
-  );
+      return (
+        <Text key={node.key} role="link" style={STYLES.link} onPress={() => onOpen(citation)}>
+          {children}
+        </Text>
+      );
+    },
+
+    // "#7" is too small for a glove, so a point that cites one source opens it wherever it is tapped.
+    list_item(node, ...rest) {
+      const item = renderRules.list_item(node, ...rest);
+      const cited = linksIn(node).map(citationOf).filter(Boolean);
+      if (cited.length !== 1) return item;
+      return (
+        <Pressable
+          key={node.key}
+          accessible={false}
+          tabIndex={-1}
+          className="active:opacity-50"
+          onPress={() => onOpen(cited[0])}
+        >
+          {item}
+        </Pressable>
+      );
+    },
+  };
+}
+
+function AnswerText({ answer: { text, citations }, onOpen }) {
+  const rules = useMemo(() => rulesFor(citations, onOpen), [citations, onOpen]);
   return (
     <Markdown markdownit={PARSER} rules={rules} style={STYLES}>
       {text}

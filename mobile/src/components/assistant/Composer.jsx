@@ -1,8 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
-import { Keyboard, ScrollView, Text, TextInput, View } from 'react-native';
+import { Keyboard, Text, TextInput, View } from 'react-native';
 import { LIMITS } from '@domain/limits';
-import Chip from '@/components/controls/Chip';
 import IconButton from '@/components/controls/IconButton';
 import { useOnline } from '@/hooks/useOnline';
 import { colors } from '@/styles/colors';
@@ -24,7 +23,7 @@ function Note({ length, online }) {
 }
 
 /** `draft` is what useKeptForm gives. A long paste is kept whole, so that the user chooses what to cut. */
-export default function Composer({ draft, suggestions, canAsk, onAsk }) {
+export default function Composer({ draft, canAsk, onAsk }) {
   const online = useOnline();
   const [typed, setTyped] = useState();
   const text = typed ?? draft.saved?.text ?? '';
@@ -45,19 +44,6 @@ export default function Composer({ draft, suggestions, canAsk, onAsk }) {
 
   return (
     <>
-      {online && !text && suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          className="-mx-4"
-          contentContainerClassName="gap-2 px-4"
-        >
-          {suggestions.map((suggestion) => (
-            <Chip key={suggestion} role="button" label={suggestion} onPress={() => canAsk && onAsk(suggestion)} />
-          ))}
-        </ScrollView>
-      )}
       <View className="flex-row items-end gap-2">
         <TextInput
           aria-label="Your question"
@@ -70,7 +56,7 @@ export default function Composer({ draft, suggestions, canAsk, onAsk }) {
           blurOnSubmit
           enterKeyHint="send"
           onSubmitEditing={send}
-          className="max-h-32 min-h-12 flex-1 rounded-3xl border border-edge bg-white px-4 py-[11px] text-[16px] leading-6 text-ink"
+          className="max-h-32 min-h-12 flex-1 rounded-3xl border border-edge bg-white px-4 py-[11px] text-[16px] leading-6 text-ink web:placeholder-shown:text-ink"
         />
         <IconButton onDark icon={ArrowUp} label="Ask" disabled={!canSend} className="bg-ink" onPress={send} />
       </View>

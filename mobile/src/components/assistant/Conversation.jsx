@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useRef } from 'react';
 import { ActivityIndicator, ScrollView, Text, View } from 'react-native';
 import Button from '@/components/controls/Button';
+import Chip from '@/components/controls/Chip';
 import Notice from '@/components/controls/Notice';
 import { useProjectTickets } from '@/hooks/useTickets';
 import { colors } from '@/styles/colors';
 import { openSiteMap } from '@/utils/navigation';
 import AnswerCard from './AnswerCard';
+import { suggestionsAfter } from './suggestions';
 
 const MARGIN = 16;
 
@@ -107,6 +109,13 @@ export default function Conversation({ projectId, assistant: { history, unanswer
             <Waiting />
           )}
         </Exchange>
+      )}
+      {canAsk && !unanswered && (
+        <View className="flex-row flex-wrap justify-end gap-2">
+          {suggestionsAfter(exchanges).map((question) => (
+            <Chip key={question} role="button" label={question} onPress={() => ask(question)} />
+          ))}
+        </View>
       )}
     </ScrollView>
   );

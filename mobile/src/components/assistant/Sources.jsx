@@ -11,7 +11,7 @@ import Row from '@/components/controls/Row';
 import { colors, statusColors } from '@/styles/colors';
 import { statusIcons } from '@/styles/status';
 
-const SHOWN_AT_FIRST = 4;
+const SHOWN_AT_FIRST = { ticket: 3, email: 2 };
 const NEUTRAL = { strong: colors.ink, pale: colors.tint };
 
 function Mark({ icon: Icon, tone: { strong, pale } = NEUTRAL }) {
@@ -33,18 +33,27 @@ function describe({ type, label }, ticket) {
   };
 }
 
+/** A row that only stood for one more source would save nothing. */
+function firstOfEachType(citations) {
+  const first = Object.entries(SHOWN_AT_FIRST).flatMap(([kind, count]) =>
+    citations.filter(({ type }) => type === kind).slice(0, count),
+  );
+  return citations.length - first.length > 1 ? first : citations;
+}
+
 export default function Sources({ answer: { citations, sourceTicketIds }, tickets, onOpen, onShowOnMap }) {
-  const [showsAll, setShowsAll] = useState(citations.length <= SHOWN_AT_FIRST + 1);
+  const [showsAll, setShowsAll] = useState(false);
   if (citations.length === 0) return null;
+  const shown = showsAll ? citations : firstOfEachType(citations);
   return (
     <View className="border-t border-line">
       <Heading className="px-4 pt-3">Sources</Heading>
-      {(showsAll ? citations : citations.slice(0, SHOWN_AT_FIRST)).map((citation) => (
+      {shown.map((citation) => (
         <Row key={citation.id} {...describe(citation, tickets.get(citation.id))} onPress={() => onOpen(citation)} />
       ))}
-      {!showsAll && (
+      {shown.length < citations.length && (
         <Row
-          title={`${citations.length - SHOWN_AT_FIRST} more sources`}
+          title={`${citations.length - shown.length} more sources`}
           leading={<Mark icon={ChevronDown} />}
           trailing={false}
           onPress={() => setShowsAll(true)}

@@ -15,7 +15,7 @@ function splitAt(body, { start, end }) {
   const lineStart = body.slice(0, start).lastIndexOf('\n') + 1;
   const blockStart = start - lineStart > LONGEST_LEAD_IN ? start : lineStart;
   return {
-    above: body.slice(0, blockStart).replace(/\n$/, ''),
+    above: body.slice(0, blockStart).replace(/\n$/, ' '),
     leadIn: body.slice(blockStart, start),
     marked: body.slice(start, end),
     rest: body.slice(end),

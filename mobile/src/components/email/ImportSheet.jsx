@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Button from '@/components/controls/Button';
 import Sheet from '@/components/controls/Sheet';
 import { isUnderWay } from '@/services/emails/importFile';
@@ -21,11 +21,13 @@ export default function ImportSheet({ batch, onClose }) {
   const shown = isRunning ? files : [...files].sort((one, other) => Boolean(other.message) - Boolean(one.message));
   return (
     <Sheet visible={files.length > 0} title={titleOf(batch)} onClose={isRunning ? stop : onClose}>
-      <View role="list" className="gap-4">
-        {shown.map((file) => (
-          <ImportedFile key={file.uri} file={file} />
-        ))}
-      </View>
+      <ScrollView nestedScrollEnabled tabIndex={0} className="max-h-[340px]">
+        <View role="list" className="gap-4">
+          {shown.map((file) => (
+            <ImportedFile key={file.uri} file={file} />
+          ))}
+        </View>
+      </ScrollView>
       {isRunning && <Button variant="secondary" label="Stop after this file" onPress={stop} />}
       {!isRunning && canRetry && <Button label="Retry" onPress={retry} />}
       {!isRunning && <Button variant={canRetry ? 'secondary' : 'primary'} label="Done" onPress={onClose} />}

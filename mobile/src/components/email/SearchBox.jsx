@@ -19,7 +19,7 @@ export default function SearchBox({ value, onChange }) {
           enterKeyHint="search"
           autoCapitalize="none"
           autoCorrect={false}
-          className="min-h-12 rounded-full border border-edge bg-white px-12 text-[16px] text-ink"
+          className="min-h-12 rounded-full border border-edge bg-white px-12 text-[16px] text-ink web:placeholder-shown:text-ink"
         />
         <View className="pointer-events-none absolute left-4">
           <Search size={20} color={colors.muted} />
