@@ -12,9 +12,16 @@ const asPlatform = (platform) => ({
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@domain/(.*)$': '<rootDir>/../domain/$1',
     '^lucide-react-native/icons/(.*)$': join(dirname(require.resolve('lucide-react-native')), 'icons/$1.js'),
+    // Jest has no XMLHttpRequest.
+    '^axios$': require.resolve('axios'),
     '\\.css$': '<rootDir>/testing/no-styles.js',
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`, '/node_modules/react-native-reanimated/plugin/'],
 });
 
-module.exports = { projects: ['ios', 'android'].map(asPlatform), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(asPlatform),
+  globalSetup: '<rootDir>/testing/start-server.mjs',
+  globalTeardown: '<rootDir>/testing/stop-server.mjs',
+  testTimeout: 120_000,
+};

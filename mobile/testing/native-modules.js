@@ -30,3 +30,8 @@ jest.mock('expo-location', () => require('./expo-location'));
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 // An iOS build has Google's views only when it is given a key.
 require('react-native').UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap';
+
+jest.mock('expo-audio', () => {
+  const player = { seekTo: jest.fn(async () => {}), play: jest.fn() };
+  return { useAudioPlayer: () => player, setAudioModeAsync: async () => {} };
+});
