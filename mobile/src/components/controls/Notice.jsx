@@ -2,8 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { colors } from '@/styles/colors';
+import TextButton from './TextButton';
 
 const TONES = {
   info: { ground: 'bg-tint', color: colors.ink, icon: Info },
@@ -28,15 +29,7 @@ export default function Notice({ tone = 'info', icon, title, text, action, child
           )}
           {Boolean(text) && <Text className="text-base text-ink">{text}</Text>}
         </View>
-        {action && (
-          <Pressable
-            role="button"
-            onPress={action.onPress}
-            className="min-h-12 min-w-12 justify-center active:opacity-50"
-          >
-            <Text className="text-center text-base font-bold text-link">{action.label}</Text>
-          </Pressable>
-        )}
+        {action && <TextButton {...action} />}
       </View>
       {children && <View className="gap-2 pb-4">{children}</View>}
     </View>

@@ -12,7 +12,7 @@ const COLUMN = 'w-full max-w-2xl self-center';
  * as a list does. `wide` lets a map or a photo use a desktop's whole width. `white` is the ground for forms.
  * `footer` stays within the thumb's reach, above the keyboard. The other props are the Header's.
  */
-export default function Screen({ scroll, wide, white, footer, back = true, children, ...header }) {
+export default function Screen({ scroll, scrollRef, wide, white, footer, back = true, children, ...header }) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottom = isAboveTabBar ? 0 : insets.bottom;
@@ -23,6 +23,7 @@ export default function Screen({ scroll, wide, white, footer, back = true, child
       <View className={`flex-1 ${white ? 'bg-white' : 'bg-page'}`} style={{ paddingBottom: footer ? 0 : bottom }}>
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName={`grow gap-4 p-4 ${COLUMN}`}
