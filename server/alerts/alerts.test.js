@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createCrew } from '../testing/crew.js';
+import { expectSoon } from '../testing/person.js';
 import { useServer } from '../testing/server.js';
 
 const server = useServer();
@@ -28,9 +29,7 @@ test('alerts are sent again on each connect, also after a restart, until a devic
 test('a long backlog is replayed whole, listed newest first, and can be read at once', async () => {
   await Promise.all(Array.from({ length: 230 }, () => crew.ticket()));
   const phone = await crew.contractor.connect();
-  await expect
-    .poll(() => new Set(phone.heard('ticket:sent').map(({ alert }) => alert.id)).size, { timeout: 20_000 })
-    .toBe(230);
+  await expectSoon(() => new Set(phone.heard('ticket:sent').map(({ alert }) => alert.id)).size).toBe(230);
 
   await crew.contractor.call('POST', '/alerts/seen', {});
   const alerts = await crew.contractor.list('/alerts');

@@ -33,6 +33,7 @@ export async function raiseAlerts(tx, ticket, { kind, to, note }) {
       ...NO_RECEIPT,
     };
     await insertAlert(tx.db, { ...alert, userId, ticketVersion: ticket.version });
-    tx.afterCommit(({ live }) => live.alert(userId, { alert, ticket }));
+    // Ahead of the news for the whole project, which may go to a thousand sockets.
+    tx.afterCommit(({ live }) => live.alert(userId, { alert, ticket }), { first: true });
   }
 }

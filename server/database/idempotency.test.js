@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createCrew, PIN } from '../testing/crew.js';
+import { expectSoon } from '../testing/person.js';
 import { useServer } from '../testing/server.js';
 
 const server = useServer();
@@ -22,14 +23,12 @@ test('the same key, sent side by side, makes one ticket, one alert and one annou
 
   for (const reply of replies) expect([reply.status, reply.body]).toEqual([200, replies[0].body]);
   expect(await crew.contractor.list('/alerts')).toMatchObject([{ ticketNumber: 2 }, { ticketNumber: 1 }]);
-  await expect
-    .poll(() =>
-      socket
-        .heard('ticket:sent')
-        .map(({ ticket }) => ticket.number)
-        .sort(),
-    )
-    .toEqual([1, 2]);
+  await expectSoon(() =>
+    socket
+      .heard('ticket:sent')
+      .map(({ ticket }) => ticket.number)
+      .sort(),
+  ).toEqual([1, 2]);
 });
 
 test('a repeated move gets its first answer and no 409, also after a restart and later changes', async () => {

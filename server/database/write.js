@@ -37,11 +37,12 @@ export function createWriter(app) {
   return async function write(options, work) {
     const { projectId, key } = options;
     const effects = [];
+    const afterCommit = (effect, { first } = {}) => (first ? effects.unshift(effect) : effects.push(effect));
     // SQLite has one writer. On PostgreSQL, a group that held several locks could deadlock with another server's.
     const lane = app.pool ? (projectId ?? Symbol()) : 'sqlite';
 
     const answer = await commit(lane, async (db) => {
-      const tx = { db, key, now: options.now ?? timeNow(), afterCommit: (effect) => effects.push(effect) };
+      const tx = { db, key, now: options.now ?? timeNow(), afterCommit };
       if (projectId) tx.project = await lockProject(db, { projectId });
       const run = () => (projectId ? workInProject(tx, options, work) : work(tx));
       return key ? runOnce(db, options, run) : run();

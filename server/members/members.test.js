@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createCrew, PIN } from '../testing/crew.js';
-import { newAddress, signIn } from '../testing/person.js';
+import { expectSoon, newAddress, signIn } from '../testing/person.js';
 import { useServer } from '../testing/server.js';
 import { ticketIn } from '../testing/statuses.js';
 import { addProof } from '../testing/uploads.js';
@@ -69,7 +69,7 @@ test('a removed member loses routes, photos, alerts and live events at once', as
   }
   expect([await contractor.list('/projects'), await contractor.list('/alerts')]).toEqual([[], []]);
   expect(await socket.next('project:removed')).toEqual({ projectId: crew.project.id });
-  await expect.poll(() => witness.heard('ticket:updated').map((news) => news.ticket.status)).toContain('cancelled');
+  await expectSoon(() => witness.heard('ticket:updated').map((news) => news.ticket.status)).toContain('cancelled');
   await socket.emitWithAck('alert:received', { id: ticket.id });
   expect([
     ...socket.heard('ticket:cancelled'),

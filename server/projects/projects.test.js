@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createCrew, PIN } from '../testing/crew.js';
-import { signIn } from '../testing/person.js';
+import { expectSoon, signIn } from '../testing/person.js';
 import { allRecords } from '../testing/records.js';
 import { useServer } from '../testing/server.js';
 import { ticketIn } from '../testing/statuses.js';
@@ -33,7 +33,7 @@ test('members hear when the project, or the name of someone in it, changes', asy
   const socket = await crew.contractor.connect();
   await crew.manager.call('PATCH', crew.path, { name: 'Creek Bend II' });
   await crew.field.call('PATCH', '/me', { displayName: 'Site Lead' });
-  await expect.poll(() => socket.heard('project:updated').length).toBeGreaterThanOrEqual(2);
+  await expectSoon(() => socket.heard('project:updated').length).toBeGreaterThanOrEqual(2);
   expect((await crew.contractor.call('GET', crew.path)).name).toBe('Creek Bend II');
 });
 

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
-import { onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
+
+const PATIENCE = { timeout: 20_000, interval: 10 };
 
 /** Retries `check` until it stops throwing, and gives its result. */
-export const eventually = (check) => vi.waitFor(check, { timeout: 20_000, interval: 10 });
+export const eventually = (check) => vi.waitFor(check, PATIENCE);
+
+/** `expect`, for a value that is still on its way. */
+export const expectSoon = (read) => expect.poll(read, PATIENCE);
 
 /** Adds `heard(event)`, all payloads so far, and `next(event)`, which waits for the first that it has not yet given. */
 function recorded(socket) {

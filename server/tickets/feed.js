@@ -1,6 +1,7 @@
 // A full list goes by ticket number, which never changes; a list of changes goes by feed position.
 // Either way `cursor` is a position from before the walk, so whatever changes during it is in the next `?since=`.
 import * as z from 'zod';
+import { canCatchUp } from '../../domain/feed.js';
 import { canManage } from '../../domain/roles.js';
 import { pageLimit } from '../database/paging.js';
 import { feedPosition } from '../projects/queries.js';
@@ -29,8 +30,7 @@ async function placeInWalk(db, projectId, { since, after }) {
     return { order, last: Number(last), cursor: Number(cursor) };
   }
   const cursor = await feedPosition(db, projectId);
-  // A cursor from the future comes from before a backup was restored.
-  const isCatchingUp = since !== undefined && Number(since) <= cursor;
+  const isCatchingUp = since !== undefined && canCatchUp(since, cursor);
   return isCatchingUp ? { order: 'seq', last: Number(since), cursor } : { order: 'number', last: 0, cursor };
 }
 

@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createCrew } from '../testing/crew.js';
+import { expectSoon } from '../testing/person.js';
 import { useServer } from '../testing/server.js';
 import { ticketIn } from '../testing/statuses.js';
 import { addProof } from '../testing/uploads.js';
@@ -93,7 +94,7 @@ async function expectMove(status, action, who, input) {
   const raised = (await alertsAbout(ticket)).filter(({ id }) => !earlier.includes(id));
   expect(raised).toMatchObject(recipient ? [{ who: recipient, kind }] : []);
   if (socket)
-    await expect.poll(() => socket.heard(`ticket:${kind}`).map(({ alert }) => alert.id)).toContain(raised[0].id);
+    await expectSoon(() => socket.heard(`ticket:${kind}`).map(({ alert }) => alert.id)).toContain(raised[0].id);
 }
 
 describe.each(Object.keys(ALLOWED))('a ticket that is %s', (status) => {
