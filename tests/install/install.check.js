@@ -15,7 +15,10 @@ import { signIn } from '../../server/testing/person.js';
 import { addProof, formOf, PHOTO } from '../../server/testing/uploads.js';
 
 // A user's shell has none of what the test runner sets.
-const { NODE_ENV, NODE_PATH, BASE_URL, ...env } = process.env;
+const { NODE_ENV, NODE_PATH, BASE_URL, ...inherited } = process.env;
+
+// Where SQLite has to be compiled, that takes seconds unoptimised and over a minute otherwise.
+const env = { ...inherited, CFLAGS: '-O0', CXXFLAGS: '-O0' };
 
 const EMAIL =
   'From: roads@county.example\r\nSubject: Drainage inspection\r\n\r\nWe inspect the drainage on Friday.\r\n';
