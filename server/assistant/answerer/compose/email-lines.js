@@ -22,15 +22,13 @@ export function emailLine(source, focus, writer, length) {
 
 export const emailLines = (sources, focus, writer) =>
   sources
-    .slice(0, writer.room.emails)
+    .slice(0, writer.room.extras)
     .map((source, index) => emailLine(source, focus, writer, index < writer.room.quotes ? writer.room.quoteLength : 0));
 
 /** The answer is only as fresh as the last import. */
 export function freshness({ project, calendar }) {
-  let newest = -Infinity;
-  for (const { at } of project.emails.records.values()) newest = Math.max(newest, at);
   if (project.emails.size === 0) return 'This project has no emails yet.';
-  const day = calendar.dayAt(newest);
+  const day = calendar.dayAt(project.emails.all.reduce((newest, { at }) => Math.max(newest, at), -Infinity));
   const age = calendar.daysSince(day);
   const when = ['today', 'yesterday'][age] ?? `${calendar.name(day)}${age > 0 ? `, ${plural(age, 'day')} ago` : ''}`;
   return `The project's newest email is from ${when}.`;

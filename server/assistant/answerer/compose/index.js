@@ -14,7 +14,7 @@ const ROOMS = [
   { lines: 6, notes: 2, links: 4, quotes: 2, quoteLength: 150, steps: 3 },
   { lines: 4, notes: 1, links: 0, quotes: 2, quoteLength: 120, steps: 2 },
   { lines: 2, notes: 0, links: 0, quotes: 1, quoteLength: 80, steps: 1 },
-  { lines: 1, notes: 0, links: 0, quotes: 0, quoteLength: 40, steps: 1, emails: 2 },
+  { lines: 1, notes: 0, links: 0, quotes: 0, quoteLength: 40, steps: 1, extras: 2 },
 ];
 
 // Each gives a function that writes one draft.

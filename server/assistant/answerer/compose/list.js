@@ -1,9 +1,9 @@
-import { isPrivate } from '../../../../domain/roles.js';
 import { isOpen, UNFINISHED_STATUSES } from '../../../../domain/statuses.js';
+import { takeCensus } from '../find/census.js';
 import { asksFor, CONDITIONS, groupConditions, isAboutHistory, periodUse } from '../find/conditions.js';
 import { firstBy } from '../find/ranking.js';
 import { peopleLabel, periodLabel, subjectLabel } from './labels.js';
-import { concernsIn, countOf, mostPressing, numbersOf, tally, ticketLines } from './ticket-lines.js';
+import { concernsIn, draftsLine, MOST_NAMED, numbersOf, tally, ticketLines } from './ticket-lines.js';
 import { isOrAre, joinWithAnd, paragraphs, plural, section } from './writer.js';
 
 const ORDERS = {
@@ -11,9 +11,7 @@ const ORDERS = {
   newest: { says: 'The newest', compare: (a, b) => b.createdAt - a.createdAt || b.number - a.number },
   mostOverdue: { says: 'The most overdue', compare: (a, b) => a.dueDate.localeCompare(b.dueDate) },
 };
-const MOST_CONTRACTORS = 10;
-
-const hasStatus = (status) => (ticket) => ticket.status === status;
+const MOST_UNDER_A_COUNT = 8;
 
 function headline(count, question, context) {
   const { calendar } = context;
@@ -39,81 +37,80 @@ function headline(count, question, context) {
 }
 
 /** A second sentence, where the count alone could mislead. */
-function qualification(tickets, scope, question, today) {
-  const breakdown = [
-    [countOf(tickets, isOpen), 'open'],
-    ...['accepted', 'cancelled'].map((status) => [countOf(tickets, hasStatus(status)), status]),
-  ];
+function qualification(census, { question, tickets, scope }) {
+  const { count, open } = census;
   if (tickets.length === 0) return '';
   if (asksFor(question, 'done') || (asksFor(question, 'completed') && question.period)) {
-    const parts = [
-      [countOf(tickets, hasStatus('accepted')), 'accepted'],
-      [countOf(tickets, hasStatus('completed')), 'still awaiting review'],
-      [countOf(tickets, ({ status }) => UNFINISHED_STATUSES.includes(status)), 'back with the contractor'],
-    ];
-    return tally(parts) && `Of those, ${tally(parts)}.`;
+    const since = tally([
+      [count('accepted'), 'accepted'],
+      [count('completed'), 'still awaiting review'],
+      [count(...UNFINISHED_STATUSES), 'back with the contractor'],
+    ]);
+    return since && `Of those, ${since}.`;
   }
-  if (asksFor(question, 'completed'))
-    return `That work still awaits review; ${countOf(scope, hasStatus('accepted'))} more ${isOrAre(countOf(scope, hasStatus('accepted')))} accepted.`;
-  if (breakdown.filter(([count]) => count > 0).length > 1) return `Of those, ${tally(breakdown)}.`;
-  const concerns = asksFor(question, 'open') && tickets.length > 1 && concernsIn(tickets, today);
-  return concerns ? `Of those, ${concerns}.` : '';
+  if (asksFor(question, 'completed') && count('completed') === tickets.length) {
+    const accepted = scope.filter(({ status }) => status === 'accepted').length;
+    return `That work still awaits review${accepted ? `; ${accepted} more ${isOrAre(accepted)} accepted` : ''}.`;
+  }
+  const parts = [
+    [open, 'open'],
+    [count('accepted'), 'accepted'],
+    [count('cancelled'), 'cancelled'],
+  ];
+  if (parts.every(([size]) => size < tickets.length) && count('draft') === 0) return `Of those, ${tally(parts)}.`;
+  return asksFor(question, 'open') && open > 1 ? concernsIn(census) : '';
 }
 
-function byContractor(tickets, writer) {
+function contractorNote(tickets, pressing, lead) {
   const counts = new Map();
   for (const { assigneeId } of tickets) counts.set(assigneeId, (counts.get(assigneeId) ?? 0) + 1);
-  return [...counts]
-    .sort((a, b) => b[1] - a[1])
-    .slice(0, MOST_CONTRACTORS)
-    .map(([id, count]) => ({ id, count, name: writer.name(id) }));
-}
-
-function contractorNote(tickets, lead, pressing) {
+  const ranking = [...counts].sort((a, b) => b[1] - a[1]);
+  const most = ranking[0][1];
+  const leaders = ranking.filter(([, count]) => count === most).slice(0, 3);
   return (writer) => {
-    const firms = byContractor(tickets, writer);
-    const leaders = firms.filter(({ count }) => count === firms[0].count);
-    const line = ({ id, count, name }) => {
+    const lines = ranking.slice(0, writer.room.lines).map(([id, count]) => {
       const theirs = pressing.filter(({ assigneeId }) => assigneeId === id);
-      return `${name}: ${count}${theirs.length ? ` (${numbersOf(theirs, count, writer)})` : ''}`;
-    };
-    const verdict = `**${joinWithAnd(leaders.slice(0, 3).map(({ name }) => name))} ${leaders.length > 1 ? 'have' : 'has'} the most, with ${firms[0].count}.**`;
-    return paragraphs(`${verdict} ${lead}.`, section(null, firms.map(line)));
+      const hasRoom = theirs.length > 0 && (pressing.length <= 2 * writer.room.links || writer.room.links === 0);
+      return `**${writer.name(id)}**: ${count}${hasRoom ? ` (${numbersOf(theirs, count, writer)})` : ''}`;
+    });
+    const names = joinWithAnd(leaders.map(([id]) => writer.name(id)));
+    return paragraphs(
+      `**${names} ${leaders.length > 1 ? 'have' : 'has'} the most, with ${most}.** ${lead}`,
+      section(null, lines),
+    );
   };
 }
 
-export function listNote({ question, tickets, scope }, context) {
-  const { today } = context.calendar;
-  const lead = headline(tickets.length, question, context);
+function firstNote(tickets, order, lead) {
+  const { says, compare } = ORDERS[order];
+  const first = firstBy(order === 'mostOverdue' ? tickets.filter(({ dueDate }) => dueDate) : tickets, compare, 1);
+  return (writer) => paragraphs(`**${says}:** ${ticketLines(first, writer)[0] ?? 'none.'}`, lead);
+}
+
+export function listNote(finding, context) {
+  const { question, tickets, scope } = finding;
+  const census = takeCensus(tickets, context.calendar.today);
   // Asked for by priority or contractor alone, closed tickets are counted but are no news.
-  const namesState = question.conditions.some(({ name }) => CONDITIONS[name].actions);
-  const open = tickets.filter(isOpen);
-  const listed = namesState || question.wantsAll || question.period || open.length === 0 ? tickets : open;
-  if (question.order && listed.length > 0) {
-    const { says, compare } = ORDERS[question.order];
-    const first = firstBy(
-      question.order === 'mostOverdue' ? listed.filter(({ dueDate }) => dueDate) : listed,
-      compare,
-      1,
-    );
-    return (writer) => paragraphs(`**${says}:** ${ticketLines(first, writer)[0] ?? 'none.'}`, `${lead}.`);
-  }
-  const pressing = mostPressing(listed, today);
-  if (question.byContractor && listed.length > 0)
-    return contractorNote(listed, listed === tickets ? lead : `${plural(open.length, 'ticket')} open`, pressing);
-  const detail = qualification(tickets, scope, question, today);
-  const drafts = question.conditions.length
-    ? 0
-    : countOf(scope, (ticket) => isPrivate(ticket) && ticket.status === 'draft');
-  const named = question.wantsCount && listed.length > 8 ? pressing.slice(0, 3).filter(isOpen) : pressing;
+  const namesStep = question.conditions.some(({ name }) => CONDITIONS[name].actions);
+  const onlyOpen = !namesStep && !question.wantsAll && !question.period && census.open > 0;
+  const listed = () => (onlyOpen ? tickets.filter(isOpen) : tickets);
+  const total = onlyOpen ? census.open : tickets.length;
+  const [count, detail] = [`${headline(tickets.length, question, context)}.`, qualification(census, finding)];
+  const lead = `${count} ${detail}`.trim();
+  if (question.order && total > 0) return firstNote(listed(), question.order, lead);
+
+  const isBareCount = question.wantsCount && !question.byContractor && total > MOST_UNDER_A_COUNT;
+  const named = (onlyOpen || isBareCount ? census.mostPressingOpen : census.mostPressing)(isBareCount ? 3 : MOST_NAMED);
+  if (question.byContractor && total > 0) return contractorNote(listed(), named, lead);
+  const drafts = question.conditions.length > 0 ? 0 : scope.filter(({ status }) => status === 'draft').length;
   return (writer) => {
     const lines = ticketLines(named, writer);
     const rest = named.slice(lines.length);
     return paragraphs(
-      `**${lead}.** ${detail}`.trim(),
-      section(named.length < pressing.length ? 'To look at first' : null, lines),
-      rest.length > 0 && `Also ${numbersOf(rest, listed.length - lines.length, writer)}.`,
-      drafts > 0 && `Not counted: ${plural(drafts, 'draft')} that nobody has sent.`,
+      `**${count}** ${detail}`.trim(),
+      section(isBareCount && 'To look at first', lines),
+      rest.length > 0 && !isBareCount && `Also ${numbersOf(rest, total - lines.length, writer)}.`,
+      draftsLine(drafts),
     );
   };
 }

@@ -1,6 +1,4 @@
-import { byUrgency } from '../../../../domain/priorities.js';
 import { isOpen, isOverdue, UNFINISHED_STATUSES } from '../../../../domain/statuses.js';
-import { firstBy } from '../find/ranking.js';
 import { isOrAre, joinWithAnd, plural, shorten } from './writer.js';
 
 /** Past this many, a list gives only its count. */
@@ -17,40 +15,23 @@ const STATES = {
   cancelled: 'cancelled',
 };
 
-// What needs attention, most pressing first.
-const CONCERNS = [
-  { says: 'overdue', holds: isOverdue },
-  { says: 'declined', holds: ({ status }) => status === 'declined' },
-  { says: 'reopened', holds: ({ status }) => status === 'reopened' },
-  { says: 'not yet seen', holds: ({ isUnseen }) => isUnseen },
-  { says: 'awaiting review', holds: ({ status }) => status === 'completed' },
-];
-
-function concernRank(ticket, today) {
-  const rank = CONCERNS.findIndex(({ holds }) => holds(ticket, today));
-  return rank >= 0 ? rank : CONCERNS.length + (isOpen(ticket) ? 0 : 1);
-}
-
-export const needsAttention = (ticket, today) => concernRank(ticket, today) < CONCERNS.length;
-
-export function mostPressing(tickets, today) {
-  const ranks = Array.from({ length: CONCERNS.length + 2 }, () => []);
-  for (const ticket of tickets) ranks[concernRank(ticket, today)].push(ticket);
-  const order = (a, b) => byUrgency(a, b) || a.number - b.number;
-  return ranks.reduce(
-    (kept, rank) => (kept.length < MOST_NAMED ? [...kept, ...firstBy(rank, order, MOST_NAMED - kept.length)] : kept),
-    [],
-  );
-}
-
-export const countOf = (tickets, holds) => tickets.reduce((count, ticket) => count + (holds(ticket) ? 1 : 0), 0);
-
 /** "2 are overdue and 1 is declined", from [count, words] pairs. */
 export const tally = (parts) =>
   joinWithAnd(parts.filter(([count]) => count > 0).map(([count, words]) => `${count} ${isOrAre(count)} ${words}`));
 
-export const concernsIn = (tickets, today) =>
-  tally(CONCERNS.map(({ says, holds }) => [countOf(tickets, (ticket) => holds(ticket, today)), says]));
+/** What needs attention in a census, as a sentence. */
+export function concernsIn({ overdue, unseen, count }) {
+  const concerns = tally([
+    [overdue, 'overdue'],
+    [count('declined'), 'declined'],
+    [count('reopened'), 'reopened'],
+    [unseen, 'not yet seen'],
+    [count('completed'), 'awaiting review'],
+  ]);
+  return concerns && `Of those, ${concerns}.`;
+}
+
+export const draftsLine = (count) => count > 0 && `Not counted: ${plural(count, 'draft')} that nobody has sent.`;
 
 /** "urgent, reopened, 6 days overdue" */
 export function stateOf(ticket, { calendar }) {

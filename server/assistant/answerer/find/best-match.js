@@ -15,11 +15,11 @@ const COMPANY = {
 const TIE = 0.96;
 const MOST_SOURCES = 3;
 
-function isAnswer({ record, coverage, firmTerms, tellingWeight, lacksThing }) {
+function isAnswer({ record, coverage, firmTerms, tellingWeight, lacksThing, lacksValue }) {
   if (firmTerms.length === 0 || (record.isBulk && coverage < ENOUGH.inAnAdvert)) return false;
   // A word in common is chance when it is a plain one, or the question names another thing that the record lacks.
   const isTelling = tellingWeight >= (lacksThing ? TELLING.despiteALack : TELLING.usually);
-  return coverage >= (isTelling ? ENOUGH.ifTelling : ENOUGH.otherwise);
+  return coverage >= (isTelling && !lacksValue ? ENOUGH.ifTelling : ENOUGH.otherwise);
 }
 
 /** The ticket on an email's problem, or the email on a ticket's. */
@@ -51,12 +51,12 @@ export function bestMatches(question, matches, hintMatches, project) {
   const best = ranked.find(isAnswer);
   if (!best) return null;
   const least = question.asksFact ? COMPANY.forFact : COMPANY.usually;
-  const isSure = best.coverage >= ENOUGH.toBeSure;
+  const isSure = best.coverage >= ENOUGH.toBeSure && !best.lacksValue;
   const bearsOnIt = (other) =>
     (isSure && other.score >= TIE * best.score && isAnswer(other)) ||
     (other.score >= least.score * best.score && likeness(best.record, other.record, project) >= least.likeness);
   const others = ranked
-    .filter((other) => other !== best)
+    .filter((other) => other !== best && !other.record.isBulk)
     .slice(0, 6)
     .filter(bearsOnIt)
     .map(({ record }) => record);

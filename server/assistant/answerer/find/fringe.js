@@ -35,5 +35,5 @@ export function fringeOf(members, matches, project) {
     }
   }
   const room = Math.min(MOST, Math.round(SHARE_OF_ANSWER * members.size + 0.1));
-  return room ? firstBy(scores.keys(), (a, b) => scores.get(b) - scores.get(a), room) : [];
+  return firstBy(scores.keys(), (a, b) => scores.get(b) - scores.get(a), room);
 }

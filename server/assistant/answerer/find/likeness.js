@@ -5,9 +5,9 @@ import { isFiller, isNumber, isVague, stem } from '../language/words.js';
 const MOST_WORDS = 80;
 const WIDESPREAD = 40;
 
-function signature(record, project) {
+function weighWords(record, project) {
   const words = record.words
-    .slice(0, MOST_WORDS)
+    .split(' ', MOST_WORDS)
     .map((word) => ({ word, stem: stem(word) }))
     .filter((token) => token.word.length > 1 && !isFiller(token) && !isVague(token))
     .filter((token) => !record.senderStems?.includes(token.stem) || project.weightIn(record, token.stem) === 1);
@@ -19,6 +19,15 @@ function signature(record, project) {
     ...words.map((token) => [token.stem, rarity(token.stem) * plainness(token) * inTitle(token.stem)]),
     ...references.map((term) => [term, rarity(term)]),
   ]);
+}
+
+const signatures = new WeakMap();
+
+/** Rarity shifts as the project grows, so a signature is kept only while its size stands. */
+function signature(record, project) {
+  if (signatures.get(record)?.size !== project.size)
+    signatures.set(record, { size: project.size, weights: weighWords(record, project) });
+  return signatures.get(record).weights;
 }
 
 const lengthOf = (weights) => Math.hypot(...weights.values()) || 1;

@@ -11,7 +11,7 @@ export const isTicket = (record) => record.type === 'ticket';
 
 /** A contractor's tickets are those they hold; a colleague's are those they raised. */
 function ticketsInScope({ personIds, within }, records, project) {
-  let tickets = records ? [...records.keys()].filter(isTicket) : [...project.tickets.records.values()];
+  let tickets = records ? [...records.keys()].filter(isTicket) : project.tickets.all;
   if (within) tickets = tickets.filter(({ number }) => within.includes(number));
   const firms = personIds.filter((id) => project.people.get(id)?.role === 'contractor');
   const staff = personIds.filter((id) => !firms.includes(id));
@@ -28,9 +28,7 @@ export function findList(question, records, { project, calendar }) {
 function findEmails({ period, personIds, order }, { project, calendar }) {
   const isDuring = period ? calendar.during(period) : () => true;
   const theirs = personIds.length > 0 && matchPeople(personIds, project).fits;
-  const emails = [...project.emails.records.values()].filter(
-    (email) => isDuring(email.at) && (!theirs || theirs.has(email)),
-  );
+  const emails = project.emails.all.filter((email) => isDuring(email.at) && (!theirs || theirs.has(email)));
   const shown = firstBy(
     emails.filter(({ isBulk }) => !isBulk),
     (a, b) => b.at - a.at,
@@ -47,7 +45,7 @@ function findPeople({ personIds }, { project }) {
 
 export function findWithoutSubject(question, context) {
   const { conditions, period, personIds, wantsCount, namesTickets, order, byContractor, within } = question;
-  const overview = () => ({ kind: 'overview', tickets: [...context.project.tickets.records.values()] });
+  const overview = () => ({ kind: 'overview', tickets: context.project.tickets.all });
   if (question.namesEmails && !namesTickets) return findEmails(question, context);
   if (question.wantsAttention && conditions.length + personIds.length === 0) return overview();
   if (conditions.length || period || wantsCount || order || byContractor || within)

@@ -41,7 +41,7 @@ export function matchTerm(term, project) {
   addParts(fits, term, project);
   for (const topic of term.topics) {
     for (const [record, signs] of topicStrengths(topic, project)) {
-      const strength = signs + (fits.get(record) === 1 ? ASKERS_WORD_IN_TITLE : 0);
+      const strength = signs + (term.isLoose && fits.get(record) === 1 ? ASKERS_WORD_IN_TITLE : 0);
       raise(strengths, record, strength);
       raise(fits, record, strength >= BELONGS ? IN_TOPIC : strength * 0.6);
     }

@@ -8,8 +8,9 @@ const NEAR = 0.45;
 /** The first few of a long list in order, without sorting all of it. */
 export function firstBy(items, compare, count) {
   const kept = [];
+  if (count === 0) return kept;
   for (const item of items) {
-    if (kept.length === count && compare(item, kept.at(-1)) >= 0) continue;
+    if (kept.length === count && compare(item, kept[count - 1]) >= 0) continue;
     const place = kept.findIndex((other) => compare(item, other) < 0);
     kept.splice(place < 0 ? kept.length : place, 0, item);
     kept.length = Math.min(kept.length, count);
@@ -45,12 +46,20 @@ function standing(record) {
 
 /** A thing that the record lacks tells against it when the project has none at all, or it is half of a name. */
 function lacksThing(record, matches) {
-  const isThing = (match) => match?.term.isThing && !match.term.isAspect && !match.term.isVague;
+  const isThing = (match) =>
+    match?.term.isThing &&
+    !match.term.isVague &&
+    !(match.term.isAspect && (match.firmCount > 0 || match.term.words.endsWith('ed')));
   const nameGoesOn = (index) =>
     matches[index + 1]?.term.followsDirectly && (isThing(matches[index + 1]) || nameGoesOn(index + 1));
   return matches.some((match, index) => {
     const { term, fits, firmCount } = match;
-    if ((fits.get(record) ?? 0) >= NEAR || term.isVague) return false;
+    if (
+      (fits.get(record) ?? 0) >= NEAR ||
+      term.isVague ||
+      (term.isLoose && term.topics.length > 0 && nameGoesOn(index))
+    )
+      return false;
     if (!isThing(match)) return !term.isEveryday && !term.isAspect && term.stems.length === 1 && nameGoesOn(index);
     return (
       (firmCount === 0 && !term.isPerson) || nameGoesOn(index) || (term.followsDirectly && isThing(matches[index - 1]))
@@ -76,7 +85,8 @@ export function rank(matches, hintMatches, { valueKinds, namesEmails, asksWhatWa
       const firmTerms = firm.map(({ term }) => term).filter((term) => !term.isVague);
       const tellingWeight = weigh(firm.filter(({ term }) => !term.isVague));
       const score = coverage * (1 + bonus) * standing(record);
-      return { record, coverage, firmTerms, tellingWeight, lacksThing: lacksThing(record, matches), score };
+      const lacksValue = hasValue === 0 && (valueKinds[0] === 'sum' || (valueKinds[0] === 'date' && !record.dueDate));
+      return { record, coverage, firmTerms, tellingWeight, lacksValue, lacksThing: lacksThing(record, matches), score };
     })
     .sort((a, b) => b.score - a.score || b.record.at - a.record.at);
 }

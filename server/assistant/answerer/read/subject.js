@@ -6,7 +6,7 @@ import { isFiller, isNumber, isVague, stem, tokenize } from '../language/words.j
 import { EVERYDAY_PHRASES, isAspect, KINDS_OF, TRADE_PHRASES } from '../vocabulary/index.js';
 
 const MOST_TERMS = 14;
-const WORTH = { trade: 0.92, looseTrade: 0.8, everyday: 0.8, kind: 0.76, sort: 0.62, synonym: 0.6, neighbour: 0.42 };
+const WORTH = { trade: 0.92, looseTrade: 0.8, everyday: 0.8, kind: 0.72, sort: 0.62, synonym: 0.6, neighbour: 0.42 };
 const CREW = /^(contractors?|subs?|subcontractors?|crews?|guys?|company|outfit|people|folks|vendor|installers?)$/;
 
 const DOER = /^(we|i|anyone|anybody|someone|somebody|it)$/;

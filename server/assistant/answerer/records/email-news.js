@@ -1,6 +1,6 @@
 // What an email itself says: not the thread that it quotes, its signature or its small print.
 const FORWARD = /^\W*(forwarded message|begin forwarded message)/i;
-const REPLY = /^(-+ ?original message|on .{5,200} wrote:$|_{10,}$)/i;
+const REPLY = /^(-+ ?original message|on .{5,200}( wrote:|@\S+>|<)$|_{10,}$)/i;
 const HEADER = /^\*?(from|sent|to|cc|date|subject|importance):/i;
 const SIGN_OFF =
   /^(--|(many )?thanks?( you| again)?|thx|((best|kind|warm) )?regards|best|cheers|sincerely|respectfully|v\/r)[,.!]?$/i;
@@ -16,6 +16,9 @@ const SMALL_PRINT = new RegExp(
   'i',
 );
 const NOT_CORRESPONDENCE = /unsubscribe|^(automatic reply|auto-?reply|out of (the )?office|undeliverable)/i;
+const ACKNOWLEDGEMENT = /^((thanks?( you)?|thx|ok(ay)?|got it|received|noted|will do|sounds good|great)\W*)*$/i;
+const OFFICE =
+  /\b(office|dep(t|artment)|section|division|bureau|desk|unit|team|services?|manager|engineer(ing)?|inc|llc)\b/i;
 const CONTACT = /\||@|www\.|\d{3}[-. ]\d{4}\b/;
 
 const isNameLine = (line) => line.length < 60 && !/[.?!:$]|\d|^[-*•]/.test(line) && /^\p{Lu}/u.test(line);
@@ -23,9 +26,17 @@ const isTitleCase = (line) => !/(^|\s)\p{Ll}{4}/u.test(line);
 
 function isSignature([first, ...rest], senderName, isLast) {
   if (first.length < 70 && senderName.length > 3 && first.toLowerCase().replace(/\.$/, '') === senderName) return true;
+  const namesOffice =
+    OFFICE.test(first) ||
+    first
+      .toLowerCase()
+      .split(' ')
+      .some((word) => senderName.split(' ').includes(word));
   const isCard = (line) => (isNameLine(line) && isTitleCase(line)) || (line.length < 90 && CONTACT.test(line));
   return (
-    isNameLine(first) && isTitleCase(first) && (rest.slice(0, 1).every(isCard) || (isLast && !/\d/.test(rest.join())))
+    isNameLine(first) &&
+    isTitleCase(first) &&
+    (rest.slice(0, 1).every(isCard) || (isLast && namesOffice && !/\d/.test(rest.join())))
   );
 }
 
@@ -69,8 +80,11 @@ export function newsIn({ subject, sender, body }) {
   return splitMessages(body, isForward).flatMap((message) => ownWords(message, senderName(sender).toLowerCase()));
 }
 
-/** Advertising and automatic replies. */
-export const isBulk = ({ subject, body }) => NOT_CORRESPONDENCE.test(subject) || /unsubscribe/i.test(body);
+/** Advertising, automatic replies and bare thanks. */
+export const isBulk = ({ subject, body }, news) =>
+  NOT_CORRESPONDENCE.test(subject) ||
+  /unsubscribe/i.test(body) ||
+  (/^re:/i.test(subject) && news.every((text) => text.length < 60 && ACKNOWLEDGEMENT.test(text)));
 
 export const threadOf = (subject) =>
   subject

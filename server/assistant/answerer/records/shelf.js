@@ -3,34 +3,49 @@ import { analyse } from './analyse.js';
 
 const NONE = new Map();
 
+/** The records that hold one term, each with the weight that the term has in it. */
+class Holders extends Map {
+  constructor(term) {
+    super();
+    this.term = term;
+  }
+}
+
 /** Records of one type, with the index from each term to the records that hold it. */
 export class Shelf {
   records = new Map();
   /** Every word in use, with its count, for spelling. */
   words = new SearchableMap();
   #postings = new Map();
+  #all = null;
 
   get size() {
     return this.records.size;
   }
 
-  /** Record → the weight that the term has in it. */
+  get all() {
+    return (this.#all ??= [...this.records.values()]);
+  }
+
   holding(term) {
     return this.#postings.get(term) ?? NONE;
   }
 
   /** `labels` are further terms to find the record by. */
-  put(record, parts, labels) {
+  put(record, labels) {
     this.remove(record.id);
-    const { terms, words, stems } = analyse(parts);
+    const { terms, words, stems } = analyse(record.parts);
     for (const label of labels) terms.set(label, 1);
-    Object.assign(record, { stems, terms: [...terms.keys()], words: [...words] });
     for (const [term, weight] of terms) {
-      if (!this.#postings.has(term)) this.#postings.set(term, new Map());
-      this.#postings.get(term).set(record, weight);
+      if (!this.#postings.has(term)) this.#postings.set(term, new Holders(term));
+      // The index's own copy of the term is shared by every record that holds it.
+      record.terms.push(this.#postings.get(term).set(record, weight).term);
     }
     for (const word of words) this.words.update(word, (count = 0) => count + 1);
+    record.words = [...words].join(' ');
+    record.stems = stems;
     this.records.set(record.id, record);
+    this.#all = null;
   }
 
   remove(id) {
@@ -41,11 +56,12 @@ export class Shelf {
       holders.delete(record);
       if (holders.size === 0) this.#postings.delete(term);
     }
-    for (const word of record.words) {
+    for (const word of record.words.match(/\S+/g) ?? []) {
       const count = this.words.get(word) - 1;
       if (count) this.words.set(word, count);
       else this.words.delete(word);
     }
     this.records.delete(id);
+    this.#all = null;
   }
 }

@@ -1,5 +1,5 @@
 // The format of the files is described in docs/assistant.md.
-import { stem } from '../language/words.js';
+import { stem, tokenize } from '../language/words.js';
 import { filesIn, groupsIn, readGroups, readLines, readWords, splitOn } from './files.js';
 import { PhraseBook } from './phrase-book.js';
 
@@ -10,14 +10,6 @@ export const TRADE_PHRASES = new PhraseBook();
 export const EVERYDAY_PHRASES = new PhraseBook();
 
 export const VOCABULARY_WORDS = new Set([...readWords('filler.txt'), ...readWords('vague.txt')]);
-
-/** A general word's stem → the stems of its kinds: "damage" finds a dent, but "dent" finds no crack. */
-export const KINDS_OF = new Map(
-  readLines('kinds.txt').flatMap((line) => {
-    const [general, kinds] = splitOn(line, '>').map((words) => words.split(' ').map(stem));
-    return general.map((word) => [word, kinds]);
-  }),
-);
 
 const parentsOf = new Map();
 const aspects = new Set();
@@ -49,6 +41,25 @@ function addTopics(lines) {
 
 for (const file of filesIn('trades')) addTopics(readLines(file));
 for (const group of filesIn('everyday').flatMap(readGroups)) addGroup(EVERYDAY_PHRASES, group, {});
+
+/** A word's own stem, and the senses that the trades surely give it. */
+function termsFor(phrase) {
+  const tokens = tokenize(phrase);
+  const meanings = [TRADE_PHRASES, ...(tokens.length > 1 ? [EVERYDAY_PHRASES] : [])]
+    .map((book) => book.matchAt(tokens, 0))
+    .flatMap((match) => (match?.end === tokens.length ? match.meanings : []));
+  const senses = meanings
+    .filter(({ isWeak, isName }) => !isWeak && (!isName || tokens.length > 1))
+    .map(({ sense }) => sense);
+  return tokens.length === 1 ? [tokens[0].stem, ...senses] : senses;
+}
+
+/** A general word's stem → the index terms of the particular things that it finds. */
+export const KINDS_OF = new Map();
+for (const line of readLines('kinds.txt')) {
+  const [general, kinds] = splitOn(line, '>').map((phrases) => splitOn(phrases, '/'));
+  for (const key of general.map(stem)) KINDS_OF.set(key, [...(KINDS_OF.get(key) ?? []), ...kinds.flatMap(termsFor)]);
+}
 
 const climb = (topic) => [topic, ...parentsOf.get(topic).flatMap(climb)];
 const lineages = new Map([...parentsOf.keys()].map((topic) => [topic, [...new Set(climb(topic))]]));
