@@ -6,14 +6,12 @@ import { connectTo } from './errors';
 // By default NetInfo pings Google. The server may be on a site network with no internet, so any link counts.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-onlineManager.setEventListener((setOnline) =>
-  NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
-);
+// Listening for good: React Query's own listeners stop while no query is mounted, as on the sign-in screen.
+onlineManager.setEventListener(() => {});
+NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false));
 
-focusManager.setEventListener((setFocused) => {
-  const subscription = AppState.addEventListener('change', (state) => setFocused(state !== 'background'));
-  return () => subscription.remove();
-});
+focusManager.setEventListener(() => {});
+AppState.addEventListener('change', (state) => focusManager.setFocused(state !== 'background'));
 
 export const online = { get: () => onlineManager.isOnline(), subscribe: onlineManager.subscribe };
 

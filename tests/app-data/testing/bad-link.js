@@ -12,7 +12,7 @@ export async function openBadLink(serverUrl, faultFor) {
     const fault = faultFor(request);
     if (fault) counts[fault] = (counts[fault] ?? 0) + 1;
     const hangUp = () => request.socket.destroy();
-    if (fault === 'lostRequest') return hangUp();
+    if (fault === 'lostRequest' || (fault === 'cutRequest' && request.method === 'GET')) return hangUp();
     if (fault === 'loginPage' || fault === 'loginWall') {
       const status = fault === 'loginPage' ? 200 : 401;
       return request
@@ -30,7 +30,7 @@ export async function openBadLink(serverUrl, faultFor) {
     }).on('error', hangUp);
     request.on('error', () => onward.destroy());
 
-    if (fault !== 'cutRequest' || request.method === 'GET') return request.pipe(onward);
+    if (fault !== 'cutRequest') return request.pipe(onward);
     request.toArray().then(
       (chunks) => {
         const body = Buffer.concat(chunks);

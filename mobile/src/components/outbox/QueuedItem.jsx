@@ -24,6 +24,7 @@ function Changes({ projectId, conflict: { before, after } }) {
 export default function QueuedItem({ item, online, onEdit, onRetry, onDiscard }) {
   const { op, payload, state } = item;
   const isRefused = state === 'refused';
+  const isMendable = op === 'create' || op === 'edit';
   const Icon = ICONS[state];
   const typed = payload.note ?? payload.text;
   return (
@@ -46,8 +47,13 @@ export default function QueuedItem({ item, online, onEdit, onRetry, onDiscard })
       {item.conflict && <Changes {...item} />}
       {isRefused && (
         <View className="flex-row flex-wrap gap-2">
-          {(op === 'create' || op === 'edit') && <Button className="grow" label="Edit" onPress={() => onEdit(item)} />}
-          <Button className="grow" variant="secondary" label="Retry" onPress={() => onRetry(item)} />
+          {isMendable && <Button className="grow" label="Edit" onPress={() => onEdit(item)} />}
+          <Button
+            className="grow"
+            variant={isMendable ? 'secondary' : 'primary'}
+            label="Retry"
+            onPress={() => onRetry(item)}
+          />
           <Button className="grow" variant="danger" label="Discard" onPress={() => onDiscard(item)} />
         </View>
       )}

@@ -104,11 +104,10 @@ export async function openOutbox({ store, transport, files, cache, clock, onFaul
     add: (newItems) => change((items) => queue.add(items, newItems)),
     retry: (id, mended) => change((items) => queue.retry(items, id, mended)),
     async discard(id) {
-      const before = unsent.get();
       let gone = [];
       await change((items) => {
         const left = queue.discard(items, id);
-        gone = before.filter((item) => !left.some((other) => other.id === item.id));
+        gone = items.filter((item) => !left.some((other) => other.id === item.id));
         return left;
       });
       await removeFiles(gone);

@@ -18,7 +18,7 @@ export async function openAlertInbox({ queryClient, client, memory, confirm, ref
   const arrivals = createSignal([]);
   /** When each alert was read here, by id, for as long as the server does not know. */
   const readHere = createSignal(stored?.readHere ?? {});
-  let [held, hasFetched] = [[], false];
+  let held = [];
 
   const listed = () => queryClient.getQueryData(queryKeys.alerts) ?? [];
   const remember = () =>
@@ -46,7 +46,6 @@ export async function openAlertInbox({ queryClient, client, memory, confirm, ref
   async function fetchAlerts() {
     const before = new Set(listed().map(({ id }) => id));
     const fetched = (await client.fetchAll('/alerts', { limit: LISTED })).slice(0, LISTED);
-    hasFetched = true;
     return withAlerts(
       fetched,
       listed().filter(({ id }) => !before.has(id)),
@@ -96,13 +95,7 @@ export async function openAlertInbox({ queryClient, client, memory, confirm, ref
     },
     showHeld: () => present([]),
     dismissArrivals: () => keepArrivals(() => false),
-    async markTicketSeen(ticketId) {
-      markSeen({ ticketId });
-      if (hasFetched || !isOnline()) return;
-      // A mailed link opens its ticket before its alert is here.
-      await refetch(query);
-      await markSeen({ ticketId });
-    },
+    markTicketSeen: (ticketId) => markSeen({ ticketId }),
     markAllSeen: () => markSeen({}),
   };
 }

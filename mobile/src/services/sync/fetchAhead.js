@@ -2,7 +2,7 @@ import { queryKeys } from '../queryKeys';
 import { isOwnWork, needsWholePhotos, ownWorkOf } from './ownWork';
 
 /** Keeps open tickets current, and brings a person's own work and the plans to the device before they lose signal. */
-export function createFetchAhead({ queryClient, queries, tickets, images, userId, isRunning }) {
+export function createFetchAhead({ queryClient, queries, tickets, images, userId, isRunning, onMiss }) {
   // One job at a time, so that a weak link is left to whatever the person is doing.
   const jobs = new Map();
   let isBusy = false;
@@ -12,8 +12,7 @@ export function createFetchAhead({ queryClient, queries, tickets, images, userId
     isBusy = true;
     for (const [name, job] of jobs) {
       jobs.delete(name);
-      // What fails is asked for again by the next catch-up.
-      if (isRunning()) await job().catch(() => {});
+      if (isRunning()) await job().catch(onMiss);
     }
     isBusy = false;
   }
@@ -42,7 +41,7 @@ export function createFetchAhead({ queryClient, queries, tickets, images, userId
 
   const fetchOwn = ({ id }) => later(id, () => fetchWithPhotos(id));
 
-  const refresh = (ticketId) => fetchDetails(ticketId).catch(() => {});
+  const refresh = (ticketId) => fetchDetails(ticketId).catch(onMiss);
 
   const isOnScreen = (ticketId) => {
     const { queryHash } = queryClient.defaultQueryOptions({ queryKey: queryKeys.ticket(ticketId) });

@@ -1,18 +1,38 @@
+import { isPassing } from '../errors';
 import { queryKeys } from '../queryKeys';
 import { createAccess } from './access';
 import { createFetchAhead } from './fetchAhead';
 import { createQueries } from './queries';
 
+const CATCH_UP_AGAIN_MS = 30_000;
+
 /** Keeps one person's cache in step with the server. */
-export function createSync({ queryClient, tickets, client, images, userId, onFault }) {
-  let isStopped = false;
+export function createSync({ queryClient, tickets, client, images, userId, clock, onFault }) {
+  let [isStopped, timer] = [false, null];
   const access = createAccess({ queryClient, tickets, images, userId, onFault });
   const queries = createQueries({ client, tickets, access });
-  const ahead = createFetchAhead({ queryClient, queries, tickets, images, userId, isRunning: () => !isStopped });
+  const ahead = createFetchAhead({
+    queryClient,
+    queries,
+    tickets,
+    images,
+    userId,
+    onMiss,
+    isRunning: () => !isStopped,
+  });
 
-  /** Asks now: a request already under way may have been read before the change. A failure stays in the query. */
+  /** On a weak link a request can fail while the socket holds, and then no reconnect would make up for it. */
+  function onMiss(error) {
+    if (isStopped || timer || !isPassing(error)) return;
+    timer = clock.setTimeout(() => {
+      timer = null;
+      refreshProjects();
+    }, CATCH_UP_AGAIN_MS);
+  }
+
+  /** Asks now: a request already under way may have been read before the change. */
   async function refetch(options) {
-    const fetch = () => isStopped || queryClient.prefetchQuery({ ...options, staleTime: 0 });
+    const fetch = () => isStopped || queryClient.fetchQuery({ ...options, staleTime: 0 }).catch(onMiss);
     if (queryClient.isFetching({ queryKey: options.queryKey, exact: true })) await fetch();
     await fetch();
   }
@@ -58,6 +78,7 @@ export function createSync({ queryClient, tickets, client, images, userId, onFau
 
     stop() {
       isStopped = true;
+      clock.clearTimeout(timer);
     },
   };
 }
