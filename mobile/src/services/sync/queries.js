@@ -1,3 +1,4 @@
+import { canCatchUp } from '@domain/feed';
 import { notTheServer } from '../errors';
 import { queryKeys } from '../queryKeys';
 import { EMPTY_LIST } from './ticketList';
@@ -20,8 +21,8 @@ export function createQueries({ client: { api, fetchAll, fetchPages }, tickets, 
     const pages = await fetchPages(`/projects/${projectId}/tickets`, { params: { since, limit: TICKETS_A_REQUEST } });
     const rows = pages.flatMap((page) => page.items);
     const { cursor } = pages.at(-1);
-    // A feed that has gone back is a restored backup. The server has then sent the whole list, which replaces ours.
-    const wasRestored = Number(cursor) < Number(known.cursor);
+    // After a backup is restored the server sends the whole list, which replaces ours.
+    const wasRestored = known.cursor !== null && !canCatchUp(known.cursor, cursor);
     if (wasRestored) access.dropDetails(projectId);
     return { ...tickets.merged(projectId, rows, wasRestored ? EMPTY_LIST : undefined), cursor, role };
   }
