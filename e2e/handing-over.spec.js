@@ -39,6 +39,7 @@ test('a draft is sent, declined and reassigned, and its sender sees how far each
   await field(contractor, 'Reason').fill('Water mains are not in our contract.');
   await button(contractor, 'Decline ticket').tap();
   await expect(shown(sender, 'Declined by Acme Grading')).toBeVisible();
+  await expect(shown(contractor, 'Declined by Acme Grading')).toBeInViewport();
   await expect(button(contractor, 'Start')).toBeHidden();
 
   const second = await phoneOf(other);
@@ -51,6 +52,7 @@ test('a draft is sent, declined and reassigned, and its sender sees how far each
   await button(sender, 'Cancel ticket').tap();
   await button(sender, 'Yes, cancel it').tap();
   await expect(ticketState(sender)).toHaveText('Cancelled');
+  await expect(shown(sender, 'Cancelled by Site Inspector')).toBeInViewport();
   await expect.poll(async () => (await other.call('GET', '/alerts')).items[0].kind).toBe('cancelled');
 });
 

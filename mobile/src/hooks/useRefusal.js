@@ -21,7 +21,7 @@ export function useRefusal(access) {
   // A Complete whose photo was refused never reaches the server to get its own 409.
   const outdated =
     refused.find(({ conflict }) => conflict) ??
-    parked.find((item) => item.op === 'move' && item.ticket.version < ticket.version);
+    parked.find((item) => item.op === 'move' && ticket.number && item.ticket.version < ticket.version);
   const holdsComplete = parked.some(({ payload }) => payload.action === 'complete');
   const isParked = (photo) => parked.some(({ id }) => id === photo.outboxId);
 

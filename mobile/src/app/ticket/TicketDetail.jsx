@@ -1,8 +1,6 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, useRef } from 'react';
 import { isAssignor } from '@domain/roles';
 import { ticketLabel } from '@domain/ticket-label';
-import Button from '@/components/controls/Button';
 import Screen from '@/components/controls/Screen';
 import Comments from '@/components/ticket/Comments';
 import MainActions from '@/components/ticket/MainActions';
@@ -10,13 +8,13 @@ import OtherActions from '@/components/ticket/OtherActions';
 import Particulars from '@/components/ticket/Particulars';
 import Receipts from '@/components/ticket/Receipts';
 import RefusalNotice from '@/components/ticket/RefusalNotice';
+import RetryActions from '@/components/ticket/RetryActions';
 import Situation from '@/components/ticket/Situation';
 import Summary from '@/components/ticket/Summary';
 import Timeline from '@/components/ticket/Timeline';
 import UnsubmittedProof from '@/components/ticket/UnsubmittedProof';
 import WithTicket from '@/components/ticket/WithTicket';
 import { useMarkSeen } from '@/hooks/useMarkSeen';
-import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useNameOf } from '@/hooks/usePeople';
 import { useRefusal } from '@/hooks/useRefusal';
 
@@ -24,7 +22,6 @@ function Detail(access) {
   const { ticket, project, member, steps } = access;
   const nameOf = useNameOf(project.id);
   const refusal = useRefusal(access);
-  const [retry, isRetrying] = useOneAtATime(() => refusal.retry());
   useMarkSeen(ticket.id);
 
   // A new status and its reason are at the top, and the button that caused it may be far down.
@@ -32,9 +29,11 @@ function Detail(access) {
   const isRefused = Boolean(refusal);
   useEffect(() => void page.current?.scrollTo({ y: 0 }), [ticket.status, isRefused]);
 
+  // Until a refused new ticket is mended, nothing else that is done to it can go.
+  const isStuck = refusal?.mendable?.op === 'create';
   const about = { ticket, nameOf };
   const footer = refusal?.canRetry ? (
-    <Button icon={RefreshCw} label="Retry" busy={isRetrying} onPress={retry} />
+    <RetryActions ticket={ticket} refusal={refusal} />
   ) : (
     steps.next && <MainActions ticket={ticket} next={steps.next} />
   );
@@ -52,8 +51,8 @@ function Detail(access) {
       <UnsubmittedProof ticket={ticket} />
       <Summary {...about} />
       <Particulars {...about} />
-      {isAssignor(ticket, member) && <Receipts {...about} />}
-      <OtherActions {...about} steps={steps} />
+      {isAssignor(ticket, member) && !isStuck && <Receipts {...about} />}
+      {!isStuck && <OtherActions {...about} steps={steps} />}
       <Timeline {...about} />
       <Comments {...about} readOnly={project.archived} />
     </Screen>

@@ -23,14 +23,13 @@ export default function RefusalNotice({ ticket, refusal, nameOf }) {
     await refusal.discard();
     if (mendable?.op === 'create') navigation.goBack();
   });
-  const mend = () => navigation.navigate('NewTicket', { projectId: ticket.projectId, outboxId: mendable.id });
   const unsent = namesOf(parked).join(', ');
   const changes = seen ? describeChanges(seen, ticket, nameOf).join(' ') || 'See the timeline below.' : null;
 
   return (
     <Notice
       tone="warning"
-      title={seen ? STALE_TICKET_MESSAGE : 'The server refused this'}
+      title={seen ? STALE_TICKET_MESSAGE : 'This could not be sent'}
       text={changes ?? refusal.reason}
     >
       <View className="gap-2 rounded-xl bg-white px-3 pt-3">
@@ -38,14 +37,13 @@ export default function RefusalNotice({ ticket, refusal, nameOf }) {
           <Text className="text-base font-semibold text-ink">Not sent: {unsent}</Text>
           <Text className="text-sm text-body">
             {canRetry
-              ? 'Nothing is lost. Tap Retry to send it again.'
+              ? 'Nothing is lost. You can send it again below.'
               : 'It can no longer be sent, and stays here until you discard it.'}
           </Text>
         </View>
         <PhotoStrip ticket={ticket} photos={photos} name="Kept photo" />
-        {parked.map(({ id, payload: { note } }) => Boolean(note) && <Quote key={id} text={note} />)}
+        {parked.map(({ id, payload: { note, text = note } }) => Boolean(text) && <Quote key={id} text={text} />)}
         <View className="-mr-2 -mt-2 flex-row justify-end">
-          {mendable && canRetry && <TextButton label="Edit" onPress={mend} />}
           <TextButton danger label="Discard" onPress={() => setIsAsking(true)} />
         </View>
       </View>

@@ -18,7 +18,7 @@ export default function Summary({ ticket, nameOf }) {
   return (
     <Section>
       <View testID="ticket-state" className="flex-row flex-wrap gap-2">
-        <StatusBadge status={ticket.status} />
+        {Boolean(ticket.number || ticket.sync !== 'refused') && <StatusBadge status={ticket.status} />}
         <PriorityBadge priority={ticket.priority} />
         <SyncBadge sync={ticket.sync} />
         {ticket.assigneeRemoved && (
