@@ -15,10 +15,10 @@ const COMPANY = {
 const TIE = 0.96;
 const MOST_SOURCES = 3;
 
-function isAnswer({ record, coverage, firmTerms, tellingWeight, lacksThing, lacksValue }) {
+function isAnswer({ record, coverage, firmTerms, tellingWeight, lacksThing, lacksValue, sharesFault }) {
   if (firmTerms.length === 0 || (record.isBulk && coverage < ENOUGH.inAnAdvert)) return false;
   // A word in common is chance when it is a plain one, or the question names another thing that the record lacks.
-  const isTelling = tellingWeight >= (lacksThing ? TELLING.despiteALack : TELLING.usually);
+  const isTelling = tellingWeight >= (lacksThing && !sharesFault ? TELLING.despiteALack : TELLING.usually);
   return coverage >= (isTelling && !lacksValue ? ENOUGH.ifTelling : ENOUGH.otherwise);
 }
 

@@ -24,6 +24,7 @@ export function fringeOf(members, matches, project) {
   const isEither = matches.some(({ term }) => term.isAlternative);
   const scoreOf = (record) => {
     const signs = matches.map((match) => Math.min(1, signsOf(match).get(record) ?? 0));
+    if (!isEither && matches.length > 1 && signs.includes(0) && !likenesses.has(record)) return 0;
     const sign = isEither ? Math.max(...signs) : signs.reduce((a, b) => a + b) / signs.length;
     return sign + LIKENESS_WORTH * (likenesses.get(record) ?? 0);
   };

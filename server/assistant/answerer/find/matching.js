@@ -8,7 +8,8 @@ import { BELONGS, topicStrengths } from './topics.js';
 export const FIRM = 0.7;
 const IN_TOPIC = 0.82;
 const ASKERS_WORD_IN_TITLE = 0.4;
-const SAME_TRADE = 0.3;
+const AKIN = 0.66;
+const FEW_RECORDS = 4;
 
 const raise = (fits, record, fit) => fit > (fits.get(record) ?? 0) && fits.set(record, fit);
 
@@ -21,10 +22,17 @@ function addWays(fits, ways, project) {
 }
 
 /** The words of a phrase, together or apart. */
-function addParts(fits, { parts = [], stems }, project) {
+function addParts(fits, { parts = [], stems, trades }, project) {
   const shares = new Map();
   for (const part of parts) {
     for (const [record, fit] of matchTerm({ topics: [], trades: [], ...part }, project).fits) {
+      // A "dryer duct" in the ductwork is near enough to a "dryer vent".
+      const isAkin =
+        part === parts[0] &&
+        parts.length > 1 &&
+        fit === 1 &&
+        trades.some((trade) => project.weightIn(record, topicTerm(trade)) >= BELONGS);
+      if (isAkin) raise(fits, record, AKIN);
       shares.set(record, (shares.get(record) ?? 0) + fit / parts.length);
     }
   }
@@ -33,6 +41,9 @@ function addParts(fits, { parts = [], stems }, project) {
     raise(fits, record, share * (share < FIRM || parts.length === 1 ? 0.6 : record.stems.includes(phrase) ? 1 : 0.8));
   }
 }
+
+/** Being in the term's trade is a hint, and a better one when few records are. */
+const sameTrade = (trade, project) => [topicTerm(trade), project.count(topicTerm(trade)) <= FEW_RECORDS ? 0.48 : 0.3];
 
 /** `fits` maps records to how well they fit the term. For a topic, `strengths` says how far each is in it. */
 export function matchTerm(term, project) {
@@ -51,11 +62,17 @@ export function matchTerm(term, project) {
   if (term.topics.length === 0)
     addWays(
       fits,
-      term.trades.map((trade) => [topicTerm(trade), SAME_TRADE]),
+      term.trades.map((trade) => sameTrade(trade, project)),
       project,
     );
   const rarity = Math.log((project.size + 10) / Math.max(1, firmCount)) / Math.log(project.size + 10);
-  return { term, fits, strengths, firmCount, weight: term.importance * (0.35 + 0.65 * rarity) };
+  return {
+    term,
+    fits,
+    strengths,
+    firmCount,
+    weight: term.importance * (term.isFault ? 0.85 : 1) * (0.35 + 0.65 * rarity),
+  };
 }
 
 /** A contractor's tickets, and the records that they wrote or that name them. */

@@ -49,6 +49,7 @@ function lacksThing(record, matches) {
   const isThing = (match) =>
     match?.term.isThing &&
     !match.term.isVague &&
+    !match.term.isFault &&
     !(match.term.isAspect && (match.firmCount > 0 || match.term.words.endsWith('ed')));
   const nameGoesOn = (index) =>
     matches[index + 1]?.term.followsDirectly && (isThing(matches[index + 1]) || nameGoesOn(index + 1));
@@ -60,7 +61,8 @@ function lacksThing(record, matches) {
       (term.isLoose && term.topics.length > 0 && nameGoesOn(index))
     )
       return false;
-    if (!isThing(match)) return !term.isEveryday && !term.isAspect && term.stems.length === 1 && nameGoesOn(index);
+    if (!isThing(match))
+      return !term.isFault && !term.isEveryday && !term.isAspect && term.stems.length === 1 && nameGoesOn(index);
     return (
       (firmCount === 0 && !term.isPerson) || nameGoesOn(index) || (term.followsDirectly && isThing(matches[index - 1]))
     );
@@ -86,7 +88,16 @@ export function rank(matches, hintMatches, { valueKinds, namesEmails, asksWhatWa
       const tellingWeight = weigh(firm.filter(({ term }) => !term.isVague));
       const score = coverage * (1 + bonus) * standing(record);
       const lacksValue = hasValue === 0 && (valueKinds[0] === 'sum' || (valueKinds[0] === 'date' && !record.dueDate));
-      return { record, coverage, firmTerms, tellingWeight, lacksValue, lacksThing: lacksThing(record, matches), score };
+      return {
+        record,
+        coverage,
+        firmTerms,
+        tellingWeight,
+        lacksValue,
+        sharesFault: firm.length > 1 && firm.some(({ term }) => term.isFault),
+        lacksThing: lacksThing(record, matches),
+        score,
+      };
     })
     .sort((a, b) => b.score - a.score || b.record.at - a.record.at);
 }

@@ -23,13 +23,16 @@ function recordsOn(matches) {
 function coreOf(matches) {
   const isLoose = ({ term }, index) =>
     !term.isReference &&
+    !term.isFault &&
     (term.isChatter ||
       (matches[index + 1]?.term.followsDirectly &&
         ((term.isLoose && term.topics.length > 0) || !term.isThing || matches[index + 1].term.isReference)));
   const core = matches.filter((match, index) => !isLoose(match, index));
   const isSafeToDrop = (match, index) =>
     core.includes(match) || !(match.term.followsDirectly && core.includes(matches[index - 1]));
-  return core.length > 0 && core.every(isBroad) && matches.every(isSafeToDrop) ? core : matches;
+  return core.length > 0 && core.length + 1 >= matches.length && core.every(isBroad) && matches.every(isSafeToDrop)
+    ? core
+    : matches;
 }
 
 /** Whether status words filter tickets ("urgent drainage tickets") or only colour a question ("is the leak fixed?"). */
@@ -71,12 +74,25 @@ function asCorrespondence(question, matches, records, { project }) {
 function asSurvey(question, matches, records, { project, calendar }) {
   const { personIds, period, asksFact, asksStanding } = question;
   const isWide = matches.every(isBroad);
-  if (asksFact || !(isWide || asksStanding || matches.every(({ term }) => term.isThing || term.isName))) return null;
+  if (
+    asksFact ||
+    !(
+      isWide ||
+      asksStanding ||
+      matches.at(-1).term.isReference ||
+      matches.every(({ term }) => term.isThing || term.isName)
+    )
+  )
+    return null;
   const isDuring = period?.from <= calendar.today ? calendar.during(period) : () => true;
   const theirs = personIds.length > 0 && matchPeople(personIds, project).fits;
   const members = new Map([...records].filter(([record]) => isDuring(record.at) && (!theirs || theirs.has(record))));
+  const describesFault = matches.length > 1 && matches.some(({ term }) => term.isFault);
   const hasFringe =
-    !period && !theirs && !matches.some(({ term }) => term.isReference || (term.isName && !term.topics.length));
+    !describesFault &&
+    !period &&
+    !theirs &&
+    !matches.some(({ term }) => term.isReference || (term.isName && !term.topics.length));
   const finding = survey(members, project, hasFringe ? fringeOf(members, matches, project) : []);
   const isEnough = members.size > (isWide ? 0 : 1) && finding.tickets.length + finding.emails.length > 0;
   return isEnough ? { kind: 'survey', matches, ...finding } : null;

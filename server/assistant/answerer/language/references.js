@@ -51,17 +51,10 @@ function readIds(tokens, start, label) {
   return { ids, end };
 }
 
-// A small word is a tag when it is in capitals, or stands where only a name could: "OR 1", "in or 1".
-const canBeTag = (token, before) =>
-  !isNumber(token.word) &&
-  (!isFiller(token) ||
-    /^[A-Z]{2,3}$/.test(token.raw) ||
-    (/^(or|us|it)$/.test(token.word) && /^(in|at|on|about)$/.test(before?.word)));
-
 function labelAt(tokens, index, phrases) {
   const place = PLACES.get(tokens[index].stem);
   const phrase = phrases.find(({ end }) => end === index + 1);
-  if (!place && !phrase && !canBeTag(tokens[index], tokens[index - 1])) return null;
+  if (!place && !phrase && (isFiller(tokens[index]) || isNumber(tokens[index].word))) return null;
   const senses = phrase?.meanings.filter(({ isName }) => !isName).map(({ sense }) => sense) ?? [];
   const names = [place ?? tokens[index].stem, ...senses];
   return { names, start: phrase?.start ?? index, isPlace: Boolean(place) };

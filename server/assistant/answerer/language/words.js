@@ -1,7 +1,10 @@
 import { stem as porterStem } from 'porter2';
+import { isEnglish } from './english.js';
 import { readGroups, readWords } from '../vocabulary/files.js';
 
 const TOKEN = /\d+\+\d\d|\d+(?:st|nd|rd|th)\b|\d{1,3}(?:,\d{3})+|\d+(?:\.\d+)?|\p{L}+/giu;
+// The one common abbreviation that is also a small word.
+const OPERATING_ROOM = /\b(?:ORs|OR(?![ ]?[A-Z]{2})|(?<=\b(?:in|at|the) )ors?(?! (?:in|at|out|near|on)\b))\b/g;
 const LONGEST_WORD = 40;
 
 const IRREGULAR = new Map(
@@ -11,7 +14,10 @@ const UNSTEMMED = new Map(
   readWords('unstemmed.txt').flatMap((word) => [word, `${word}s`].map((form) => [form, `${word}_`])),
 );
 
-export const stem = (word) => IRREGULAR.get(word) ?? UNSTEMMED.get(word) ?? porterStem(word);
+// The stemmer leaves the plural on initials, as in RTUs and GFCIs.
+const singular = (word) => (word.length > 3 && /[^s]s$/.test(word) && !isEnglish(word) ? word.slice(0, -1) : word);
+
+export const stem = (word) => IRREGULAR.get(word) ?? UNSTEMMED.get(word) ?? porterStem(singular(word));
 
 const roots = (word) => [word, word.replace(/[ey]$/, ''), word + word.at(-1)];
 
@@ -27,14 +33,19 @@ export const fold = (text) =>
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
     .replace(/(?<=\p{L})['’](?:(?:s|d|ll|ve|re)\b)?/gu, '')
-    .replace(/\b(\p{L})[&/](\p{L})\b/gu, '$1$2');
+    .replace(/\b(\p{L})[&/](\p{L})\b/gu, '$1$2')
+    .replace(OPERATING_ROOM, 'operating room');
 
 /** Each token keeps the `gap` before it, since "lots 4-9" and "lots 4, 9" differ only there. */
 export function tokenize(text) {
   const folded = fold(text);
   let end = 0;
   return Array.from(folded.matchAll(TOKEN), ({ 0: raw, index }) => {
-    const word = raw.slice(0, LONGEST_WORD).toLowerCase().replaceAll(',', '');
+    const word = raw
+      .slice(0, LONGEST_WORD)
+      .replace(/^([A-Z]{2})s$/, '$1')
+      .toLowerCase()
+      .replaceAll(',', '');
     const gap = folded.slice(end, index);
     end = index + raw.length;
     return { raw, word, stem: stem(word), gap };

@@ -6,7 +6,7 @@ import { isFiller, isNumber, isVague, stem, tokenize } from '../language/words.j
 import { EVERYDAY_PHRASES, isAspect, KINDS_OF, TRADE_PHRASES } from '../vocabulary/index.js';
 
 const MOST_TERMS = 14;
-const WORTH = { trade: 0.92, looseTrade: 0.8, everyday: 0.8, kind: 0.72, sort: 0.62, synonym: 0.6, neighbour: 0.42 };
+const WORTH = { trade: 0.92, looseTrade: 0.8, everyday: 0.8, kind: 0.72, sort: 0.7, synonym: 0.6, neighbour: 0.42 };
 const CREW = /^(contractors?|subs?|subcontractors?|crews?|guys?|company|outfit|people|folks|vendor|installers?)$/;
 
 const DOER = /^(we|i|anyone|anybody|someone|somebody|it)$/;
@@ -23,6 +23,8 @@ function streetSuffix(tokens, index) {
 
 const senses = (phrase, worth) => phrase?.meanings.map(({ sense }) => [sense, worth]) ?? [];
 const exactly = (book, tokens) => [book.matchAt(tokens, 0)].find((match) => match?.end === tokens.length);
+
+const isFault = (tokens) => Boolean(exactly(EVERYDAY_PHRASES, tokens)?.meanings.every((meaning) => meaning.isFault));
 
 function wordTerm(token) {
   const everyday = exactly(EVERYDAY_PHRASES, [token]);
@@ -114,6 +116,7 @@ export function readSubject(text, project) {
         trades: [],
         ...term,
         isName: (start > 0 && /^\p{Lu}/u.test(own[0].raw)) || STREET.test(tokens[end]?.word ?? ''),
+        isFault: isFault(own),
         ...streetSuffix(tokens, start),
         ...(DOER.test(tokens[start - 1]?.word ?? '') && !term.isReference && { isThing: false }),
         words: own.map(({ raw, gap }, index) => (index ? gap : '') + raw).join(''),

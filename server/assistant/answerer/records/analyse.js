@@ -80,6 +80,6 @@ export function analyse(parts) {
   const topics = topicStrengths(evidence);
   for (const [topic, strength] of topics) add(topicTerm(topic), strength);
   // A "panel" is a solar panel only in a record that is otherwise about solar work.
-  for (const { sense, topic, match } of doubtful) add(sense, match * (terms.get(topicTerm(topic)) >= 0.7 ? 0.9 : 0.4));
+  for (const { sense, topic, match } of doubtful) add(sense, match * (terms.get(topicTerm(topic)) >= 0.8 ? 0.9 : 0.4));
   return { terms, words, stems: ` ${stems.join(' | ')} ` };
 }

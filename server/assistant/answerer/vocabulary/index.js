@@ -6,7 +6,7 @@ import { PhraseBook } from './phrase-book.js';
 /** Meanings are { sense, topic, isWeak, isName, isWorker }. Phrases with one sense are synonyms. */
 export const TRADE_PHRASES = new PhraseBook();
 
-/** Meanings are { sense }. */
+/** Meanings are { sense, isFault }. */
 export const EVERYDAY_PHRASES = new PhraseBook();
 
 export const VOCABULARY_WORDS = new Set([...readWords('filler.txt'), ...readWords('vague.txt')]);
@@ -40,7 +40,9 @@ function addTopics(lines) {
 }
 
 for (const file of filesIn('trades')) addTopics(readLines(file));
-for (const group of filesIn('everyday').flatMap(readGroups)) addGroup(EVERYDAY_PHRASES, group, {});
+for (const file of filesIn('everyday')) {
+  for (const group of readGroups(file)) addGroup(EVERYDAY_PHRASES, group, { isFault: file.endsWith('faults.txt') });
+}
 
 /** A word's own stem, and the senses that the trades surely give it. */
 function termsFor(phrase) {

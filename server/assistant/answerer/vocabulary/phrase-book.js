@@ -4,7 +4,9 @@ import { isFormOf, startsClause, stem, stemsOf } from '../language/words.js';
 const LONGEST_PHRASE = 4;
 
 // The stemmer makes "later" a lateral and "allow" an allowance, so a familiar word must be a plain form of the entry.
-function meaningsOfWord(word, meanings) {
+function meaningsOf(tokens, meanings) {
+  const word = tokens.map((token) => token.word).join('');
+  if (tokens.length > 1) return meanings.filter(({ isOneWord, phrase }) => !isOneWord || isFormOf(word, phrase));
   const plain = meanings.filter(({ phrase }) => isFormOf(word, phrase));
   return plain.length > 0 || isFamiliar(word) ? plain : meanings.filter(({ isWorker }) => !isWorker);
 }
@@ -15,7 +17,10 @@ export class PhraseBook {
 
   add(phrase, meaning) {
     const key = stemsOf(phrase).join('');
-    this.#meanings.set(key, [...(this.#meanings.get(key) ?? []), { ...meaning, phrase: phrase.replace(/[~ ]/g, '') }]);
+    this.#meanings.set(key, [
+      ...(this.#meanings.get(key) ?? []),
+      { ...meaning, phrase: phrase.replace(/[~ ]/g, ''), isOneWord: !phrase.includes(' ') },
+    ]);
   }
 
   /** The longest phrase that starts at a token, as { start, end, meanings }, or null. */
@@ -26,7 +31,7 @@ export class PhraseBook {
       if (end > start + 1 && startsClause(tokens[end - 1])) break;
       key += tokens[end - 1].stem;
       const known = this.#meanings.get(key);
-      const meanings = known && end === start + 1 ? meaningsOfWord(tokens[start].word, known) : known;
+      const meanings = known && meaningsOf(tokens.slice(start, end), known);
       if (meanings?.length) match = { start, end, meanings };
     }
     return match ?? this.#matchRedone(tokens[start], start);
