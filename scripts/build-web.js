@@ -36,7 +36,7 @@ function tellServiceWorker(version) {
 }
 
 function precompress() {
-  for (const file of filesUnder(STAGE).filter((name) => /\.(js|css|html|json)$/.test(name))) {
+  for (const file of filesUnder(STAGE).filter((name) => /\.(js|css|html|json|ico)$/.test(name))) {
     const bytes = readFileSync(file);
     writeFileSync(`${file}.br`, brotliCompressSync(bytes));
     writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
