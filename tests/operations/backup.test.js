@@ -60,7 +60,7 @@ describe('backup and restore', () => {
     ).toEqual([]);
   });
 
-  it('overwrite only when asked, and a phone that is ahead of the backup still gets what changes next', async () => {
+  it('overwrite only when asked, and a phone that is ahead of the backup is given the whole list again', async () => {
     const { server, crew, env, file } = await backedUpServer();
     const backedUp = await contentsSeenBy(crew.manager);
     const later = await createBusyProject(server);
@@ -76,8 +76,9 @@ describe('backup and restore', () => {
     await server.restart();
     expect(await contentsSeenBy(crew.manager)).toEqual(backedUp);
     expect(await storedFiles(env.DATA_DIR)).toHaveLength(7);
-    const ticket = await crew.ticket();
-    expect((await crew.field.list(`${crew.path}/tickets?since=${cursor}`)).map(({ id }) => id)).toContain(ticket.id);
+    for (let count = 0; count < 5; count++) await crew.ticket();
+    const tickets = await crew.field.list(`${crew.path}/tickets?since=${cursor}`);
+    expect(tickets.map(({ number }) => number)).toEqual([1, 2, 3, 4, 5, 6, 7]);
   });
 
   it('change nothing when the backup is cut off, damaged, or something else', async () => {
