@@ -22,10 +22,10 @@ function addWays(fits, ways, project) {
 }
 
 /** The words of a phrase, together or apart. */
-function addParts(fits, { parts = [], stems, trades }, project) {
+function addParts(fits, { parts, stems, trades }, project) {
   const shares = new Map();
   for (const part of parts) {
-    for (const [record, fit] of matchTerm({ topics: [], trades: [], ...part }, project).fits) {
+    for (const [record, fit] of matchTerm(part, project).fits) {
       // A "dryer duct" in the ductwork is near enough to a "dryer vent".
       const isAkin =
         part === parts[0] &&
@@ -59,12 +59,11 @@ export function matchTerm(term, project) {
   }
   let firmCount = 0;
   for (const fit of fits.values()) firmCount += fit >= FIRM ? 1 : 0;
-  if (term.topics.length === 0)
-    addWays(
-      fits,
-      term.trades.map((trade) => sameTrade(trade, project)),
-      project,
-    );
+  addWays(
+    fits,
+    term.trades.map((trade) => sameTrade(trade, project)),
+    project,
+  );
   const rarity = Math.log((project.size + 10) / Math.max(1, firmCount)) / Math.log(project.size + 10);
   return {
     term,

@@ -4,36 +4,9 @@ import { bestMatches } from './best-match.js';
 import { asksFor } from './conditions.js';
 import { fringeOf } from './fringe.js';
 import { findList, isTicket } from './lists.js';
-import { matchPeople, matchTerm, recordsAboutAll } from './matching.js';
-import { pairsKept } from './ranking.js';
+import { matchPeople, matchTerm } from './matching.js';
+import { coreOf, isBroad, isTopic, recordsOn } from './scope.js';
 import { survey } from './survey.js';
-
-const isTopic = ({ term }) => term.topics.length > 0;
-const isBroad = (match) => isTopic(match) || match.term.isReference;
-
-/** A name such as "North Yard" means those words together, where any record has them so. */
-function recordsOn(matches) {
-  const records = recordsAboutAll(matches);
-  const isName = matches.length > 1 && !matches.some(isBroad);
-  const together = isName ? [...records].filter(([record]) => pairsKept(record, matches) === 1) : [];
-  return together.length > 0 ? new Map(together) : records;
-}
-
-/** In "exterior paving" and "column F-9", a loose word that the records do not repeat must not hide the subject. */
-function coreOf(matches) {
-  const isLoose = ({ term }, index) =>
-    !term.isReference &&
-    !term.isFault &&
-    (term.isChatter ||
-      (matches[index + 1]?.term.followsDirectly &&
-        ((term.isLoose && term.topics.length > 0) || !term.isThing || matches[index + 1].term.isReference)));
-  const core = matches.filter((match, index) => !isLoose(match, index));
-  const isSafeToDrop = (match, index) =>
-    core.includes(match) || !(match.term.followsDirectly && core.includes(matches[index - 1]));
-  return core.length > 0 && core.length + 1 >= matches.length && core.every(isBroad) && matches.every(isSafeToDrop)
-    ? core
-    : matches;
-}
 
 /** Whether status words filter tickets ("urgent drainage tickets") or only colour a question ("is the leak fixed?"). */
 function listingWanted(question, matches) {
@@ -74,16 +47,8 @@ function asCorrespondence(question, matches, records, { project }) {
 function asSurvey(question, matches, records, { project, calendar }) {
   const { personIds, period, asksFact, asksStanding } = question;
   const isWide = matches.every(isBroad);
-  if (
-    asksFact ||
-    !(
-      isWide ||
-      asksStanding ||
-      matches.at(-1).term.isReference ||
-      matches.every(({ term }) => term.isThing || term.isName)
-    )
-  )
-    return null;
+  const onlyNames = matches.at(-1).term.isReference || matches.every(({ term }) => term.isThing || term.isName);
+  if (asksFact || !(isWide || asksStanding || onlyNames)) return null;
   const isDuring = period?.from <= calendar.today ? calendar.during(period) : () => true;
   const theirs = personIds.length > 0 && matchPeople(personIds, project).fits;
   const members = new Map([...records].filter(([record]) => isDuring(record.at) && (!theirs || theirs.has(record))));
@@ -107,7 +72,9 @@ function asAnswer(question, matches, { project }) {
 
 /** When only a question's topic is in the records and the rest names no thing, the topic is what can be told. */
 function asTopicAlone(question, matches, answer, context) {
-  const topics = matches.filter((match) => isTopic(match) && !match.term.isLoose);
+  const topics = matches.filter(
+    (match) => isTopic(match) && !match.term.isLoose && (match.term.isThing || match.firmCount > 0),
+  );
   const others = matches.filter((match) => !topics.includes(match)).map(({ term }) => term);
   const isTalk = (term) => term.isChatter || !term.isThing || (term.isLoose && term.topics.length > 0);
   const isAnswered = answer?.firmTerms.some((term) => others.includes(term));

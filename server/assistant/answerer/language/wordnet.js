@@ -56,7 +56,7 @@ function sensesOf(lemma, file) {
     .filter((line) => line.startsWith(key))
     .map((line) => {
       const [, offset, order, uses] = line.split(' ').map(Number);
-      return { part: PARTS[line[key.length]], offset, uses: uses + 1 / order };
+      return { part: PARTS[line[key.length]], offset, uses: uses + 1 / order ** 2.5 };
     });
 }
 
@@ -78,7 +78,11 @@ const linked = (meanings, kinds) =>
     .slice(0, MOST_LINKS)
     .map(meaningOf);
 
-const wordsOf = (meanings) => meanings.flatMap(({ words }) => words).filter((word) => /^[a-z]{3,}$/.test(word));
+const wordsOf = (meanings) =>
+  meanings
+    .flatMap(({ words }) => words)
+    .filter((word) => /^[a-z]{3,}(_[a-z]+)?$/.test(word))
+    .map((word) => word.replace('_', ' '));
 
 /** Whether a word mostly names a thing; its synonyms, its sorts (a heifer is a cow) and other words near it. */
 export function lookUp(word) {
@@ -98,6 +102,6 @@ export function lookUp(word) {
     isPerson: usual[0]?.wordClass === PERSON,
     synonyms: wordsOf(usual),
     sorts: isThing ? wordsOf(linked(usual.slice(0, 1), '~')) : [],
-    neighbours: wordsOf(linked(usual, '~@&+')),
+    neighbours: wordsOf([...senses.slice(0, MOST_SENSES).map(meaningOf), ...linked(usual, '~@&+')]),
   };
 }

@@ -3,6 +3,8 @@ import { readGroups } from '../vocabulary/files.js';
 import { anyOf } from './remainder.js';
 
 const IDIOM = anyOf(...readGroups('idioms.txt').flat());
+const AUDIENCE =
+  /\b(?:that )?(?:i|we) (?:should|need to|ought to|can|have to) (?:tell|report|mention|bring|raise|flag|brief|warn)\b.*/i;
 const TICKETS = anyOf('tickets?|tix|tkts?|items?|tasks?|work orders?|ones');
 const PUNCH_ITEMS = /\bpunch(?: ?list)?(?= items?\b)/i;
 const PROBLEMS = anyOf(
@@ -70,7 +72,7 @@ const FACTS = [
 
 const STANDING = anyOf(
   'status|updates?|rundown|summary|summari[sz]e|overview|recap|progress|situation|latest|news|stand(?:s|ing)?',
-  '^how (?:is|are|about|goes)|^hows?(?= the)|brief me|looks? like|going(?: on)?|coming(?: along)?|looking|doing|happen(?:ing|ed)|where (?:are )?we|up with|tell me about|catch me up|fill me in',
+  '^how (?:is|are|about|goes)|^hows?(?= the)|brief me|looks? like|going(?! to)|coming(?: along)?|looking|doing|happen(?:ing|ed)|where (?:are )?we|up with|tell me about|catch me up|fill me in',
 );
 
 export function takeManner(remainder) {
@@ -83,6 +85,7 @@ export function takeManner(remainder) {
   const namesTickets = TICKETS.test(text) || (wantsCount && PROBLEMS.test(text));
   if (namesTickets) remainder.take(COUNT);
   if (wantsCount || namesTickets) remainder.take(PUNCH_ITEMS);
+  remainder.take(AUDIENCE);
   const wantsAttention = Boolean(remainder.take(ATTENTION));
   return {
     wantsCount,

@@ -65,7 +65,7 @@ export function analyse(parts) {
     for (const { meanings } of [...phrases, ...EVERYDAY_PHRASES.matchAll(tokens)]) {
       for (const meaning of meanings) {
         if (meaning.isWeak) doubtful.push({ ...meaning, match });
-        else add(meaning.sense, match);
+        else for (const term of [meaning.sense, meaning.family]) if (term) add(term, match);
       }
     }
     const references = findReferences(tokens, phrases);

@@ -14,8 +14,9 @@ class Holders extends Map {
 /** Records of one type, with the index from each term to the records that hold it. */
 export class Shelf {
   records = new Map();
-  /** Every word in use, with its count, for spelling. */
+  /** Every word in use, for spelling. */
   words = new SearchableMap();
+  #wordCounts = new Map();
   #postings = new Map();
   #all = null;
 
@@ -41,7 +42,7 @@ export class Shelf {
       // The index's own copy of the term is shared by every record that holds it.
       record.terms.push(this.#postings.get(term).set(record, weight).term);
     }
-    for (const word of words) this.words.update(word, (count = 0) => count + 1);
+    for (const word of words) this.#countWord(word, 1);
     record.words = [...words].join(' ');
     record.stems = stems;
     this.records.set(record.id, record);
@@ -56,12 +57,19 @@ export class Shelf {
       holders.delete(record);
       if (holders.size === 0) this.#postings.delete(term);
     }
-    for (const word of record.words.match(/\S+/g) ?? []) {
-      const count = this.words.get(word) - 1;
-      if (count) this.words.set(word, count);
-      else this.words.delete(word);
-    }
+    for (const word of record.words.match(/\S+/g) ?? []) this.#countWord(word, -1);
     this.records.delete(id);
     this.#all = null;
+  }
+
+  #countWord(word, change) {
+    const count = (this.#wordCounts.get(word) ?? 0) + change;
+    if (count === 0) {
+      this.#wordCounts.delete(word);
+      this.words.delete(word);
+      return;
+    }
+    if (count === change) this.words.set(word, true);
+    this.#wordCounts.set(word, count);
   }
 }

@@ -1,9 +1,9 @@
 // The format of the files is described in docs/assistant.md.
 import { stem, tokenize } from '../language/words.js';
-import { filesIn, groupsIn, readGroups, readLines, readWords, splitOn } from './files.js';
+import { filesIn, readGroups, readLines, readWords, splitOn } from './files.js';
 import { PhraseBook } from './phrase-book.js';
 
-/** Meanings are { sense, topic, isWeak, isName, isWorker }. Phrases with one sense are synonyms. */
+/** Meanings are { sense, family, topic, isWeak, isName, isWorker }. Phrases with one sense are synonyms. */
 export const TRADE_PHRASES = new PhraseBook();
 
 /** Meanings are { sense, isFault }. */
@@ -11,6 +11,7 @@ export const EVERYDAY_PHRASES = new PhraseBook();
 
 export const VOCABULARY_WORDS = new Set([...readWords('filler.txt'), ...readWords('vague.txt')]);
 
+const everydayGroups = new Map();
 const parentsOf = new Map();
 const aspects = new Set();
 let senseCount = 0;
@@ -21,6 +22,14 @@ function addGroup(book, phrases, meaning) {
     book.add(phrase, { ...meaning, sense: `=${senseCount}`, isWeak: phrase.startsWith('~') });
     for (const word of phrase.match(/[a-z]+/g) ?? []) VOCABULARY_WORDS.add(word);
   }
+  return `=${senseCount}`;
+}
+
+/** "a/b, c" are two senses in one family: near each other, but not the same thing. */
+function addFamily(entry, topic) {
+  const groups = splitOn(entry, ',');
+  const family = groups.length > 1 ? `~${senseCount}` : undefined;
+  for (const group of groups) addGroup(TRADE_PHRASES, splitOn(group, '/'), { topic, family });
 }
 
 function addTopics(lines) {
@@ -35,17 +44,19 @@ function addTopics(lines) {
     } else if (mark === 'in:') parentsOf.set(topic, splitOn(rest, ','));
     else if (mark === 'who:') addGroup(TRADE_PHRASES, splitOn(rest, '/'), { topic, isName: true, isWorker: true });
     else if (mark === 'aspect') aspects.add(topic);
-    else for (const group of groupsIn(rest)) addGroup(TRADE_PHRASES, group, { topic });
+    else for (const entry of splitOn(rest, ';')) addFamily(entry, topic);
   }
 }
 
 for (const file of filesIn('trades')) addTopics(readLines(file));
 for (const file of filesIn('everyday')) {
-  for (const group of readGroups(file)) addGroup(EVERYDAY_PHRASES, group, { isFault: file.endsWith('faults.txt') });
+  for (const group of readGroups(file)) {
+    everydayGroups.set(addGroup(EVERYDAY_PHRASES, group, { isFault: file.endsWith('faults.txt') }), group);
+  }
 }
 
 /** A word's own stem, and the senses that the trades surely give it. */
-function termsFor(phrase) {
+export function termsFor(phrase) {
   const tokens = tokenize(phrase);
   const meanings = [TRADE_PHRASES, ...(tokens.length > 1 ? [EVERYDAY_PHRASES] : [])]
     .map((book) => book.matchAt(tokens, 0))
@@ -61,6 +72,18 @@ export const KINDS_OF = new Map();
 for (const line of readLines('kinds.txt')) {
   const [general, kinds] = splitOn(line, '>').map((phrases) => splitOn(phrases, '/'));
   for (const key of general.map(stem)) KINDS_OF.set(key, [...(KINDS_OF.get(key) ?? []), ...kinds.flatMap(termsFor)]);
+}
+
+/** The trade senses of two words with either one put another way: a "smoke sensor" is a smoke detector. */
+export function sensesOfRewordings(first, second) {
+  const synonymsOf = (token) =>
+    EVERYDAY_PHRASES.matchAt([token], 0)?.meanings.flatMap(({ sense }) => everydayGroups.get(sense)) ?? [];
+  return [
+    ...synonymsOf(first).map((word) => `${word} ${second.word}`),
+    ...synonymsOf(second).map((word) => `${first.word} ${word}`),
+  ]
+    .filter((phrase) => TRADE_PHRASES.matchAt(tokenize(phrase), 0)?.end === phrase.split(' ').length)
+    .flatMap(termsFor);
 }
 
 const climb = (topic) => [topic, ...parentsOf.get(topic).flatMap(climb)];

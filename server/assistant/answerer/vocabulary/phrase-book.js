@@ -43,7 +43,10 @@ export class PhraseBook {
     for (let start = 0; start < tokens.length;) {
       const match = this.matchAt(tokens, start);
       if (match) matches.push(match);
-      start = match?.end ?? start + 1;
+      // A doubtful phrase hides nothing.
+      const isDoubtful = match?.end > start + 1 && match.meanings.every(({ isWeak }) => isWeak);
+      if (isDoubtful) matches.push(...[this.matchAt(tokens.slice(0, start + 1), start)].filter(Boolean));
+      start = match && !isDoubtful ? match.end : start + 1;
     }
     return matches;
   }

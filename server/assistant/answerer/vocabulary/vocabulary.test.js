@@ -4,7 +4,7 @@ import { filesIn, groupsIn, readGroups, readLines } from './files.js';
 import { EVERYDAY_PHRASES, lineageOf, TRADE_PHRASES } from './index.js';
 
 const tradeLines = filesIn('trades').flatMap(readLines);
-const phrasesIn = (line) => groupsIn(line.replace(/^(#|who:)/, '')).flat();
+const phrasesIn = (line) => groupsIn(line.replace(/^(#|who:)/, '').replaceAll(',', ';')).flat();
 const topicsOf = (text) =>
   TRADE_PHRASES.matchAll(tokenize(text)).flatMap(({ meanings }) => meanings.map(({ topic }) => topic));
 

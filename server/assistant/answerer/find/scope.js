@@ -1,0 +1,39 @@
+// Which records a subject takes in, and which of its words can be let go when together they take in too few.
+import { recordsAboutAll } from './matching.js';
+import { pairsKept } from './ranking.js';
+
+const IN_WIDE_USE = 3;
+
+export const isTopic = ({ term }) => term.topics.length > 0;
+
+export const isBroad = (match) => isTopic(match) || match.term.isReference;
+
+/** A name such as "North Yard" means those words together, where any record has them so. */
+export function recordsOn(matches) {
+  const records = recordsAboutAll(matches);
+  const isName = matches.length > 1 && !matches.some(isBroad);
+  const together = isName ? [...records].filter(([record]) => pairsKept(record, matches) === 1) : [];
+  return together.length > 0 ? new Map(together) : records;
+}
+
+/** "Exterior" in "exterior paving", "school" in "school security", "column" in "column F-9". */
+function isSetting({ term, firmCount }, next) {
+  if (!next?.term.followsDirectly) return false;
+  const isPlainWord = term.topics.length + term.trades.length === 0;
+  return (
+    next.term.isReference ||
+    !term.isThing ||
+    (term.isLoose && !isPlainWord) ||
+    (isPlainWord && firmCount >= IN_WIDE_USE)
+  );
+}
+
+/** The subject without one loose word, if a topic or a place is what remains. */
+export function coreOf(matches) {
+  const isLoose = (match, index) => {
+    const { isReference, isFault, isChatter, followsDirectly } = match.term;
+    return !isReference && !isFault && ((isChatter && !followsDirectly) || isSetting(match, matches[index + 1]));
+  };
+  const core = matches.filter((match, index) => !isLoose(match, index));
+  return core.length > 0 && core.length === matches.length - 1 && core.every(isBroad) ? core : matches;
+}
