@@ -91,7 +91,9 @@ export async function openAlertInbox({ queryClient, client, memory, confirm, ref
     refresh,
     receive(alert) {
       queryClient.setQueryData(queryKeys.alerts, withAlerts(listed(), [alert]).sort(newestFirst).slice(0, LISTED));
-      present([alert]);
+      // Missed alerts arrive in a burst, and React gives up after 50 redraws in one turn.
+      held = withAlerts(held, [alert]);
+      setTimeout(present, 0, []);
     },
     showHeld: () => present([]),
     dismissArrivals: () => keepArrivals(() => false),

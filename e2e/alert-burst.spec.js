@@ -1,0 +1,14 @@
+import { alertBanner, openProject } from './support/phone.js';
+import { expect, test } from './support/test.js';
+
+const MISSED = 130;
+
+test('a long absence comes as one banner, and every alert is confirmed', async ({ site, phoneOf }) => {
+  for (let n = 1; n <= MISSED; n++) await site.sendTicket({ title: `Punch list item ${n}` });
+  const page = await phoneOf(site.contractor);
+  await openProject(page, site.project);
+  await expect(alertBanner(page)).toContainText(`${MISSED} new alerts`);
+
+  const tickets = async () => (await site.field.call('GET', `${site.path}/tickets`)).items;
+  await expect.poll(async () => (await tickets()).filter(({ receipt }) => receipt.deliveredAt).length).toBe(MISSED);
+});
