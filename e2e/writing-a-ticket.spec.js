@@ -74,6 +74,12 @@ test('a half-written ticket survives going back and a restart, with its photo an
     .poll(() => storedTickets(site, 1))
     .toMatchObject([{ ...SITE_CENTRE, title: 'Trench is open', photoCount: 1 }]);
   await expect(shown(page, 'Unfinished')).toBeHidden();
+
+  await writeTicket(page, 'Never mind');
+  await button(page, 'Discard ticket').tap();
+  await button(page, 'Discard').tap();
+  await button(page, 'Pin at the crosshair').tap();
+  await expect(field(page, 'Title')).toBeEmpty();
 });
 
 test('with no contractor a draft waits, is sent later, and can then be corrected', async ({ site, phoneOf }) => {
@@ -136,4 +142,23 @@ test('a copy keeps the photos, and a refused ticket can be mended', async ({ sit
     photoCount: 1,
   };
   await expect.poll(async () => (await storedTickets(site, 2))[1]).toMatchObject(copy);
+});
+
+test('an edit that met a newer ticket carries on from what was typed', async ({ site, phoneOf }) => {
+  const { id, version } = await site.sendTicket({ title: 'Gate is bent' });
+  const page = await phoneOf(site.field, { path: `tickets/${id}` });
+  await button(page, 'Edit').tap();
+  await field(page, 'Title').fill('North gate is bent');
+  await page.context().setOffline(true);
+  await button(page, 'Save changes').tap();
+  await site.manager.call('PATCH', `/tickets/${id}`, { version, description: 'Hit by a truck' });
+  await page.context().setOffline(false);
+
+  await expect(shown(page, 'This ticket changed; review and retry')).toBeVisible();
+  await button(page, 'Edit').first().tap();
+  await expect(field(page, 'Title')).toHaveValue('North gate is bent');
+  await field(page, 'Title').fill('North gate is off');
+  await button(page, 'Save changes').tap();
+  const stored = () => site.field.call('GET', `/tickets/${id}`);
+  await expect.poll(stored).toMatchObject({ title: 'North gate is off', description: 'Hit by a truck' });
 });

@@ -31,8 +31,9 @@ test('every ticket in view is under exactly one pin, and no two pins touch', () 
 test('a group is marked when any open ticket in it is urgent or unsent', () => {
   const at = { lat: 39.5, lng: -98.35, status: 'sent' };
   const groupOf = (other) => groupPins([at, { ...at, ...other }], 18)({ ...at, zoom: 18, ...PHONE })[0].group;
-  expect(groupOf({ priority: 'urgent' })).toMatchObject({ count: 2, pressing: true, pending: false });
+  expect(groupOf({ priority: 'urgent' })).toMatchObject({ count: 2, status: 'sent', pressing: true, pending: false });
   expect(groupOf({ priority: 'urgent', status: 'accepted', sync: 'pending' })).toMatchObject({
+    status: null,
     pressing: false,
     pending: true,
   });

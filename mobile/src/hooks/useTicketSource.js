@@ -3,10 +3,12 @@ import { useOutbox } from './useOutbox';
 import { useMember, useProjects } from './useProjects';
 import { useTicket } from './useTickets';
 
+const isMendable = ({ op, state }) => state === 'refused' && (op === 'create' || op === 'edit');
+
 function obstacleTo({ project, member, item, ticket }, { outboxId, ticketId }) {
   if (!project) return 'You are not a member of this project.';
   if (project.archived) return 'This project is archived, so its tickets cannot be changed.';
-  if (outboxId) return item?.state === 'refused' ? null : 'This change is no longer waiting to be corrected.';
+  if (outboxId) return item && isMendable(item) ? null : 'This change is no longer waiting to be corrected.';
   if (ticketId) return canEditTicket(ticket, member) ? null : 'This ticket can no longer be edited.';
   return canCreateTickets(member) ? null : 'Only field workers and managers add tickets.';
 }
@@ -19,7 +21,10 @@ export function useTicketSource(params) {
   const { projectId, ticketId, outboxId, copyOf } = params;
   const projects = useProjects();
   const member = useMember(projectId);
-  const item = useOutbox().items.find(({ id }) => id === outboxId);
+  // Editing a ticket whose last edit was refused carries on from that edit.
+  const item = useOutbox().items.find(
+    (queued) => queued.id === outboxId || (queued.ticketId === ticketId && isMendable(queued)),
+  );
   const sourceId = item?.ticketId ?? ticketId ?? copyOf;
   const query = useTicket(sourceId);
 

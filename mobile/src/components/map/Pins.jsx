@@ -29,10 +29,16 @@ const ticketLook = (ticket) => ({
   sync: ticket.sync,
 });
 
-const groupLook = ({ count, pressing, pending }) => ({
-  label: listed(`${counted(count, 'ticket')} here`, pressing && 'some urgent', pending && 'some pending sync'),
+// A group is hollow, and has a status's colour only if all of its tickets share it.
+const groupLook = ({ count, status, pressing, pending }) => ({
+  label: listed(
+    `${counted(count, 'ticket')} here`,
+    status && `all ${STATUS_LABELS[status].toLowerCase()}`,
+    pressing && 'some urgent',
+    pending && 'some pending sync',
+  ),
   fill: colors.white,
-  color: colors.ink,
+  color: status ? statusColors[status].strong : colors.ink,
   icon: Layers,
   text: `×${count}`,
   pressing,

@@ -20,8 +20,14 @@ export function groupPins(tickets, zoom) {
     radius: PIN_SHAPE.width,
     extent: WORLD_PIXELS * 2 ** (zoom - level),
     // A group stands on its first ticket, not on its centre, which could lie under a neighbour's pin.
-    map: (ticket) => ({ first: ticket, pressing: isPressing(ticket), pending: Boolean(ticket.sync) }),
-    reduce(group, { pressing, pending }) {
+    map: (ticket) => ({
+      first: ticket,
+      status: ticket.status,
+      pressing: isPressing(ticket),
+      pending: Boolean(ticket.sync),
+    }),
+    reduce(group, { status, pressing, pending }) {
+      if (group.status !== status) group.status = null;
       group.pressing ||= pressing;
       group.pending ||= pending;
     },
@@ -34,9 +40,9 @@ export function groupPins(tickets, zoom) {
 
   function pinOf({ properties }) {
     if (!properties.cluster) return { ticket: properties };
-    const { first, pressing, pending, point_count: count, cluster_id: id } = properties;
+    const { first, status, pressing, pending, point_count: count, cluster_id: id } = properties;
     const members = () => index.getLeaves(id, Infinity).map((leaf) => leaf.properties);
-    return { ticket: first, group: { count, pressing, pending, members } };
+    return { ticket: first, group: { count, status, pressing, pending, members } };
   }
 
   /** The pins to draw in a view, each as { ticket, group? }. */

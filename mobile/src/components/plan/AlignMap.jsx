@@ -29,7 +29,7 @@ export default function AlignMap({ map, uri, aspect, opacity, bounds, keepShape,
   }
 
   return (
-    <View className="flex-1 select-none overflow-hidden">
+    <View className="flex-1 web:select-none overflow-hidden">
       <FittedMap ref={map} interactive satellite focus={focus} margin={78} onMove={setView}>
         {() => position && <PositionDot position={position} />}
       </FittedMap>

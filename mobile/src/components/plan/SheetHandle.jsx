@@ -22,7 +22,7 @@ export default function SheetHandle({ x, y, label, text, onGrab, onDrag }) {
         collapsable={false}
         style={{ position: 'absolute', left: x - SIZE / 2, top: y - SIZE / 2, width: SIZE, height: SIZE, padding: 6 }}
       >
-        <View className="flex-1 cursor-move items-center justify-center rounded-full border-2 border-white bg-ink">
+        <View className="flex-1 web:cursor-move items-center justify-center rounded-full border-2 border-white bg-ink">
           {text ? (
             <Text allowFontScaling={false} className="text-xs font-bold text-white">
               {text}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
 import Move from 'lucide-react-native/icons/move';
 import { useMemo, useState } from 'react';
@@ -13,6 +14,7 @@ import NearbyTickets from './NearbyTickets';
 /** The pin on a strip of the plan, with its coordinates and the way to move it. */
 export default function PinField({ projectId, planId, ticket }) {
   const { values, errors, submitCount, setValues } = useFormikContext();
+  const isFocused = useIsFocused();
   const { position } = usePosition();
   const [isMoving, setMoving] = useState(false);
   const { lat, lng, priority } = values;
@@ -51,7 +53,9 @@ export default function PinField({ projectId, planId, ticket }) {
         </Pressable>
       </Labelled>
       {pin && <NearbyTickets projectId={projectId} lat={lat} lng={lng} exceptId={ticket?.id} />}
-      {isMoving && <MovePin {...{ projectId, planId }} point={pin} onMove={moveTo} onClose={() => setMoving(false)} />}
+      {isMoving && isFocused && (
+        <MovePin {...{ projectId, planId }} point={pin} onMove={moveTo} onClose={() => setMoving(false)} />
+      )}
     </>
   );
 }

@@ -5,11 +5,11 @@ import ConfirmSheet from '@/components/controls/ConfirmSheet';
 import Form from '@/components/controls/Form';
 import IconButton from '@/components/controls/IconButton';
 import Screen from '@/components/controls/Screen';
+import KeepTyping from '@/components/ticket/KeepTyping';
 import { useTicketSaving } from '@/hooks/useTicketSaving';
 import { openSiteMap } from '@/utils/navigation';
 import { showSuccess } from '@/utils/toast';
 import CopyPhotos from './CopyPhotos';
-import KeepUnfinished from './KeepUnfinished';
 import TicketFields from './TicketFields';
 import { changedValues, isWorthKeeping, startingValues, ticketFormInput } from './ticketForm';
 import TicketFormActions from './TicketFormActions';
@@ -33,7 +33,7 @@ export default function TicketForm({ title, source, droppedAt, restored, unfinis
 
   const [initialValues] = useState(() => {
     const values = { ...start, ...restored };
-    return canSend ? { ...values, assigneeId: presetContractor(choices, values, source) } : values;
+    return { ...values, assigneeId: canSend ? presetContractor(choices, values, source) : start.assigneeId };
   });
 
   function keep({ send, ...values }) {
@@ -82,7 +82,7 @@ export default function TicketForm({ title, source, droppedAt, restored, unfinis
         }
         footer={<TicketFormActions canSend={canSend} isWaiting={isPhotoBusy} />}
       >
-        <KeepUnfinished onChange={keep} />
+        <KeepTyping save={keep} />
         {original && !restored && <CopyPhotos originalId={original.id} onBusyChange={setPhotoBusy} />}
         <TicketFields {...{ source, planId, choices, canSend }} onBusyChange={setPhotoBusy} />
         <ConfirmSheet
