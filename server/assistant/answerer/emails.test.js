@@ -41,6 +41,19 @@ describe('a later email wins', () => {
   });
 });
 
+test.each([
+  ['Pay application 8', 'Pay application 9'],
+  ['Monthly invoice', 'Monthly invoice'],
+])('"%s" is not changed by a later "%s"', (first, second) => {
+  const emails = [
+    email('april', first, 'The amount due is $40,000.', { daysAgo: 33 }),
+    email('may', second, 'The amount due is $52,000.'),
+  ];
+  const { text } = site({ emails }).ask('where are we on payments');
+  expect(text).toContain('$52,000');
+  expect(text).not.toContain('changed');
+});
+
 test("a sender's emails are found by their name", () => {
   expect(site({ emails: EMAILS }).ask('what did the truss yard say').cited).toEqual(['first', 'moved', 'picnic']);
 });

@@ -3,10 +3,11 @@ import { CONDITIONS } from '../find/conditions.js';
 import { changeLine, emailLine, emailLines, emailQuote, emailSource, freshness } from './email-lines.js';
 import { peopleLabel, periodLabel } from './labels.js';
 import { bestPassage, excerpt } from './passages.js';
-import { holderOf, noteLine, stateOf, ticketLine, ticketLines } from './ticket-lines.js';
+import { holderOf, latestNote, noteLine, numbersOf, stateOf, ticketLine, ticketLines } from './ticket-lines.js';
 import { paragraphs, plural, section, shorten } from './writer.js';
 
 const MOST_TOLD = 3;
+const MOST_ASKED = 20;
 
 /** A ticket's story: what was asked for, then its notes in order. `key` is kept whatever is left out. */
 function story(ticket, key, focus, writer) {
@@ -38,20 +39,26 @@ function ticketAccount(ticket, key, focus, writer) {
 function keyNote(ticket, question, focus) {
   const actions = question.conditions.flatMap(({ name }) => CONDITIONS[name].actions ?? []);
   const move = ticket.moves.findLast(({ action, text }) => text && actions.includes(action));
-  if (!question.asksFact) return ticket.notes.at(-1);
-  return move ?? (focus.matches.length ? bestPassage(ticket, focus) : ticket.notes.at(-1));
+  if (!question.asksFact) return latestNote(ticket);
+  return move ?? (focus.matches.length ? bestPassage(ticket, focus) : latestNote(ticket));
+}
+
+function listed(tickets, writer) {
+  const lines = ticketLines(tickets, writer);
+  const rest = tickets.slice(lines.length);
+  return [section(null, lines), rest.length > 0 && `Also ${numbersOf(rest, rest.length, writer)}.`];
 }
 
 export function ticketsNote({ question, tickets, matches }) {
   const focus = { matches, valueKinds: question.valueKinds };
-  const found = tickets.filter(Boolean).slice(0, 12);
-  const missing = question.numbers.filter((_, index) => !tickets[index]).slice(0, 12);
+  const found = tickets.filter(Boolean).slice(0, MOST_ASKED);
+  const missing = question.numbers.filter((_, index) => !tickets[index]).slice(0, MOST_ASKED);
   return (writer) =>
     paragraphs(
       missing.length > 0 && `I found no ticket ${missing.map((number) => `#${number}`).join(' or ')} in this project.`,
       found.length <= Math.min(MOST_TOLD, writer.room.steps)
         ? found.map((ticket) => ticketAccount(ticket, keyNote(ticket, question, focus), focus, writer))
-        : section(null, ticketLines(found, writer)),
+        : listed(found, writer),
     );
 }
 
@@ -67,7 +74,7 @@ function supportingLine(source, question, focus, writer) {
   const length = 2 * writer.room.quoteLength;
   if (record.type === 'email') return (isSuperseded ? 'Earlier: ' : '') + emailLine(source, focus, writer, length);
   const line = ticketLine(record, writer);
-  const notes = new Set([question.asksFact && bestPassage(record, focus), record.notes.at(-1)].filter(Boolean));
+  const notes = new Set([question.asksFact && bestPassage(record, focus), latestNote(record)].filter(Boolean));
   return [line, ...[...notes].map((note) => noteLine(record, note, writer, length))].join(' ');
 }
 

@@ -39,7 +39,8 @@ export function stateOf(ticket, { calendar }) {
   const isDue = !isLate && ticket.dueDate && UNFINISHED_STATUSES.includes(ticket.status);
   return [
     ticket.priority === 'urgent' && isOpen(ticket) && 'urgent',
-    ticket.isUnseen && ticket.status === 'sent' ? 'not yet seen' : STATES[ticket.status],
+    !(ticket.isUnseen && ticket.status === 'sent') && STATES[ticket.status],
+    ticket.isUnseen && 'not yet seen',
     isLate && `${plural(calendar.daysSince(ticket.dueDate), 'day')} overdue`,
     isDue && `due ${ticket.dueDate === calendar.today ? 'today' : calendar.name(ticket.dueDate)}`,
   ]
@@ -63,6 +64,12 @@ const DEEDS = {
   cancel: 'cancelled it',
 };
 
+/** What a former contractor said is no longer the latest word. */
+export function latestNote({ notes, moves }) {
+  const handover = moves.findLast(({ action }) => action === 'reassign');
+  return handover && handover.at >= (notes.at(-1)?.at ?? 0) ? handover : notes.at(-1);
+}
+
 /** A reason, a completion note or a comment, with who wrote it and when. */
 export function noteLine(ticket, note, writer, length) {
   const deed = note.isDescription ? 'raised it' : (DEEDS[note.action] ?? 'said');
@@ -82,7 +89,7 @@ export function ticketLine(ticket, writer, note, length = 130) {
 export const ticketLines = (tickets, writer) =>
   tickets
     .slice(0, writer.room.lines)
-    .map((ticket, index) => ticketLine(ticket, writer, index < writer.room.notes ? ticket.notes.at(-1) : null));
+    .map((ticket, index) => ticketLine(ticket, writer, index < writer.room.notes ? latestNote(ticket) : null));
 
 /** "#4, #9 and 120 more": `total` stays exact however few are named. */
 export function numbersOf(tickets, total, writer) {

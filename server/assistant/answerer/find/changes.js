@@ -21,7 +21,7 @@ const amountOf = (sum) => Number(sum.replace(/[^\d.]/g, ''));
 function statementsIn(email, kind) {
   const statements = email.passages
     .flatMap(({ text }) => sentenceSpans(text).map(({ start, end }) => text.slice(start, end)))
-    .filter((sentence) => valuesIn(sentence, kind).length > 0)
+    .filter((sentence) => valuesIn(sentence, kind).length > 0 && !sentence.endsWith('?'))
     .slice(0, MOST_SENTENCES)
     .flatMap((sentence) => {
       const values = valuesIn(sentence, kind).slice(0, 4);
@@ -38,6 +38,8 @@ function changeOf(kind, earlier, later) {
   const fresh = after.filter(({ key }) => !before.some((old) => old.key === key));
   const dropped = before.filter(({ key }) => !after.some((kept) => kept.key === key));
   const saysChange = speaksOfChange(later);
+  // This month's invoice does not correct last month's, though their subjects agree.
+  if (!saysChange && !later.isReply) return null;
   const pairs = (dropped.length > 0 || !saysChange ? dropped : before).flatMap((was) =>
     fresh.map((now) => ({ was, now, shared: [...was.stems].filter((stem) => now.stems.has(stem)).length })),
   );

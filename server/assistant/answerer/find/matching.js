@@ -1,8 +1,8 @@
 // How well each record answers to each term of a subject, from 0 to 1.
 import { stemsOf } from '../language/words.js';
-import { topicTerm } from '../records/analyse.js';
+import { BELONGS, topicTerm } from '../records/analyse.js';
 import { assigneeTerm, senderTerm } from '../records/project.js';
-import { BELONGS, topicStrengths } from './topics.js';
+import { topicStrengths } from './topics.js';
 
 /** From here up, a record is about the term; below, it is only near it. */
 export const FIRM = 0.7;

@@ -9,9 +9,13 @@ const NEAREST = 6;
 const ALIKE = { toChangeAValue: 0.12, toFollowUp: 0.3, fromAnotherSender: 0.3 };
 const VALUE_KINDS = ['date', 'sum'];
 
+/** "Pay application 8" and "Pay application 9" are two matters. */
+const areInSeries = (a, b) => a.thread.replace(/\d+/g, '') === b.thread.replace(/\d+/g, '') && /\d/.test(a.thread);
+
 function isSameMatter(earlier, later, project) {
   if (later.isBulk || earlier.isBulk) return false;
   if (earlier.thread && earlier.thread === later.thread) return true;
+  if (areInSeries(earlier, later)) return false;
   const alike = likeness(earlier, later, project);
   const isRevision = () => speaksOfChange(later) && Boolean(changeBetween(earlier, later, VALUE_KINDS));
   if (earlier.sender !== later.sender) return alike >= ALIKE.fromAnotherSender && isRevision();

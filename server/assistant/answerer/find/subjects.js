@@ -52,9 +52,11 @@ function asSurvey(question, matches, records, { project, calendar }) {
   const isDuring = period?.from <= calendar.today ? calendar.during(period) : () => true;
   const theirs = personIds.length > 0 && matchPeople(personIds, project).fits;
   const members = new Map([...records].filter(([record]) => isDuring(record.at) && (!theirs || theirs.has(record))));
+  if (question.namesEmails) for (const record of members.keys()) if (isTicket(record)) members.delete(record);
   const describesFault = matches.length > 1 && matches.some(({ term }) => term.isFault);
   const hasFringe =
     !describesFault &&
+    !question.namesEmails &&
     !period &&
     !theirs &&
     !matches.some(({ term }) => term.isReference || (term.isName && !term.topics.length));

@@ -1,10 +1,9 @@
 import { tokenize } from '../language/words.js';
-import { topicTerm } from '../records/analyse.js';
+import { BELONGS, plainTopicTerm, topicTerm } from '../records/analyse.js';
 import { assigneeTerm } from '../records/project.js';
 import { lineageOf, TRADE_PHRASES } from '../vocabulary/index.js';
 
-/** The strength from which a record belongs to a topic, and does not just mention it. */
-export const BELONGS = 0.8;
+const UNCONFIRMED = 0.6;
 const AT_THE_EDGE = 0.62;
 const SPECIALIST_SHARE = 0.5;
 const SPECIALIST_BONUS = 0.45;
@@ -43,6 +42,10 @@ export function topicStrengths(topic, project) {
   const term = topicTerm(topic);
   const strengths = new Map(project.tickets.holding(term));
   for (const [email, strength] of project.emails.holding(term)) strengths.set(email, strength);
+  // A "rail" and a "switch" make no railway on a job where nothing else speaks of one.
+  if (project.count(plainTopicTerm(topic)) === 0) {
+    for (const [record, strength] of strengths) strengths.set(record, Math.min(strength, UNCONFIRMED));
+  }
   for (const { id, count, share, isNamedForIt, hasOneTrade } of contractorsIn(topic, project)) {
     if (!isNamedForIt && (share < SPECIALIST_SHARE || count < 2)) continue;
     const least = !isNamedForIt ? 0 : hasOneTrade && share >= SPECIALIST_SHARE ? BELONGS : AT_THE_EDGE;

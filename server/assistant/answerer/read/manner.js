@@ -24,7 +24,7 @@ const SAID = anyOf('say|said|saying|wrote|write|want', '(?:hear|heard|anything|w
 const BY_CONTRACTOR = anyOf(
   '(?:which|what) (?:of (?:the|our) )?(?:contractors?|subs?|subcontractors?|crews?|company|trades?)',
   '(?:by|per|each) (?:contractor|sub|subcontractor)',
-  '^whos?(?: (?:is|has|have))?(?= (?:the )?(?:most|fewest|least|furthest|worst|behind|late|overdue|running))',
+  '^whos?(?: (?:is|has|have))?(?= (?:the )?(?:most|furthest|worst|behind|late|overdue|running))',
 );
 const ORDERS = {
   mostOverdue: anyOf('(?:most|longest)(?= overdue| late)', '(?<=overdue |late )the longest'),
@@ -62,7 +62,7 @@ const FACTS = [
   [
     ['number'],
     anyOf(
-      'how (?:many|much(?! .*\\bleft)|deep|wide|thick|high|tall|big|far|low|hot|cold|fast|heavy|often)',
+      'how (?:many|much(?! .*\\bwork\\b.*left)|deep|wide|thick|high|tall|big|far|low|hot|cold|fast|heavy|often)',
       'what (?:size|percent\\w*)',
       'readings?|results?',
     ),

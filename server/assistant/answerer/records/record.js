@@ -58,6 +58,7 @@ export class EmailRecord extends Record {
     this.sender = senderName(email.sender);
     this.senderStems = stemsOf(this.sender);
     this.thread = threadOf(email.subject);
+    this.isReply = this.thread !== email.subject.trim().toLowerCase();
     const news = newsIn(email);
     this.isBulk = isBulk(email, news);
     this.passages = news.map((text) => ({ text }));

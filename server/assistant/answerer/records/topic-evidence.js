@@ -1,0 +1,67 @@
+// Which topics a record belongs to, from the trade phrases in it.
+import { isFiller, startsClause } from '../language/words.js';
+import { isAspect, lineageOf } from '../vocabulary/index.js';
+
+const WEAK_CUE = 0.4;
+const TAGGED_CUE = 0.9;
+const SETTING = 0.55;
+const ENOUGH_FOR_AN_ASPECT = 0.8;
+const ENOUGH_WITHOUT_A_RIVAL = 0.6;
+const MOST_FROM_WEAK_CUES = 0.75;
+const LOCATIVE = /^(at|in|near|by|behind|under|above|outside|along|beside|next|before|after|from|for)$/;
+
+/** In "cracked tile at the elevator", the elevator is only where it is. */
+function isSetting(tokens, { start }, first) {
+  const before = tokens.slice(Math.max(first.end, start - 3), start);
+  const joint =
+    before.findLast((token) => isFiller(token) && !/^(the|a)$/.test(token.word)) ??
+    before.find(({ word }) => LOCATIVE.test(word));
+  return LOCATIVE.test(joint?.word ?? '') && !startsClause(tokens[start]);
+}
+
+export class TopicEvidence {
+  #topics = new Map();
+
+  /** `weight` is how much this part of the record counts. A cue that is repeated counts once. */
+  add({ tokens, phrases, references }, weight) {
+    for (const phrase of phrases) {
+      const placed = weight * (isSetting(tokens, phrase, phrases[0]) ? SETTING : 1);
+      // A doubtful word with a tag after it, as in "inlet 14", is the thing itself.
+      const hasTag = references.some(({ start, isPlace }) => start === phrase.start && !isPlace);
+      const cue = tokens[phrase.start].stem + tokens[phrase.end - 1].stem;
+      for (const { topic, isWeak, isName } of phrase.meanings) {
+        const isTagged = hasTag && (isName || phrase.meanings.length === 1);
+        const worth = placed * (!isWeak ? 1 : isTagged ? TAGGED_CUE : WEAK_CUE);
+        for (const broader of lineageOf(topic)) this.#note(broader, cue, { worth, isWeak, isTagged });
+      }
+    }
+  }
+
+  #note(topic, cue, { worth, isWeak, isTagged }) {
+    if (!this.#topics.has(topic)) this.#topics.set(topic, { cues: new Map(), plainest: 0, isTagged: false });
+    const signs = this.#topics.get(topic);
+    signs.cues.set(cue, Math.max(worth, signs.cues.get(cue) ?? 0));
+    if (!isWeak) signs.plainest = Math.max(worth, signs.plainest);
+    signs.isTagged ||= isTagged;
+  }
+
+  /**
+   * Each topic as { topic, strength, isPlain }, where 1 is certain. Cues add up; modest evidence counts for more
+   * when no other trade has a claim, and doubtful words alone do not outweigh a trade that the title names.
+   */
+  weigh() {
+    const sums = [...this.#topics].map(([topic, { cues, ...signs }]) => ({
+      topic,
+      ...signs,
+      sum: [...cues.values()].reduce((a, b) => a + b),
+    }));
+    const trades = sums.filter(({ topic }) => !isAspect(topic));
+    const enough = Math.min(1, Math.max(ENOUGH_WITHOUT_A_RIVAL, ...trades.map(({ sum }) => sum)));
+    const titleNamesTrade = trades.some(({ plainest }) => plainest === 1);
+    return sums.map(({ topic, sum, plainest, isTagged }) => {
+      const most = titleNamesTrade && plainest === 0 && !isTagged ? MOST_FROM_WEAK_CUES : Infinity;
+      const strength = isAspect(topic) ? sum / ENOUGH_FOR_AN_ASPECT : Math.min(most, sum / enough);
+      return { topic, strength, isPlain: plainest > 0 };
+    });
+  }
+}
