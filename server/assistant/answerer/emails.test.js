@@ -36,6 +36,11 @@ describe('a later email wins', () => {
     expect(ask('framing status').text).toMatch(/June 17.*The date changed: it was June 3/);
   });
 
+  test('and when none did, a follow-up is told so', () => {
+    const { text } = site({ emails: EMAILS }).chat('when is the picnic', 'did that change?');
+    expect(text).toMatch(/^I found no earlier or later email that says otherwise.*July 9/s);
+  });
+
   test('whichever was imported first', () => {
     expect(site({ emails: EMAILS.toReversed() }).ask('when are the trusses delivered').text).toMatch(/^“.*June 17/);
   });

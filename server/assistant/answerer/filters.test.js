@@ -52,7 +52,7 @@ describe('counts', () => {
   test.each([
     ['how many are open', '6 tickets are open'],
     ['number of overdue tickets', '2 tickets are overdue'],
-    ['how many does Voltaway have overdue', '0 tickets with Voltaway Electric are overdue'],
+    ['how many does Voltaway have overdue', 'No tickets with Voltaway Electric are overdue'],
     ['how many tickets in total', '8 tickets in all'],
   ])('"%s"', (question, lead) => expect(ask(question).text.startsWith(`**${lead}.**`)).toBe(true));
 
@@ -61,6 +61,14 @@ describe('counts', () => {
     expect(text).toMatch(/^\*\*6 of 7 tickets are still open\.\*\* Of those, 2 are overdue, 1 is declined/);
     expect(text).toContain('Not counted: 1 draft');
     expect(cited).toEqual(['t1', 't3', 't4', 't5', 't9']);
+  });
+
+  test('a count of none is given as a figure too', () => {
+    expect(ask('how many does Voltaway have overdue').text).toContain('The count is 0.');
+  });
+
+  test('what to deal with today is what needs attention', () => {
+    expect(ask('What do I need to deal with today?').cited).toEqual(['t1', 't3', 't4', 't5', 't9']);
   });
 
   test('a list too long to spell out keeps its count', () => {
@@ -90,6 +98,11 @@ describe('completed work is never called accepted', () => {
 });
 
 describe('follow-ups', () => {
+  test('are answered in their own terms', () => {
+    expect(chat('#9', 'has he seen it?').text).toMatch(/^\*\*Marlstone Civil has not seen it yet/);
+    expect(chat('what is declined', 'are any of those late?').text).toBe('**None of those is overdue.**');
+  });
+
   test.each([
     [['drainage status', 'which of those are late?'], [1]],
     [['what is open for Marlstone', 'which of them are overdue', 'are any of those urgent?'], [1]],
@@ -97,6 +110,8 @@ describe('follow-ups', () => {
     [['what is overdue', 'only the urgent ones'], [1]],
     [['what is overdue', 'tell me about the second one'], [4]],
     [['status of #5', 'why was it declined?'], [5]],
+    [['what is Voltaway working on', 'which of those are late?', 'why was it declined?'], [5]],
+    [['tell me about #9', 'has he seen it?'], [9]],
     [
       ['drainage status', 'what is overdue?'],
       [1, 4],

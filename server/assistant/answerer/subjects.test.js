@@ -37,6 +37,18 @@ describe('topics', () => {
     expect(text).toMatch(/newest email is from May 12, 3 days ago\.$/);
   });
 
+  test("a small job's one contractor does not draw their other work into a topic", () => {
+    const titles = [
+      'Culvert crushed',
+      'Storm inlet clogged',
+      'Regrade the swale',
+      'Outlet dead in trailer',
+      'Move the widgets',
+    ];
+    const { ask } = site({ tickets: titles.map((title, index) => ticket(index + 1, title)) });
+    expect(ask('drainage status').cited).toEqual(['t1', 't2', 't3']);
+  });
+
   test('a longer trade phrase hides the words inside it', () => {
     expect(ask('erosion control?').cited).toEqual(['t6']);
     expect(ask('how is the fencing').cited).toEqual([]);

@@ -52,7 +52,7 @@ test('a figure is found in a completion note', () => {
 });
 
 test('a reassigned ticket is with its new contractor', () => {
-  expect(ask('who has 21 now').text).toMatch(/^.*not started \(Voltaway Electric\)/);
+  expect(ask('who has 21 now').text).toMatch(/^\*\*It is with Voltaway Electric\./);
 });
 
 test('an update replaces what was known of a ticket', () => {

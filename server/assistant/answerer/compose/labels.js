@@ -1,10 +1,16 @@
 import { escape, joinWithAnd, shorten } from './writer.js';
 
+/** A loose word, such as "pave" or "storm", is told as the topic that it was taken for. */
+const nameOf = ({ words, isLoose, topics }, isAlone) => (isAlone && isLoose && topics.length === 1 ? topics[0] : words);
+
 /** The subject in the asker's own words, with typos mended. */
 export function subjectLabel({ terms }) {
   const telling = terms.filter((term, index) => !term.isVague || (term.followsDirectly && terms[index - 1]?.isName));
   const joint = (term) => (term.isAlternative ? ' and ' : term.followsDirectly || !term.isReference ? ' ' : ', ');
-  return shorten(telling.map((term, index) => (index ? joint(term) : '') + term.words).join(''), 60);
+  return shorten(
+    telling.map((term, index) => (index ? joint(term) : '') + nameOf(term, telling.length === 1)).join(''),
+    60,
+  );
 }
 
 export const peopleLabel = ({ personIds }, { project }) =>

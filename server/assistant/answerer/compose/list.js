@@ -1,10 +1,10 @@
-import { isOpen, UNFINISHED_STATUSES } from '../../../../domain/statuses.js';
+import { isOpen } from '../../../../domain/statuses.js';
 import { takeCensus } from '../find/census.js';
-import { asksFor, CONDITIONS, groupConditions, isAboutHistory, periodUse } from '../find/conditions.js';
+import { CONDITIONS } from '../find/conditions.js';
 import { firstBy } from '../find/ranking.js';
-import { peopleLabel, periodLabel, subjectLabel } from './labels.js';
-import { concernsIn, draftsLine, MOST_NAMED, numbersOf, tally, ticketLines } from './ticket-lines.js';
-import { isOrAre, joinWithAnd, paragraphs, plural, section } from './writer.js';
+import { headline, qualification } from './list-lead.js';
+import { draftsLine, MOST_NAMED, numbersOf, ticketLines } from './ticket-lines.js';
+import { joinWithAnd, paragraphs, section } from './writer.js';
 
 const ORDERS = {
   oldest: { says: 'The oldest', compare: (a, b) => a.createdAt - b.createdAt || a.number - b.number },
@@ -12,54 +12,6 @@ const ORDERS = {
   mostOverdue: { says: 'The most overdue', compare: (a, b) => a.dueDate.localeCompare(b.dueDate) },
 };
 const MOST_UNDER_A_COUNT = 8;
-
-function headline(count, question, context) {
-  const { calendar } = context;
-  const use = periodUse(question, calendar.today);
-  const says = ({ name, isNegated }) => (isNegated ? 'not ' : '') + CONDITIONS[name].says;
-  const states = groupConditions(question.conditions).map((group) => group.map(says).join(' or '));
-  if (use === 'due' && !asksFor(question, 'due')) states.push('due');
-  if (use === 'activity') states.push('updated');
-  const isPast = use === 'activity' || question.conditions.some((condition) => isAboutHistory(condition, question));
-  const verb = isPast ? (count === 1 ? 'was' : 'were') : isOrAre(count);
-  const [subject, people] = [subjectLabel(question), peopleLabel(question, context)];
-  const isStaff = question.personIds.some((id) => context.project.people.get(id)?.role !== 'contractor');
-  return [
-    count === 0 && !question.wantsCount ? 'No tickets' : plural(count, 'ticket'),
-    question.within && 'of those',
-    subject && `on ${subject}`,
-    people && `${isStaff ? 'from' : 'with'} ${people}`,
-    states.length ? `${verb} ${joinWithAnd(states)}` : 'in all',
-    use && periodLabel(question.period, calendar),
-  ]
-    .filter(Boolean)
-    .join(' ');
-}
-
-/** A second sentence, where the count alone could mislead. */
-function qualification(census, { question, tickets, scope }) {
-  const { count, open } = census;
-  if (tickets.length === 0) return '';
-  if (asksFor(question, 'done') || (asksFor(question, 'completed') && question.period)) {
-    const since = tally([
-      [count('accepted'), 'accepted'],
-      [count('completed'), 'still awaiting review'],
-      [count(...UNFINISHED_STATUSES), 'back with the contractor'],
-    ]);
-    return since && `Of those, ${since}.`;
-  }
-  if (asksFor(question, 'completed') && count('completed') === tickets.length) {
-    const accepted = scope.filter(({ status }) => status === 'accepted').length;
-    return `That work still awaits review${accepted ? `; ${accepted} more ${isOrAre(accepted)} accepted` : ''}.`;
-  }
-  const parts = [
-    [open, 'open'],
-    [count('accepted'), 'accepted'],
-    [count('cancelled'), 'cancelled'],
-  ];
-  if (parts.every(([size]) => size < tickets.length) && count('draft') === 0) return `Of those, ${tally(parts)}.`;
-  return asksFor(question, 'open') && open > 1 ? concernsIn(census) : '';
-}
 
 function contractorNote(tickets, pressing, lead) {
   const counts = new Map();

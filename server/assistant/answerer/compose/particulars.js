@@ -1,47 +1,13 @@
 // Answers about particular records: tickets asked for by number, and the best match for a question.
-import { CONDITIONS } from '../find/conditions.js';
 import { changeLine, emailLine, emailLines, emailQuote, emailSource, freshness } from './email-lines.js';
 import { peopleLabel, periodLabel } from './labels.js';
-import { bestPassage, excerpt } from './passages.js';
-import { holderOf, latestNote, noteLine, numbersOf, stateOf, ticketLine, ticketLines } from './ticket-lines.js';
-import { paragraphs, plural, section, shorten } from './writer.js';
+import { bestPassage } from './passages.js';
+import { ticketAccount } from './ticket-account.js';
+import { latestNote, noteLine, numbersOf, ticketLine, ticketLines } from './ticket-lines.js';
+import { paragraphs, plural, section } from './writer.js';
 
 const MOST_TOLD = 3;
 const MOST_ASKED = 20;
-
-/** A ticket's story: what was asked for, then its notes in order. `key` is kept whatever is left out. */
-function story(ticket, key, focus, writer) {
-  const { steps, quoteLength } = writer.room;
-  const told = [
-    ...new Set([
-      ...ticket.notes,
-      ...ticket.moves.filter(({ action }) => ['reassign', 'accept', 'complete', 'cancel'].includes(action)),
-    ]),
-  ]
-    .sort((a, b) => a.at - b.at)
-    .filter((step) => step !== key)
-    .slice(-steps);
-  const description = ticket.passages.find((passage) => passage.isDescription && passage !== key);
-  const raised =
-    description &&
-    noteLine(ticket, { ...description, text: excerpt([description], focus, 2 * quoteLength) }, writer, 2 * quoteLength);
-  return [raised, ...told.map((step) => noteLine(ticket, step, writer, 1.5 * quoteLength))].filter(Boolean);
-}
-
-function ticketAccount(ticket, key, focus, writer) {
-  const head = `**${writer.link(ticket)} ${shorten(ticket.title, 100)}** is ${stateOf(ticket, writer)} (${holderOf(ticket, writer)}).`;
-  const length = 2 * writer.room.quoteLength;
-  const keyLine = key && noteLine(ticket, { ...key, text: key.text && excerpt([key], focus, length) }, writer, length);
-  return paragraphs(keyLine ? `${head} ${keyLine}` : head, section(null, story(ticket, key, focus, writer)));
-}
-
-/** "Why was it reopened?" is answered by that move's reason; anything else by the closest or the latest note. */
-function keyNote(ticket, question, focus) {
-  const actions = question.conditions.flatMap(({ name }) => CONDITIONS[name].actions ?? []);
-  const move = ticket.moves.findLast(({ action, text }) => text && actions.includes(action));
-  if (!question.asksFact) return latestNote(ticket);
-  return move ?? (focus.matches.length ? bestPassage(ticket, focus) : latestNote(ticket));
-}
 
 function listed(tickets, writer) {
   const lines = ticketLines(tickets, writer);
@@ -50,14 +16,18 @@ function listed(tickets, writer) {
 }
 
 export function ticketsNote({ question, tickets, matches }) {
-  const focus = { matches, valueKinds: question.valueKinds };
+  const focus = {
+    matches,
+    valueKinds: question.valueKinds,
+    ...(tickets.length === 1 && { asksWho: question.asksWho, asksIfSeen: question.asksIfSeen }),
+  };
   const found = tickets.filter(Boolean).slice(0, MOST_ASKED);
   const missing = question.numbers.filter((_, index) => !tickets[index]).slice(0, MOST_ASKED);
   return (writer) =>
     paragraphs(
       missing.length > 0 && `I found no ticket ${missing.map((number) => `#${number}`).join(' or ')} in this project.`,
       found.length <= Math.min(MOST_TOLD, writer.room.steps)
-        ? found.map((ticket) => ticketAccount(ticket, keyNote(ticket, question, focus), focus, writer))
+        ? found.map((ticket) => ticketAccount(ticket, question, focus, writer))
         : listed(found, writer),
     );
 }
@@ -84,9 +54,10 @@ export function answerNote({ question, sources: [first, ...others], matches, isS
   return (writer) =>
     paragraphs(
       !isSure && 'Nothing says that in so many words. This is the closest:',
+      question.checksChange && !first.change && 'I found no earlier or later email that says otherwise.',
       first.record.type === 'email'
         ? leadingEmail(first, focus, writer)
-        : ticketAccount(first.record, keyNote(first.record, question, focus), focus, writer),
+        : ticketAccount(first.record, question, focus, writer),
       section(
         'Related',
         others.slice(0, writer.room.quotes).map((source) => supportingLine(source, question, focus, writer)),
@@ -99,6 +70,7 @@ export function emailsNote({ question, count, emails }, context) {
   const people = peopleLabel(question, context);
   const period = question.period ? ` ${periodLabel(question.period, context.calendar)}` : '';
   const footer = freshness(context);
+  if (question.order && emails.length > 0) return (writer) => leadingEmail(emails[0], {}, writer);
   return (writer) =>
     paragraphs(
       `**${plural(count, 'email')}${people && ` from or about ${people}`}${period || (people ? '' : ' on file')}.**`,

@@ -33,16 +33,20 @@ export function concernsIn({ overdue, unseen, count }) {
 
 export const draftsLine = (count) => count > 0 && `Not counted: ${plural(count, 'draft')} that nobody has sent.`;
 
-/** "urgent, reopened, 6 days overdue" */
+function statusOf({ status, isSeen, isUnseen }) {
+  if (isUnseen) return status === 'sent' ? 'not yet seen' : `${STATES[status]}, not yet seen`;
+  return status === 'sent' && isSeen ? 'seen but not started' : STATES[status];
+}
+
+/** "reopened, 6 days overdue, urgent" */
 export function stateOf(ticket, { calendar }) {
   const isLate = isOverdue(ticket, calendar.today);
   const isDue = !isLate && ticket.dueDate && UNFINISHED_STATUSES.includes(ticket.status);
   return [
-    ticket.priority === 'urgent' && isOpen(ticket) && 'urgent',
-    !(ticket.isUnseen && ticket.status === 'sent') && STATES[ticket.status],
-    ticket.isUnseen && 'not yet seen',
+    statusOf(ticket),
     isLate && `${plural(calendar.daysSince(ticket.dueDate), 'day')} overdue`,
     isDue && `due ${ticket.dueDate === calendar.today ? 'today' : calendar.name(ticket.dueDate)}`,
+    ticket.priority === 'urgent' && isOpen(ticket) && 'urgent',
   ]
     .filter(Boolean)
     .join(', ');

@@ -7,7 +7,7 @@ const MOST_TRACED = 12;
 const LIKENESS_WORTH = 2.3;
 const ENOUGH = 0.6;
 const ENOUGH_BESIDE_ONE = 0.75;
-const SHARE_OF_ANSWER = 0.4;
+const SHARE_OF_ANSWER = 0.5;
 const MOST = 3;
 
 const signsOf = ({ term, strengths, fits }) => (term.topics.length > 0 ? strengths : fits);
@@ -35,6 +35,6 @@ export function fringeOf(members, matches, project) {
       if (score >= (members.size > 1 ? ENOUGH : ENOUGH_BESIDE_ONE)) scores.set(record, score);
     }
   }
-  const room = Math.min(MOST, Math.round(SHARE_OF_ANSWER * members.size + 0.1));
+  const room = Math.min(MOST, Math.round(SHARE_OF_ANSWER * members.size));
   return firstBy(scores.keys(), (a, b) => scores.get(b) - scores.get(a), room);
 }

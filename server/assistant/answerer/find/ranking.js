@@ -3,6 +3,8 @@ import { FIRM } from './matching.js';
 
 const SHORTLIST = 24;
 const NEARLY_FIRM = FIRM - 0.05;
+// To "when?", a date is the best answer, "next week" a fair one, and "two days" a poor one.
+const VALUE_WORTH = [1, 0.75, 0.15];
 const NEAR = 0.45;
 
 /** The first few of a long list in order, without sorting all of it. */
@@ -28,8 +30,7 @@ export function coverageOf(matches) {
   return coverage;
 }
 
-const holdsValue = (record, kinds) =>
-  record.passages.some(({ text }) => kinds.some((kind) => valuesIn(text, kind).length > 0));
+const holdsValue = (record, kind) => record.passages.some(({ text }) => valuesIn(text, kind).length > 0);
 
 /** Words that stand together in the question, and in the record too. */
 export function pairsKept(record, matches) {
@@ -77,7 +78,7 @@ export function rank(matches, hintMatches, { valueKinds, namesEmails, asksWhatWa
   return firstBy(coverageOf(matches), byCoverage, SHORTLIST)
     .map(([record, coverage]) => {
       const firm = matches.filter(({ fits }) => fits.get(record) >= NEARLY_FIRM);
-      const hasValue = holdsValue(record, valueKinds.slice(0, 1)) ? 1 : holdsValue(record, valueKinds) ? 0.5 : 0;
+      const hasValue = VALUE_WORTH[valueKinds.findIndex((kind) => holdsValue(record, kind))] ?? 0;
       const bonus =
         (valueKinds[0] === 'number' ? 0.1 : 0.4) * hasValue +
         0.25 * (weigh(firm) / weigh(matches)) +

@@ -32,7 +32,13 @@ function isSetting({ term, firmCount }, next) {
 export function coreOf(matches) {
   const isLoose = (match, index) => {
     const { isReference, isFault, isChatter, followsDirectly } = match.term;
-    return !isReference && !isFault && ((isChatter && !followsDirectly) || isSetting(match, matches[index + 1]));
+    return (
+      !isReference &&
+      !isFault &&
+      ((isChatter && !followsDirectly) ||
+        (followsDirectly && match.term.isLoose && isTopic(match)) ||
+        isSetting(match, matches[index + 1]))
+    );
   };
   const core = matches.filter((match, index) => !isLoose(match, index));
   return core.length > 0 && core.length === matches.length - 1 && core.every(isBroad) ? core : matches;

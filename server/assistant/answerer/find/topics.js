@@ -1,10 +1,11 @@
 import { tokenize } from '../language/words.js';
-import { BELONGS, plainTopicTerm, topicTerm } from '../records/analyse.js';
+import { BELONGS, plainTopicTerm, topicTerm, TRADE_UNKNOWN } from '../records/analyse.js';
 import { assigneeTerm } from '../records/project.js';
 import { lineageOf, TRADE_PHRASES } from '../vocabulary/index.js';
 
 const UNCONFIRMED = 0.6;
-const AT_THE_EDGE = 0.62;
+const AT_THE_EDGE = 0.75;
+const SIDELINE_SHARE = 0.3;
 const SPECIALIST_SHARE = 0.5;
 const SPECIALIST_BONUS = 0.45;
 
@@ -47,11 +48,15 @@ export function topicStrengths(topic, project) {
     for (const [record, strength] of strengths) strengths.set(record, Math.min(strength, UNCONFIRMED));
   }
   for (const { id, count, share, isNamedForIt, hasOneTrade } of contractorsIn(topic, project)) {
-    if (!isNamedForIt && (share < SPECIALIST_SHARE || count < 2)) continue;
+    if (!isNamedForIt && (share < SIDELINE_SHARE || count < 2)) continue;
+    const most = isNamedForIt || share >= SPECIALIST_SHARE ? Infinity : AT_THE_EDGE;
     const least = !isNamedForIt ? 0 : hasOneTrade && share >= SPECIALIST_SHARE ? BELONGS : AT_THE_EDGE;
     for (const ticket of project.tickets.holding(assigneeTerm(id)).keys()) {
+      const mayFit =
+        isNamedForIt || [TRADE_UNKNOWN, plainTopicTerm(topic)].some((sign) => project.weightIn(ticket, sign));
+      if (!mayFit) continue;
       const own = strengths.get(ticket) ?? 0;
-      strengths.set(ticket, Math.max(own + SPECIALIST_BONUS, least));
+      strengths.set(ticket, Math.max(own, least, Math.min(own + SPECIALIST_BONUS, most)));
     }
   }
   return strengths;

@@ -64,7 +64,7 @@ const PHRASES = [
     '(?:running )?late',
     'behind schedule',
     '(?:running |falling |fallen )?behind(?= on\\b| with\\b|\\W*$| right now| and\\b)',
-    'delinquent|tardy',
+    'delinquent|tardy|slowest',
   ],
   [
     'inProgress',

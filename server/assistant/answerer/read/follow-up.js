@@ -5,7 +5,7 @@ const THOSE =
   /\b(?:(?:of|among|are|were|about|list|show|show me|has|have|on) (?:those|these|them)|those ones|of (?:which|that))\b|^\W*(?:those|these)\b/i;
 const PLAINLY_THOSE = /\b(?:of|among) (?:those|these|them)\b/i;
 const IT =
-  /\b(?:it|its|(?:this|that) (?:one|ticket)|them|those|these)\b|\b(?:that|this|they)(?: \w+)?\W*$|^\W*(?:why|who|when|how come|how much|more|details?)\W*$/i;
+  /\b(?:it|its|he|she|(?:this|that) (?:one|ticket)|them|those|these)\b|\b(?:that|this|they)(?: \w+)?\W*$|^\W*(?:why|who|when|how come|how much|more|details?)\W*$/i;
 const NO_REFERENT =
   /\b(?:how(?:s| is)? it (?:going|looking|coming)|tickets|items|anything|everything|all|project|job|week|month)\b/i;
 const WHICH_ONES = /\bwhich ones?\b/i;
@@ -20,6 +20,7 @@ const isSet = (value) => (Array.isArray(value) ? value.length > 0 : Boolean(valu
 export const memoOf = (question, { citedNumbers, isParticular, ledByEmail }) => ({
   ...Object.fromEntries(CRITERIA.map((name) => [name, question[name]])),
   wantsCount: question.wantsCount,
+  valueKinds: question.valueKinds,
   citedNumbers,
   ledByEmail,
   // Otherwise "those" means all that fit the criteria, which may be more than were cited.
@@ -37,6 +38,7 @@ function narrow(question, previous) {
     personIds: isSet(question.personIds) ? question.personIds : previous.personIds,
     period: question.period ?? previous.period,
     namesTickets: true,
+    isNarrowed: true,
     ...(previous.isParticular &&
       isSet(previous.citedNumbers) && { within: previous.citedNumbers, subjects: question.subjects }),
   };
@@ -71,5 +73,8 @@ export function resolveFollowUp(question, text, previous) {
   if (WHICH_ONES.test(text) && !startsAfresh) return narrow(question, previous);
   if (WHAT_ABOUT.test(text)) return swap(question, previous);
   if (!pointsBack) return question;
-  return isSet(question.conditions) ? narrow(question, previous) : { ...question, subjects: previous.subjects };
+  const { subjects, personIds, valueKinds } = previous;
+  if (question.asksIfChanged)
+    return { ...question, subjects, personIds, valueKinds, asksFact: true, checksChange: true };
+  return { ...question, subjects, personIds, namesTickets: isSet(question.conditions) && !previous.ledByEmail };
 }

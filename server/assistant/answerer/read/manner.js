@@ -24,6 +24,7 @@ const SAID = anyOf('say|said|saying|wrote|write|want', '(?:hear|heard|anything|w
 const BY_CONTRACTOR = anyOf(
   '(?:which|what) (?:of (?:the|our) )?(?:contractors?|subs?|subcontractors?|crews?|company|trades?)',
   '(?:by|per|each) (?:contractor|sub|subcontractor)',
+  '(?<=slowest |worst |busiest )(?:contractor|sub|subcontractor)',
   '^whos?(?: (?:is|has|have))?(?= (?:the )?(?:most|furthest|worst|behind|late|overdue|running))',
 );
 const ORDERS = {
@@ -33,6 +34,7 @@ const ORDERS = {
 };
 const ATTENTION = anyOf(
   'needs? (?:my |our |some )?attention',
+  '^what (?:should|must|do) (?:i|we) (?:need to |have to )?(?:deal with|do|handle|tackle|take care of)(?= (?:today|now|first|next|this)\\b|\\W*$)',
   '(?:(?:should|do) (?:i|we)|(?:i|we) (?:should|need to)) (?:need to )?(?:be )?(?:worr(?:y|ied)|focus|know|look|chase|concerned)(?: about| on| at)?',
   '(?:biggest|main|top|major) (?:risks?|problems?|issues?|concerns?|priorities)',
   '(?:are )?we (?:still )?(?:on|behind) (?:schedule|track|time)',
@@ -72,7 +74,7 @@ const FACTS = [
 
 const STANDING = anyOf(
   'status|updates?|rundown|summary|summari[sz]e|overview|recap|progress|situation|latest|news|stand(?:s|ing)?',
-  '^how (?:is|are|about|goes)|^hows?(?= the)|brief me|looks? like|going(?! to)|coming(?: along)?|looking|doing|happen(?:ing|ed)|where (?:are )?we|up with|tell me about|catch me up|fill me in',
+  '^how (?:is|are|about|goes)|^hows?(?= the)|brief me|looks? like|looks?(?=\\W*$)|going(?! to)|coming(?: along)?|looking|doing|happen(?:ing|ed)|where (?:are )?we|up with|tell me about|catch me up|fill me in',
 );
 
 export function takeManner(remainder) {
@@ -102,6 +104,9 @@ export function takeManner(remainder) {
     order: Object.keys(ORDERS).find((name) => remainder.take(ORDERS[name])) ?? null,
     byContractor: Boolean(remainder.take(BY_CONTRACTOR)),
     wantsAttention,
+    asksWho: /\bwhos?\b/i.test(text),
+    asksIfSeen: /\b(seen|saw)\b/i.test(text),
+    asksIfChanged: /\b(changed?|moved?|slip(ped)?)\b/i.test(text),
     asksWhatWasSaid: SAID.test(text),
     namesEmails: Boolean(remainder.take(EMAILS)),
   };

@@ -15,6 +15,9 @@ const WIDE_RANGE = 25;
 /** The strength from which a record belongs to a topic, and does not just mention it. */
 export const BELONGS = 0.8;
 
+/** Held by a record whose title is in words that the vocabulary lacks. */
+export const TRADE_UNKNOWN = '?';
+
 export const topicTerm = (topic) => `#${topic}`;
 
 /** Held only by records that point to the topic with a word that can mean nothing else. */
@@ -52,6 +55,7 @@ export function analyse(parts) {
     add(topicTerm(topic), strength);
     if (isPlain) add(plainTopicTerm(topic), 1);
   }
+  if (!evidence.titleNamesTrade) add(TRADE_UNKNOWN, 1);
   // A "panel" is a solar panel only in a record that is otherwise about solar work.
   for (const { sense, topic, match } of doubtful)
     add(sense, match * (terms.get(topicTerm(topic)) >= BELONGS ? 0.9 : 0.4));

@@ -27,7 +27,8 @@ export class TicketRecord extends Record {
     this.sentAt = ticket.sentAt;
     this.assigneeRemoved = ticket.assigneeRemoved;
     this.createdAt = timeOf(ticket.createdAt);
-    this.isUnseen = ['sent', 'reopened'].includes(ticket.status) && Boolean(ticket.receipt) && !ticket.receipt.seenAt;
+    this.isSeen = Boolean(ticket.receipt?.seenAt);
+    this.isUnseen = ['sent', 'reopened'].includes(ticket.status) && Boolean(ticket.receipt) && !this.isSeen;
     this.moves = ticket.events
       .filter(({ action }) => action !== 'edit')
       .map(({ action, actorId, assigneeId, at, note }) => ({

@@ -45,6 +45,10 @@ export class TopicEvidence {
     signs.isTagged ||= isTagged;
   }
 
+  get titleNamesTrade() {
+    return [...this.#topics].some(([topic, { plainest }]) => plainest === 1 && !isAspect(topic));
+  }
+
   /**
    * Each topic as { topic, strength, isPlain }, where 1 is certain. Cues add up; modest evidence counts for more
    * when no other trade has a claim, and doubtful words alone do not outweigh a trade that the title names.
@@ -57,7 +61,7 @@ export class TopicEvidence {
     }));
     const trades = sums.filter(({ topic }) => !isAspect(topic));
     const enough = Math.min(1, Math.max(ENOUGH_WITHOUT_A_RIVAL, ...trades.map(({ sum }) => sum)));
-    const titleNamesTrade = trades.some(({ plainest }) => plainest === 1);
+    const { titleNamesTrade } = this;
     return sums.map(({ topic, sum, plainest, isTagged }) => {
       const most = titleNamesTrade && plainest === 0 && !isTagged ? MOST_FROM_WEAK_CUES : Infinity;
       const strength = isAspect(topic) ? sum / ENOUGH_FOR_AN_ASPECT : Math.min(most, sum / enough);
