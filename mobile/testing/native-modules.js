@@ -28,6 +28,12 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 jest.mock('expo-location', () => require('./expo-location'));
 // Only the native half: the library's own code still turns each prop into what Google's map would get.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+// The app's own build, with its Google Maps keys.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+jest.mock('expo-constants', () => {
+  const expoConfig = { ...require('../app.config'), extra: { hasMapsKey: { android: true, ios: true } } };
+  return { __esModule: true, ...jest.requireActual('expo-constants'), default: { expoConfig } };
+});
 // An iOS build has Google's views only when it is given a key.
 require('react-native').UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap';
 
