@@ -1,6 +1,9 @@
 // A phone's GPS. As on iOS, a new watch gets the present place once, and then only what `report` sends.
 export const gps = {
   permission: 'granted',
+  canAskAgain: true,
+  /** What the person answers. Without it they dismiss the question. */
+  answer: null,
   isOn: true,
   place: null,
   timesAsked: 0,
@@ -14,10 +17,15 @@ export const Accuracy = { BestForNavigation: 6 };
 
 export const hasServicesEnabledAsync = async () => gps.isOn;
 
-export const getForegroundPermissionsAsync = async () => ({ status: gps.permission });
+export const getForegroundPermissionsAsync = async () => ({
+  status: gps.permission,
+  granted: gps.permission === 'granted',
+  canAskAgain: gps.canAskAgain,
+});
 
 export function requestForegroundPermissionsAsync() {
   gps.timesAsked += 1;
+  gps.permission = gps.answer ?? gps.permission;
   return getForegroundPermissionsAsync();
 }
 

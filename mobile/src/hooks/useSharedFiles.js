@@ -1,7 +1,8 @@
+import { isRunningInExpoGo } from 'expo';
 import { useIncomingShare } from 'expo-sharing';
 
 /** Files that another app has shared with this one. `clear` deletes them, so it comes after they are read. */
-export function useSharedFiles() {
+function useIncomingFiles() {
   const { resolvedSharedPayloads, clearSharedPayloads, error } = useIncomingShare();
   const files = resolvedSharedPayloads
     .filter(({ contentUri }) => contentUri)
@@ -12,3 +13,8 @@ export function useSharedFiles() {
     }));
   return { files, error, clear: clearSharedPayloads };
 }
+
+const useNoFiles = () => ({ files: [] });
+
+// Nothing can be shared with Expo Go, and on an iPhone asking for it throws.
+export const useSharedFiles = isRunningInExpoGo() ? useNoFiles : useIncomingFiles;

@@ -32,11 +32,12 @@ function receive(coords, at) {
 }
 
 async function isAllowed() {
-  const { status } = await Location.getForegroundPermissionsAsync();
-  // Asked once per run: a dismissed question stays "undetermined".
-  const settled =
-    status === 'undetermined' ? await (answer ??= Location.requestForegroundPermissionsAsync()) : { status };
-  return settled.status === 'granted' && (await Location.hasServicesEnabledAsync());
+  const now = await Location.getForegroundPermissionsAsync();
+  // "Only this time" runs out, and is then asked for again. A refusal stands for the rest of the run.
+  if (now.granted) answer = undefined;
+  const mayAsk = !now.granted && now.canAskAgain;
+  const { status } = mayAsk ? await (answer ??= Location.requestForegroundPermissionsAsync()) : now;
+  return status === 'granted' && (await Location.hasServicesEnabledAsync());
 }
 
 function pause() {

@@ -14,7 +14,15 @@ function setAppState(state) {
 let stop;
 
 async function start(device) {
-  Object.assign(gps, { permission: 'granted', isOn: true, place: null, ...device });
+  Object.assign(gps, {
+    permission: 'granted',
+    canAskAgain: true,
+    answer: null,
+    timesAsked: 0,
+    isOn: true,
+    place: null,
+    ...device,
+  });
   stop = watchPosition(() => {});
   await wait(0);
 }
@@ -57,13 +65,27 @@ test('the GPS rests in the background, and a fix from before is not used on retu
   expect(gps.watches.size).toBe(1);
 });
 
-test.each([{ permission: 'denied' }, { isOn: false }])('%j is off until it is changed in Settings', async (off) => {
-  await start({ place: GATE, ...off });
-  expect(readPosition()).toEqual({ permission: 'denied', position: null });
+test.each([{ permission: 'denied', canAskAgain: false }, { isOn: false }])(
+  '%j is off until it is changed in Settings',
+  async (off) => {
+    await start({ place: GATE, ...off });
+    expect(readPosition()).toEqual({ permission: 'denied', position: null });
+    await setAppState('background');
+    Object.assign(gps, { permission: 'granted', isOn: true });
+    await setAppState('active');
+    expect(readPosition()).toMatchObject({ permission: 'granted', position: GATE });
+  },
+);
+
+test('"Only this time" is asked for again each time that it has run out', async () => {
+  await start({ permission: 'denied', answer: 'granted', place: GATE });
+  await setAppState('active');
   await setAppState('background');
-  Object.assign(gps, { permission: 'granted', isOn: true });
+  gps.permission = 'undetermined';
   await setAppState('active');
   expect(readPosition()).toMatchObject({ permission: 'granted', position: GATE });
+  await setAppState('active');
+  expect(gps.timesAsked).toBe(2);
 });
 
 test('a dismissed question is not asked again', async () => {
