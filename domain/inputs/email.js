@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.js';
 import { text } from './fields.js';
+import { instant } from './time.js';
 
 export const EMAIL_LIMITS = {
   subject: 500,
@@ -26,7 +27,7 @@ export const emailInput = z.object({
   sender: text('The sender', { min: 1, max: EMAIL_LIMITS.sender }),
   body: text('The message', { min: 1, max: EMAIL_LIMITS.pastedBody }),
   sentAt: z
-    .union([z.iso.datetime({ offset: true, error: BAD_DATE }), z.iso.date(BAD_DATE)], BAD_DATE)
+    .union([instant(BAD_DATE), z.iso.date(BAD_DATE)], BAD_DATE)
     .refine((date) => date >= '1970' && date < '3000', BAD_DATE)
     .nullish(),
 });

@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { id, latitude, longitude, oneOf } from './fields.js';
 import { numberPart, textPart } from './form-part.js';
+import { instant } from './time.js';
 
-const takenAt = z.iso
-  .datetime({ offset: true, error: 'The time of the photo must be in ISO 8601, such as 2027-03-01T14:30:00Z.' })
-  .transform((time) => new Date(time).toISOString());
+const takenAt = instant(
+  'The time of the photo must be in ISO 8601 with its zone, such as 2027-03-01T14:30:00Z.',
+).transform((time) => new Date(time).toISOString());
 
 export const photoInput = z
   .object({

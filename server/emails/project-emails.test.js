@@ -63,6 +63,15 @@ describe('importing', () => {
     expect(await manager.list(emails)).toHaveLength(1);
   });
 
+  it('knows the file of an email that was pasted with no date', async () => {
+    const { id } = await paste({ body: 'The riser is set.' });
+    expect((await upload(message())).body).toMatchObject({ id, duplicate: true });
+  });
+
+  it('takes a time with no seconds, as Java writes it', async () => {
+    expect(await paste({ sentAt: '2026-03-02T09:15-06:00' })).toMatchObject({ sentAt: '2026-03-02T15:15:00.000Z' });
+  });
+
   it('knows a copy by its Message-ID when a gateway has added a banner', async () => {
     await upload(message({ 'Message-ID': '<1@a.example>' }));
     const { body } = await upload(message({ 'Message-ID': '<1@a.example>' }, 'EXTERNAL SENDER\nThe riser is set.'));

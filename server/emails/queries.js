@@ -11,11 +11,14 @@ export const findEmail = (db, id) => emails(db).where('id', '=', id).executeTake
 export const findEmails = (db, projectId, ids) =>
   ids.length > 0 ? emailsOf(db, projectId).where('id', 'in', ids).execute() : [];
 
+/** A file with no date has none, and a paste with none is dated as it is imported. */
+const isUndated = (is) => is('datedAt', '=', is.ref('importedAt'));
+
 /** The same words on another date are another email, such as a daily "No change". */
 export async function findTwin(db, projectId, { fingerprint, messageId, subject, sentAt }) {
   const sameWords = emailsOf(db, projectId)
     .where('fingerprint', '=', fingerprint)
-    .$if(Boolean(sentAt), (query) => query.where((is) => is('sentAt', '=', sentAt).or('sentAt', 'is', null)));
+    .$if(Boolean(sentAt), (query) => query.where((is) => is.or([is('sentAt', '=', sentAt), isUndated(is)])));
   const twin = await sameWords.executeTakeFirst();
   if (twin || !messageId || !sentAt) return twin;
   return emailsOf(db, projectId)

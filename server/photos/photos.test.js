@@ -16,7 +16,7 @@ describe('adding a photo', () => {
     const crew = await createCrew(server);
     const ticket = await crew.ticket();
     const socket = await crew.manager.connect();
-    const taken = { takenAt: '2027-01-05T09:30:00-06:00', lat: 35.25, lng: -80.5 };
+    const taken = { takenAt: '2027-01-05T09:30-06:00', lat: 35.25, lng: -80.5 };
     const photo = await crew.field.call(...photoRequest(ticket, taken));
     expect(photo).toMatchObject({ ...taken, takenAt: '2027-01-05T15:30:00.000Z', uploadedBy: crew.field.id, round: 1 });
     expect((await socket.next('ticket:updated')).ticket).toMatchObject({

@@ -20,6 +20,8 @@ it.each([
   ['a link', 'See <a href="https://plans.example/t?id=1">sheet C-4</a>.', 'See sheet C-4.'],
   ['hidden preview text', '<div style="DISPLAY: none">Open me</div>Passed.', 'Passed.'],
   ['struck-out text', 'Pour on <s>May 3</s> May 5', 'Pour on [struck out: May 3] May 5'],
+  ['raised and lowered digits', '1<sup>1</sup>/<sub>2</sub> in, 5 m<sup>2</sup>, 3<sup>rd</sup>', '1¹/₂ in, 5 m², 3rd'],
+  ['a padded preview line', '<div>&zwnj;&nbsp;&zwnj;&nbsp;</div>می&zwnj;شود', 'می\u200Cشود'],
   ['text after the body', '<html><body>Passed.</body></html><p>Permit 12</p>', 'Passed.\n\nPermit 12'],
 ])('reads %s as a mail client shows it', async (_, html, text) => {
   expect(await bodyOf(message({ 'Content-Type': 'text/html' }, html))).toBe(text);

@@ -32,6 +32,13 @@ function tableRow(row, walk, builder) {
   builder.closeBlock({ ...LINE, blockTransform: isData ? joinCells : undefined });
 }
 
+/** Flattened, 1<sup>1</sup>/<sub>2</sub> and $18<sup>50</sup> would be other numbers. */
+function smallDigits(element, walk, builder, { digits }) {
+  builder.pushWordTransform((word) => word.replace(/\d/g, (digit) => digits[digit]));
+  walk(element.children, builder);
+  builder.popWordTransform();
+}
+
 const each = (selectors, rule) => selectors.map((selector) => ({ selector, ...rule }));
 
 const UNSEEN = ['head', 'title', 'img', '[hidden]', '[style*="display:none" i]', '[style*="display: none" i]'];
@@ -41,13 +48,15 @@ const convert = compile({
   wordwrap: false,
   // Outlook and Gmail put quoted messages and footers after the first </body>.
   baseElements: { selectors: [] },
-  formatters: { tableRow },
+  formatters: { tableRow, smallDigits },
   selectors: [
     ...each(UNSEEN, { format: 'skip' }),
     ...each(STRUCK, { format: 'inlineSurround', options: { prefix: '[struck out: ', suffix: ']' } }),
     ...each(['h1', 'h2', 'h3', 'h4', 'h5', 'h6'], { options: { uppercase: false } }),
     ...each(['td', 'th', 'caption', 'dt', 'dd', 'address', 'center'], { format: 'block', options: LINE }),
     { selector: 'a', options: { ignoreHref: true } },
+    { selector: 'sup', format: 'smallDigits', options: { digits: '⁰¹²³⁴⁵⁶⁷⁸⁹' } },
+    { selector: 'sub', format: 'smallDigits', options: { digits: '₀₁₂₃₄₅₆₇₈₉' } },
     { selector: 'tr', format: 'tableRow' },
     { selector: 'ul', options: { itemPrefix: '- ' } },
     // Outlook makes a paragraph of every line, and an empty one of every gap.

@@ -10,11 +10,20 @@ function isAmbiguous(written) {
   return first <= 12 && second <= 12 && first !== second;
 }
 
+const SPELLED_ZONE =
+  /\b((Eastern|Central|Mountain|Pacific) (Standard |Daylight )?|(Central|Eastern) European (Summer )?)Time\b/;
+
 function readDate(header) {
   const written = header
     .slice(0, MAX_LENGTH)
     .replace(/\(.*/, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s"]+/g, ' ')
+    // chrono passes over a zone that it does not know, and everything after a time that lacks its zeros.
+    .replace(/:(\d)\b/g, ':0$1')
+    .replace(/ ([+-])(\d{3})\b/, ' $10$2')
+    .replace(SPELLED_ZONE, (name) => name.replace(/[a-z ]/g, ''))
+    // A year counted from 1900.
+    .replace(/(?<= [A-Za-z]{3} )1(\d\d)(?= )/, '20$1')
     // A date with dots has its day first.
     .replace(/\b(\d\d?)\.(\d\d?)\.(\d{4})\b/, '$3/$2/$1')
     .replace(/(\d{4} \d\d?)\.(\d\d)\.(\d\d)\b/, '$1:$2:$3')
@@ -22,7 +31,9 @@ function readDate(header) {
     .replace(/ (\d\d?:[\d:]+(?: [A-Z]+| [+-]\d{4})?) (\d{4})\b/, ' $2 $1');
   if (isAmbiguous(written)) return undefined;
 
-  const [fullest] = LANGUAGES.flatMap((language) => language.parse(written, { timezone: 0 }))
+  // German needs a dot after the day.
+  const spelled = (language) => (language === chrono.de ? written.replace(/^\D*(\d\d?) /, '$1. ') : written);
+  const [fullest] = LANGUAGES.flatMap((language) => language.parse(spelled(language), { timezone: 0 }))
     .filter(({ start }) => DATE_PARTS.every((part) => start.isCertain(part)))
     .sort((one, other) => other.text.length - one.text.length);
   if (!fullest) return undefined;

@@ -18,6 +18,14 @@ it.each([
   'March 2, 2026 at 9:15:00 AM CST',
   'lun., 2 mars 2026 16:15:00 +0100',
   '02.03.2026 15:15',
+  'Mo, 02 Mär 2026 16:15:00 +0100',
+  'Mon, 2 Mar 2026 9:15:0 -0600',
+  'Mon, 02 Mar 2026 09:15:00 -600',
+  'Mon, 02 Mar 2026 09:15:00 "CST"',
+  'Mon, 02 Mar 2026 10:15:00 Eastern Standard Time',
+  'Mon, 02 Mar 2026 07:15:00 Pacific Time',
+  'Mon, 02 Mar 2026 16:15:00 Central European Time',
+  'Mon, 02 Mar 126 09:15:00 -0600',
 ])('reads %s', (written) => {
   expect(dateOf(written)).toBe('2026-03-02T15:15:00.000Z');
 });

@@ -19,5 +19,6 @@ export class UnreadableEmail extends Error {
   constructor(cause) {
     super(CAUSES[cause]);
     this.isWrongKind = WRONG_KIND.includes(cause);
+    this.isEmptyFile = cause === 'emptyFile';
   }
 }
