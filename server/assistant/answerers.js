@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { senderLine } from '../../domain/email-text.js';
 import { MINUTE } from '../database/times.js';
 import { emailIdsDeletedSince, emailsAddedSince } from '../emails/queries.js';
@@ -5,7 +6,7 @@ import { peopleOf } from '../members/queries.js';
 import { feedPosition } from '../projects/queries.js';
 import { createThread } from '../threads.js';
 import { changedTickets } from '../tickets/history.js';
-import { IDLE_MS } from './limits.js';
+import { IDLE_MS, PROJECTS_AT_ONCE } from './limits.js';
 
 const EMAILS_AT_ONCE = 50;
 
@@ -33,6 +34,7 @@ export function createAnswerers(db) {
     heapMb: 4096,
   });
   const turns = new Map();
+  const whenThereIsRoom = pLimit(PROJECTS_AT_ONCE);
 
   async function catchUpAndAnswer(projectId, request) {
     const { copy, position: reached } = await thread.run('open', { projectId });
@@ -49,7 +51,7 @@ export function createAnswerers(db) {
 
   /** One question at a time for a project, so that two catch-ups cannot put an older copy over a newer. */
   function answer(projectId, request) {
-    const run = () => catchUpAndAnswer(projectId, request);
+    const run = () => whenThereIsRoom(catchUpAndAnswer, projectId, request);
     const turn = (turns.get(projectId) ?? Promise.resolve()).then(run, run);
     turns.set(projectId, turn);
     return turn.finally(() => turns.get(projectId) === turn && turns.delete(projectId));

@@ -1,6 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createCrew } from '../testing/crew.js';
 import { useServer } from '../testing/server.js';
+import { PROJECTS_KEPT } from './limits.js';
 
 const server = useServer();
 const DELIVERY = { subject: 'Transformer', sender: 'Brightwire', body: 'The transformer delivery slipped to June 9.' };
@@ -111,4 +112,15 @@ it.each([
   [{ question: 'Status?', timeZone: 'Mars/Olympus' }, 'The time zone must be a name such as America/Denver.'],
 ])('refuses bad input with the cause (%#)', async (body, message) => {
   expect(await crew.manager.send('POST', path, body)).toMatchObject({ status: 400, body: { message } });
+});
+
+it('answers in more projects at once than it keeps answerers for', async () => {
+  const many = (make) => Promise.all(Array.from({ length: PROJECTS_KEPT + 5 }, (_, index) => make(index)));
+  const projects = await many(() => crew.manager.call('POST', '/projects', { name: 'Phase' }));
+  // A thread that is still starting lets every question arrive before the first is answered.
+  await server.restart();
+  const replies = await many((index) =>
+    crew.manager.send('POST', `/projects/${projects[index].id}/assistant`, { question: 'What is open?' }),
+  );
+  expect(new Set(replies.map(({ status }) => status))).toEqual(new Set([200]));
 });

@@ -4,3 +4,6 @@ import { MINUTE } from '../database/times.js';
 export const IDLE_MS = 30 * MINUTE;
 
 export const PROJECTS_KEPT = 30;
+
+/** Far fewer than are kept, so that a crowd of questions cannot push out an answerer that is in use. */
+export const PROJECTS_AT_ONCE = 8;
