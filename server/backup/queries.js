@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { FEED_ERA } from '../../domain/feed.js';
 
 // Few enough for the longest records, and for one statement's parameters on either database.
@@ -35,8 +34,12 @@ export const clearTable = (db, table) => db.deleteFrom(table).execute();
 
 export const insertRows = (db, table, rows) => db.insertInto(table).values(rows).execute();
 
-export const startNewFeedEra = (db) =>
+export const furthestFeedPosition = async (db) =>
+  (await db.selectFrom('projects').select(db.fn.max('seq').as('seq')).executeTakeFirst()).seq ?? 0;
+
+/** Moves every project's feed on to the era after that of `position`. */
+export const startFeedEraAfter = (db, position) =>
   db
     .updateTable('projects')
-    .set({ seq: sql`seq - seq % ${sql.lit(FEED_ERA)} + ${sql.lit(FEED_ERA)}` })
+    .set({ seq: position - (position % FEED_ERA) + FEED_ERA })
     .execute();

@@ -3,7 +3,7 @@ import { DAY, timeIn } from '../database/times.js';
 import { deleteFiles, insertFiles } from '../files/queries.js';
 import { hasUsers } from '../sign-in/user-queries.js';
 import { BackupError, FORMAT, readArchive } from './archive.js';
-import { clearTable, insertRows, migrationsOf, startNewFeedEra } from './queries.js';
+import { clearTable, furthestFeedPosition, insertRows, migrationsOf, startFeedEraAfter } from './queries.js';
 import { withStorage } from './storage.js';
 
 const FILE_KEY = /^[\da-f-]{36}\.\w+$/;
@@ -39,6 +39,8 @@ async function restoreFiles({ db, store }, path) {
 }
 
 async function restoreRecords(db, path) {
+  // An earlier restore of this backup has used the era that follows the backup's own.
+  const reached = await furthestFeedPosition(db);
   // Files that only the old records named stay listed, and the server's next sweep removes them.
   for (const table of TABLE_NAMES.toReversed()) if (table !== 'files') await clearTable(db, table);
   let count = 0;
@@ -54,7 +56,7 @@ async function restoreRecords(db, path) {
     await insertRows(db, name, rows);
     count += rows.length;
   }
-  await startNewFeedEra(db);
+  await startFeedEraAfter(db, Math.max(reached, await furthestFeedPosition(db)));
   return count;
 }
 

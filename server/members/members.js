@@ -42,6 +42,7 @@ export async function addMember(tx, { email, role }) {
   await saveMembership(tx.db, membership);
   announceAccess(tx, membership);
   if (earlier) await flagOpenTickets(tx, user.id, false);
+  if (earlier && canManage(membership)) await revealDrafts(tx);
   return membership;
 }
 

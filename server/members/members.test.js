@@ -133,3 +133,13 @@ test('drafts follow a change of role, in the feed and on a connected socket', as
   const sent = await crew.ticket();
   expect((await socket.next('ticket:updated')).ticket.id).toBe(sent.id);
 });
+
+test('drafts reach the feed of someone who was removed and comes back as a manager', async () => {
+  const person = await crew.join('field');
+  const draft = await crew.ticket({ send: false });
+  const { cursor } = await person.call('GET', `${crew.path}/tickets`);
+  const members = await crew.manager.list(`${crew.path}/members`);
+  await crew.manager.call('DELETE', `${crew.path}/members/${members.find(({ userId }) => userId === person.id).id}`);
+  await crew.manager.call('POST', `${crew.path}/members`, { email: person.email, role: 'manager' });
+  expect(await person.list(`${crew.path}/tickets?since=${cursor}`)).toMatchObject([{ id: draft.id }]);
+});
