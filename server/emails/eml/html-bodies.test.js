@@ -22,6 +22,12 @@ it.each([
   ['struck-out text', 'Pour on <s>May 3</s> May 5', 'Pour on [struck out: May 3] May 5'],
   ['raised and lowered digits', '1<sup>1</sup>/<sub>2</sub> in, 5 m<sup>2</sup>, 3<sup>rd</sup>', '1¹/₂ in, 5 m², 3rd'],
   ['a padded preview line', '<div>&zwnj;&nbsp;&zwnj;&nbsp;</div>می&zwnj;شود', 'می\u200Cشود'],
+  ['styled line breaks', '<div style="white-space: pre-wrap">Lot 4\n<b>Lot</b> 5</div>Done', 'Lot 4\nLot 5\nDone'],
+  ['styled blocks', '<span style="display:block">12</span><a style="display: block">400 ft</a>', '12\n400 ft'],
+  ['captions and legends', '<figure>1<figcaption>2</figcaption></figure><legend>3</legend>4', '1\n2\n3\n4'],
+  ["Word's settings", '<body><xml><w:View>Normal</w:View></xml>Passed.', 'Passed.'],
+  ['hidden text with other styles', '<span style="display:block;visibility:hidden">Open me</span>Passed.', 'Passed.'],
+  ['struck text with other styles', '<p style="white-space:pre;text-decoration:line-through">3</p>', '[struck out: 3]'],
   ['text after the body', '<html><body>Passed.</body></html><p>Permit 12</p>', 'Passed.\n\nPermit 12'],
 ])('reads %s as a mail client shows it', async (_, html, text) => {
   expect(await bodyOf(message({ 'Content-Type': 'text/html' }, html))).toBe(text);

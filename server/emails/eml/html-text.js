@@ -39,21 +39,44 @@ function smallDigits(element, walk, builder, { digits }) {
   builder.popWordTransform();
 }
 
+/** Ticketing systems keep a comment's line breaks with a style, in place of <br>. */
+function keptLineBreaks(element, walk, builder) {
+  const isBlock = element.name !== 'span';
+  if (isBlock) builder.openBlock(LINE);
+  for (const child of element.children) {
+    if (child.type !== 'text') walk([child], builder);
+    else
+      child.data.split(/(\n)/).forEach((piece) => (piece === '\n' ? builder.addLineBreak() : builder.addInline(piece)));
+  }
+  if (isBlock) builder.closeBlock(LINE);
+}
+
 const each = (selectors, rule) => selectors.map((selector) => ({ selector, ...rule }));
 
-const UNSEEN = ['head', 'title', 'img', '[hidden]', '[style*="display:none" i]', '[style*="display: none" i]'];
-const STRUCK = ['s', 'strike', 'del', '[style*="line-through" i]'];
+const styled = (property, value) => [':', ': '].map((colon) => `[style*="${property}${colon}${value}" i]`);
+
+const on = (tags, selectors) => tags.flatMap((tag) => selectors.map((selector) => tag + selector));
+
+// Written twice, a selector outranks one that names a tag and a style.
+const outranking = (selectors) => selectors.map((selector) => selector.repeat(2));
+
+const HIDDEN = outranking(['[hidden]', ...styled('display', 'none'), ...styled('visibility', 'hidden')]);
+const UNSEEN = ['head', 'title', 'xml', 'img', ...HIDDEN];
+const OWN_LINE = 'td th caption dt dd li address center figure figcaption fieldset legend details summary object';
+const STRUCK = ['s', 'strike', 'del', ...outranking(['[style*="line-through" i]'])];
 
 const convert = compile({
   wordwrap: false,
   // Outlook and Gmail put quoted messages and footers after the first </body>.
   baseElements: { selectors: [] },
-  formatters: { tableRow, smallDigits },
+  formatters: { tableRow, smallDigits, keptLineBreaks },
   selectors: [
+    ...each(on(['span', 'a'], styled('display', 'block')), { format: 'block', options: LINE }),
+    ...each(on(['span', 'div', 'p'], styled('white-space', 'pre')), { format: 'keptLineBreaks' }),
     ...each(UNSEEN, { format: 'skip' }),
     ...each(STRUCK, { format: 'inlineSurround', options: { prefix: '[struck out: ', suffix: ']' } }),
     ...each(['h1', 'h2', 'h3', 'h4', 'h5', 'h6'], { options: { uppercase: false } }),
-    ...each(['td', 'th', 'caption', 'dt', 'dd', 'address', 'center'], { format: 'block', options: LINE }),
+    ...each(OWN_LINE.split(' '), { format: 'block', options: LINE }),
     { selector: 'a', options: { ignoreHref: true } },
     { selector: 'sup', format: 'smallDigits', options: { digits: '⁰¹²³⁴⁵⁶⁷⁸⁹' } },
     { selector: 'sub', format: 'smallDigits', options: { digits: '₀₁₂₃₄₅₆₇₈₉' } },

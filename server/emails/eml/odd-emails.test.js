@@ -12,6 +12,9 @@ const attached = (type, content) =>
 it.each([
   ['a type with no subtype', message({ 'Content-Type': 'text' })],
   ['a charset with no semicolon', message({ 'Content-Type': 'text/plain charset=utf-8' })],
+  ['a header wrapped with no indent', `X-Spam: score 0\r\nno rules hit\r\n${attached('image/png', 'x')}`],
+  ['a space before a colon', message({ 'Content-Type': null, 'Content-Type ': 'text/html' }, `<p>${TEXT}`)],
+  ['no blank line after its headers', message().replace('\r\n\r\n', '\r\n')],
   ['a plain footer after base64', message(BASE64, `${base64(TEXT)}\r\n-- \r\nScanned by the gateway\r\nThanks`)],
   ['a uuencoded file', message({}, `${TEXT}\r\n\r\nbegin 644 log.txt\r\n#0V%T\r\n\`\r\nend`)],
   ['an attached Outlook .msg', attached('message/rfc822', '\xD0\xCF\x11\xE0\xA1\xB1\x1A\xE1')],
@@ -20,6 +23,11 @@ it.each([
   ['an attached table in a DOS code page', attached('text/csv; charset=ibm437', 'a,b')],
 ])('reads the text alone of an email with %s', async (_, source) => {
   expect((await read(source, 'latin1')).body).toBe(TEXT);
+});
+
+it("reads Word's charset=unicode as UTF-16", async () => {
+  const body = Buffer.from('\uFEFF<p>Да', 'utf16le').toString('base64');
+  expect((await read(message({ ...BASE64, 'Content-Type': 'text/html; charset="unicode"' }, body))).body).toBe('Да');
 });
 
 it.each(['utf8', 'utf16le'])('reads a file that an editor saved again as %s', async (encoding) => {

@@ -35,6 +35,7 @@ describe('a saved email', () => {
     ['the header', 'text/plain; charset=windows-1251', '\xC4\xE0', 'Да'],
     ['a meta tag', 'text/html', '<meta charset="iso-8859-2">P\xF8\xED\xE8n\xE1', 'Příčná'],
     ['a meta tag under us-ascii', 'text/html; charset=us-ascii', '<meta charset=koi8-r>\xE4\xC1', 'Да'],
+    ['a name in single quotes', "text/plain;\r\n charset='koi8-r'", '\xE4\xC1', 'Да'],
     ['no place, as UTF-8', 'text/plain; charset="us-ascii"', '85 m\xC2\xB2', '85 m²'],
     ['no place, as windows-1252', 'text/plain', '\x8018,450', '€18,450'],
     ["Outlook's name for Korean", 'text/plain; charset=ks_c_5601-1987', '\xB9\xE8\xBC\xF6', '배수'],

@@ -1,7 +1,9 @@
 import * as chrono from 'chrono-node';
+import { DAY } from '../../database/times.js';
 
 const LANGUAGES = [chrono.en, chrono.es, chrono.de, chrono.fr, chrono.pt, chrono.nl, chrono.it];
 const DATE_PARTS = ['year', 'month', 'day'];
+const MORE_ZONES = { MET: 60, MEZ: 60, MEST: 120, MESZ: 120 };
 const MAX_LENGTH = 100;
 
 /** 03/04/2026 is March in one country and April in another. */
@@ -16,7 +18,8 @@ const SPELLED_ZONE =
 function readDate(header) {
   const written = header
     .slice(0, MAX_LENGTH)
-    .replace(/\(.*/, '')
+    .replace(/(?<=:\d\d )\(([A-Z]{3,4})\)/, '$1')
+    .replace(/\([^)]*\)?/g, '')
     .replace(/[\s"]+/g, ' ')
     // chrono passes over a zone that it does not know, and everything after a time that lacks its zeros.
     .replace(/:(\d)\b/g, ':0$1')
@@ -33,22 +36,28 @@ function readDate(header) {
 
   // German needs a dot after the day.
   const spelled = (language) => (language === chrono.de ? written.replace(/^\D*(\d\d?) /, '$1. ') : written);
-  const [fullest] = LANGUAGES.flatMap((language) => language.parse(spelled(language), { timezone: 0 }))
+  const [fullest] = LANGUAGES.flatMap((language) =>
+    language.parse(spelled(language), { timezone: 0 }, { timezones: MORE_ZONES }),
+  )
     .filter(({ start }) => DATE_PARTS.every((part) => start.isCertain(part)))
     .sort((one, other) => other.text.length - one.text.length);
   if (!fullest) return undefined;
   const year = fullest.start.get('year');
   const isWrittenYear = written.includes(String(year).slice(2));
-  return isWrittenYear && year > 1970 && year < 3000 ? fullest.date().toISOString() : undefined;
+  if (!isWrittenYear || year <= 1970 || year >= 3000) return undefined;
+  return { date: fullest.date(), isExact: ['hour', 'timezoneOffset'].every((part) => fullest.start.isCertain(part)) };
 }
 
-/** When the email was sent, else when a mail server first took it, else null. A time with no zone is in UTC. */
+/**
+ * When the email was sent, else when a mail server first took it, else null. A time with no zone that can be read
+ * gives way to a stamp of about that day, and is otherwise in UTC.
+ */
 export function sentDate(headers) {
   const values = (name) => headers.filter(({ key }) => key === name).map(({ value }) => value);
   const stamps = values('received').map((value) => value.slice(value.lastIndexOf(';') + 1));
-  for (const written of [...values('date'), ...values('sent'), ...stamps.reverse()].slice(0, 5)) {
-    const date = readDate(written);
-    if (date) return date;
-  }
-  return null;
+  const candidates = [...values('date'), ...values('sent'), ...stamps.reverse()].slice(0, 5);
+  const readings = candidates.flatMap((written) => readDate(written) ?? []);
+  const [first] = readings;
+  const best = readings.find(({ date, isExact }) => isExact && Math.abs(date - first.date) < DAY) ?? first;
+  return best?.date.toISOString() ?? null;
 }

@@ -18,6 +18,8 @@ it.each([
   'March 2, 2026 at 9:15:00 AM CST',
   'lun., 2 mars 2026 16:15:00 +0100',
   '02.03.2026 15:15',
+  'Mon, 02 Mar 2026 16:15:00 MET',
+  '(sent) Mon, 02 Mar 2026 10:15:00 (EST)',
   'Mo, 02 Mär 2026 16:15:00 +0100',
   'Mon, 2 Mar 2026 9:15:0 -0600',
   'Mon, 02 Mar 2026 09:15:00 -600',
@@ -42,6 +44,16 @@ it("falls back on the first mail server's stamp", () => {
     { key: 'date', value: '03/04/2026' },
   ];
   expect(sentDate(headers)).toBe('2026-03-04T10:00:00.000Z');
+});
+
+it.each([
+  ['Mon, 02 Mar 2026 10:15:00 America/New_York', '2026-03-02T15:15:04.000Z'],
+  ['Mon, 02 Mar 2026 10:15:00 -0500', '2026-03-02T15:15:00.000Z'],
+  ['Mon, 02 Mar 2026 15:15:00 GMT', '2026-03-02T15:15:00.000Z'],
+  ['Fri, 27 Feb 2026 10:15:00', '2026-02-27T10:15:00.000Z'],
+])("beside a mail server's stamp, reads %s as %s", (value, sentAt) => {
+  const stamp = { key: 'received', value: 'by outgoing.example; Mon, 2 Mar 2026 15:15:04 +0000' };
+  expect(sentDate([stamp, { key: 'date', value }])).toBe(sentAt);
 });
 
 it('reads every standard date exactly', () => {
