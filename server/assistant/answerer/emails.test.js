@@ -89,6 +89,7 @@ describe('what counts as news', () => {
     ['an Outlook reply', 'Gate is fixed.\n\nFrom: Desk\nSent: Monday\nSubject: Site\n\nThe crane fell over.'],
     ['a greeting and a sign-off', 'Hi all,\nGate is fixed.\n\nThanks,\nDispatch\nWe rent cranes.'],
     ['a signature', 'Gate is fixed.\n\nTruss Yard\nCranes - Trusses - Lumber\n555-0100'],
+    ['a desk and its motto', 'Gate is fixed.\n\nTrade Counter, 555-0100\nCranes are our business.'],
     ['a disclaimer', 'Gate is fixed.\n\nThis message is confidential. If you received it in error, delete it.'],
     ['a phone footer', 'Gate is fixed.\r\n\r\nSent from my phone'],
   ])('not %s', (_, body) => expect(news(body)).toEqual(['Gate is fixed.']));

@@ -116,6 +116,10 @@ describe('follow-ups', () => {
       ['drainage status', 'what is overdue?'],
       [1, 4],
     ],
+    [
+      ['#5', 'what is overdue, and who has them?'],
+      [1, 4],
+    ],
     [['what is awaiting review', "show me everything that's declined"], [5]],
   ])('%j', (questions, expected) => expect(numbers(chat(...questions))).toEqual(expected));
 });

@@ -29,6 +29,11 @@ test.each([
   ['what was completed in April', []],
 ])('"%s"', (question, ids) => expect(ask(question).cited).toEqual(ids));
 
+test('a place number is not a time of day', () => {
+  const { ask } = site({ tickets: [ticket(1, 'Tub chipped in unit 9'), ticket(2, 'Tub chipped in unit 4')] });
+  expect(ask('We show unit 9 tomorrow, anything wrong there?').cited).toEqual(['t1']);
+});
+
 test('the answer names the days that it took', () => {
   expect(ask('what was completed since Monday').text).toMatch(/^\*\*2 tickets were completed since May 13\./);
 });

@@ -4,7 +4,7 @@ import { rank } from './ranking.js';
 import { lastWord } from './revisions.js';
 
 // The share of the subject that a record must cover.
-const ENOUGH = { ifTelling: 0.32, otherwise: 0.58, inAnAdvert: 0.9, toBeSure: 0.55 };
+const ENOUGH = { ifTelling: 0.32, otherwise: 0.58, despiteALack: 0.66, inAnAdvert: 0.9, toBeSure: 0.55 };
 // The weight of the terms that it must firmly hold: about one uncommon thing, or two.
 const TELLING = { usually: 0.7, despiteALack: 1.15 };
 // How alike another record must be, and how near in score, to be given too. A plain fact needs little company.
@@ -19,26 +19,32 @@ function isAnswer({ record, coverage, firmTerms, tellingWeight, lacksThing, lack
   if (firmTerms.length === 0 || (record.isBulk && coverage < ENOUGH.inAnAdvert)) return false;
   // A word in common is chance when it is a plain one, or the question names another thing that the record lacks.
   const isTelling = tellingWeight >= (lacksThing && !sharesFault ? TELLING.despiteALack : TELLING.usually);
-  return coverage >= (isTelling && !lacksValue ? ENOUGH.ifTelling : ENOUGH.otherwise);
+  return (
+    coverage >= (isTelling && !lacksValue ? ENOUGH.ifTelling : lacksThing ? ENOUGH.despiteALack : ENOUGH.otherwise)
+  );
 }
+
+const coverageIn = (ranked, record) => ranked.find((entry) => entry.record === record)?.coverage ?? 0;
 
 /** The ticket on an email's problem, or the email on a ticket's. */
 function twinOf(record, ranked, least, project) {
-  const coverageOf = (other) => ranked.find((entry) => entry.record === other)?.coverage ?? 0;
   return recordsLike(record, record.type === 'ticket' ? project.emails : project.tickets, project)
-    .map((other) => ({ ...other, score: other.likeness + 0.3 * coverageOf(other.record) }))
+    .map((other) => ({ ...other, score: other.likeness + 0.3 * coverageIn(ranked, other.record) }))
     .filter(({ score }) => score >= least)
     .sort((a, b) => b.score - a.score)[0]?.record;
 }
 
 /** Each email gives way to the last word on its matter. */
-function latestSources(records, { valueKinds, asksFact }, project) {
+function latestSources(records, { valueKinds, asksFact }, ranked, project) {
   const sources = new Map();
   for (const record of records) {
     const { email, change } = record.type === 'email' ? lastWord(record, valueKinds, project) : { email: record };
-    const takesOver = change || email.thread === record.thread;
+    // A reply on another point of the thread leaves this point standing.
+    const isOnThePoint =
+      valueKinds.includes(change?.kind) || coverageIn(ranked, email) >= 0.5 * coverageIn(ranked, record);
+    const takesOver = isOnThePoint && (change || email.thread === record.thread);
     if (!takesOver) sources.set(record, { record });
-    if (takesOver || !asksFact) sources.set(email, { record: email, change });
+    if (takesOver || !asksFact) sources.set(email, { record: email, change: takesOver ? change : null });
     if (takesOver && email !== record) sources.set(record, { record, isSuperseded: true });
   }
   const replaced = [...sources.values()].map(({ change }) => change?.earlier);
@@ -61,6 +67,6 @@ export function bestMatches(question, matches, hintMatches, project) {
     .filter(bearsOnIt)
     .map(({ record }) => record);
   const records = new Set([best.record, twinOf(best.record, ranked, least.twin, project), ...others].filter(Boolean));
-  const sources = latestSources([...records].slice(0, MOST_SOURCES), question, project);
+  const sources = latestSources([...records].slice(0, MOST_SOURCES), question, ranked, project);
   return { sources, isSure, firmTerms: best.firmTerms };
 }

@@ -21,6 +21,18 @@ function withoutTurnsOfPhrase(question) {
       terms: terms.filter((term) => (term.isThing || term.isEveryday) && (!term.isChatter || term.isName)),
     };
   }
+  const isOnlyTalk = terms.every(
+    (term) =>
+      term.isVague ||
+      (!term.isFault && !term.trades.length && !term.topics.length && (term.isChatter || !term.isThing)),
+  );
+  if (
+    conditions.length > 0 &&
+    (question.asksWhich || wantsCount || question.personIds.length > 0) &&
+    !asksFact &&
+    isOnlyTalk
+  )
+    return { ...question, terms: [] };
   const start = terms.findIndex((term, index) => term.followsPreposition && terms[index - 1]?.isChatter);
   const isFrame =
     start > 0 &&

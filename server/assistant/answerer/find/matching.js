@@ -8,13 +8,15 @@ import { topicStrengths } from './topics.js';
 export const FIRM = 0.7;
 const IN_TOPIC = 0.82;
 const ASKERS_WORD_IN_TITLE = 0.4;
+const APART = 0.8;
 const AKIN = 0.66;
 const FEW_RECORDS = 4;
 
 const raise = (fits, record, fit) => fit > (fits.get(record) ?? 0) && fits.set(record, fit);
 
 function addWays(fits, ways, project) {
-  for (const [term, worth] of ways) {
+  for (const [term, worth, needed] of ways) {
+    if (needed && project.count(needed) === 0) continue;
     for (const shelf of project.shelves) {
       for (const [record, weight] of shelf.holding(term)) raise(fits, record, worth * Math.min(1, weight));
     }
@@ -23,22 +25,21 @@ function addWays(fits, ways, project) {
 
 /** The words of a phrase, together or apart. */
 function addParts(fits, { parts, stems, trades }, project) {
-  const shares = new Map();
+  const total = parts.reduce((sum, { importance }) => sum + importance, 0);
+  const found = new Map();
   for (const part of parts) {
     for (const [record, fit] of matchTerm(part, project).fits) {
+      found.set(record, (found.get(record) ?? 0) + (fit * part.importance) / total);
       // A "dryer duct" in the ductwork is near enough to a "dryer vent".
-      const isAkin =
-        part === parts[0] &&
-        parts.length > 1 &&
-        fit === 1 &&
-        trades.some((trade) => project.weightIn(record, topicTerm(trade)) >= BELONGS);
-      if (isAkin) raise(fits, record, AKIN);
-      shares.set(record, (shares.get(record) ?? 0) + fit / parts.length);
+      const isFirstWord = part === parts[0] && parts.length > 1 && fit === 1;
+      if (isFirstWord && trades.some((trade) => project.weightIn(record, topicTerm(trade)) >= BELONGS))
+        raise(fits, record, AKIN);
     }
   }
   const phrase = ` ${stems?.join(' ')} `;
-  for (const [record, share] of shares) {
-    raise(fits, record, share * (share < FIRM || parts.length === 1 ? 0.6 : record.stems.includes(phrase) ? 1 : 0.8));
+  for (const [record, share] of found) {
+    const isWhole = parts.length > 1 && share >= FIRM;
+    raise(fits, record, !isWhole ? 0.6 * share : record.stems.includes(phrase) ? share : APART * share);
   }
 }
 
@@ -93,9 +94,16 @@ export function matchPeople(personIds, project) {
   return { term: { stems: [], topics: [], isPerson: true }, fits, firmCount: fits.size, weight: 0.8 };
 }
 
+/** Where the records use the asker's own word, a loose synonym in passing adds only noise. */
+function leastFit(fits) {
+  let close = 0;
+  for (const fit of fits.values()) if (fit >= 0.85 && ++close === 2) return 0.78;
+  return FIRM;
+}
+
 /** The records that are about a term. A topic takes its members; a title's word will do when other terms narrow it. */
 function recordsAbout({ term, fits, strengths }, isNarrowed) {
-  const [measures, least] = term.topics.length > 0 ? [strengths, BELONGS] : [fits, FIRM];
+  const [measures, least] = term.topics.length > 0 ? [strengths, BELONGS] : [fits, leastFit(fits)];
   const records = new Map();
   for (const [record, measure] of measures) if (measure >= least) records.set(record, measure);
   if (isNarrowed) for (const [record, fit] of fits) if (fit === 1) raise(records, record, fit);

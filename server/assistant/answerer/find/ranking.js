@@ -62,6 +62,7 @@ function lacksThing(record, matches) {
       (term.isLoose && term.topics.length > 0 && nameGoesOn(index))
     )
       return false;
+    if (term.isReference) return true;
     if (!isThing(match))
       return !term.isFault && !term.isEveryday && !term.isAspect && term.stems.length === 1 && nameGoesOn(index);
     return (
@@ -82,11 +83,15 @@ export function rank(matches, hintMatches, { valueKinds, namesEmails, asksWhatWa
       const bonus =
         (valueKinds[0] === 'number' ? 0.1 : 0.4) * hasValue +
         0.25 * (weigh(firm) / weigh(matches)) +
+        (record.type === 'ticket' && firm.some(({ term }) => term.isFault) ? 0.1 : 0) +
         0.12 * pairsKept(record, matches) +
         0.08 * (hinted.get(record) ?? 0) +
         ((namesEmails || asksWhatWasSaid) && record.type === 'email' ? 0.2 : 0);
       const firmTerms = firm.map(({ term }) => term).filter((term) => !term.isVague);
-      const tellingWeight = weigh(firm.filter(({ term }) => !term.isVague));
+      const near = matches.filter((match) => !firm.includes(match) && match.fits.get(record) >= NEAR);
+      const tellingWeight =
+        weigh(firm.filter(({ term }) => !term.isVague)) +
+        (firm.some(({ term }) => term.isFault) ? 0.2 * weigh(near) : 0);
       const score = coverage * (1 + bonus) * standing(record);
       const lacksValue = hasValue === 0 && (valueKinds[0] === 'sum' || (valueKinds[0] === 'date' && !record.dueDate));
       return {

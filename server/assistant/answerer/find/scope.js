@@ -43,3 +43,18 @@ export function coreOf(matches) {
   const core = matches.filter((match, index) => !isLoose(match, index));
   return core.length > 0 && core.length === matches.length - 1 && core.every(isBroad) ? core : matches;
 }
+
+/** "Buyers or homeowners" is one term, which either word satisfies. */
+export function withEithersMerged(matches) {
+  const merged = [];
+  for (const match of matches) {
+    const before = match.term.followsOr && !match.term.isVague && merged.at(-1)?.term.isVague !== true && merged.pop();
+    if (!before) merged.push(match);
+    else {
+      const fits = new Map(before.fits);
+      for (const [record, fit] of match.fits) fits.set(record, Math.max(fit, fits.get(record) ?? 0));
+      merged.push({ ...before, fits, firmCount: before.firmCount + match.firmCount });
+    }
+  }
+  return merged;
+}

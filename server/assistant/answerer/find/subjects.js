@@ -5,7 +5,7 @@ import { asksFor } from './conditions.js';
 import { fringeOf } from './fringe.js';
 import { findList, isTicket } from './lists.js';
 import { matchPeople, matchTerm } from './matching.js';
-import { coreOf, isBroad, isTopic, recordsOn } from './scope.js';
+import { coreOf, isBroad, isTopic, recordsOn, withEithersMerged } from './scope.js';
 import { survey } from './survey.js';
 
 /** Whether status words filter tickets ("urgent drainage tickets") or only colour a question ("is the leak fixed?"). */
@@ -68,18 +68,19 @@ function asSurvey(question, matches, records, { project, calendar }) {
 function asAnswer(question, matches, { project }) {
   const people = question.personIds.length > 0 ? [matchPeople(question.personIds, project)] : [];
   const hints = question.hints.map((term) => matchTerm(term, project));
-  const found = bestMatches(question, [...matches, ...people], hints, project);
+  const found = bestMatches(question, [...withEithersMerged(matches), ...people], hints, project);
   return found && { kind: 'answer', matches, ...found };
 }
 
-/** When only a question's topic is in the records and the rest names no thing, the topic is what can be told. */
+/** When only a question's topic or place is in the records and the rest names no thing, the topic is what can be told. */
 function asTopicAlone(question, matches, answer, context) {
   const topics = matches.filter(
-    (match) => isTopic(match) && !match.term.isLoose && (match.term.isThing || match.firmCount > 0),
+    (match) => isBroad(match) && !match.term.isLoose && (match.term.isThing || match.firmCount > 0),
   );
   const others = matches.filter((match) => !topics.includes(match)).map(({ term }) => term);
   const isTalk = (term) => term.isChatter || !term.isThing || (term.isLoose && term.topics.length > 0);
-  const isAnswered = answer?.firmTerms.some((term) => others.includes(term));
+  const tells = (term) => answer.firmTerms.includes(term) && (term.isThing || term.isFault || topics.some(isTopic));
+  const isAnswered = answer && others.some((term) => tells(term) || (term.isFault && topics.some(isTopic)));
   if (topics.length === 0 || isAnswered || !others.every(isTalk)) return null;
   const terms = topics.map(({ term }) => term);
   const finding = asSurvey(question, topics, recordsOn(topics), context);

@@ -8,6 +8,8 @@ const OUR = '(?: (?:my|our|your|a|an|the|me to|us to|final|owner|manager))*';
 const REVIEW =
   '(?:re-?view(?:ed|ing)?|approv(?:al|ed?|ing)|accept(?:ance|ed|ing)?|sign(?:ed|ing)?[- ]?offs?|verif(?:y|ied|ying|ication)|check(?:ed|ing)?|ok|look(?: at)?)';
 const DONE = '(?:done|finished|completed?|fixed)';
+/** A verb parted from its particle: "turned any tickets down". */
+const parted = (verbs, particle) => `(?:${verbs})(?=(?: [\\w|]+){1,4} ${particle}\\b)`;
 const THEIR = '(?: (?:the|their|its|a))?';
 
 const PHRASES = [
@@ -24,7 +26,7 @@ const PHRASES = [
   ],
   [
     'awaitingReview',
-    `(?:${DONE},? (?:and )?)?waiting (?:on|for) (?:me|us)`,
+    `(?:${DONE},? (?:and )?)?(?:just |only )?waiting (?:on|for) (?:me|us)`,
     `(?:marked|reported|says?|claims?)(?: as| is| are)? ${DONE}`,
   ],
   [
@@ -76,17 +78,35 @@ const PHRASES = [
   ],
   [
     'reopened',
-    're-? ?open(?:ed|s)?',
-    '(?:sent|kicked|bounced|send|kick|thrown) back(?: for rework)?',
+    're-? ?open(?:ed|s|ing)?',
+    parted('sent|send|sending|kick(?:ed)?|bounced?', 'back'),
+    '(?:sent|kicked|bounced|send(?:ing)?|kick(?:ing)?|thrown) back(?: for rework)?',
     '(?:we|i) reject(?:ed)?',
     `failed${OUR} review`,
     '(?:in|for|needs?) rework',
   ],
-  ['declined', 'declin(?:ed?|es|ing)', 'refus(?:ed?|es|ing)', 'turn(?:ed)? down', 'pushed back on', 'said no(?: to)?'],
-  ['rejected', 'reject(?:ed)?'],
+  [
+    'declined',
+    'declin(?:ed?|es|ing)',
+    'refus(?:ed?|es|ing)',
+    'turn(?:ed|ing)? down',
+    parted('turn(?:ed|ing)?', 'down'),
+    'pushed back on',
+    'said no(?: to)?',
+  ],
+  ['rejected', 'reject(?:ed|ing)?'],
   ['reassigned', 're-?assign(?:ed)?', 'changed hands'],
-  ['cancelled', 'cancell?(?:ed|ations?)?', 'voided|called off|scrapped|withdrawn'],
-  ['accepted', 'accept(?:ed)?', 'sign(?:ed)?[- ]off', 'closed(?: out)?', 'close out', 'approved', 'resolved'],
+  ['cancelled', 'cancell?(?:ed|ing|ations?)?', 'voided|called off|scrapped|withdrawn', parted('called', 'off')],
+  [
+    'accepted',
+    'accept(?:ed|ing)?',
+    parted('signed', 'off'),
+    'sign(?:ed)?[- ]off',
+    'closed(?: out)?',
+    'close out',
+    'approved',
+    'resolved',
+  ],
   ['completed', 'completed'],
   ['done', '(?<!be |get |before .*)(?:done|finished|finish|complete|fixed|wrapped up)'],
   ['started', 'started'],
@@ -95,6 +115,7 @@ const PHRASES = [
   ['created', 'new(?= tickets?| items?| issues?)', 'created?|opened|raised|logged|filed|written up|wrote up|write up'],
   [
     'open',
+    'still need to deal with',
     '(?:still )?open',
     'outstanding|unresolved|pending|remaining|remains?|active|backlog',
     'on (?:their|they|his|her|the) (?:plate|list)',

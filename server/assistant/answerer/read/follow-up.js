@@ -13,6 +13,7 @@ const WHAT_ABOUT = /^\W*(?:(?:and|ok|okay|so),? )?(?:(?:what|how) about|and|same
 const ONLY = /^\W*(?:just|only)\b/i;
 const NTH = /\bthe (first|second|third|fourth|fifth|last) one\b/i;
 
+const SHORT_QUESTION = 8;
 const CRITERIA = ['subjects', 'conditions', 'personIds', 'period'];
 
 const isSet = (value) => (Array.isArray(value) ? value.length > 0 : Boolean(value));
@@ -44,7 +45,7 @@ function narrow(question, previous) {
   };
 }
 
-/** "What about Kestrel?" asks the last question again, with one part changed. */
+/** "What about the roofer?" asks the last question again, with one part changed. */
 function swap(question, previous) {
   const kept = ['conditions', 'period'].filter((name) => !isSet(question[name]));
   if (!isSet(question.subjects) && !isSet(question.personIds)) kept.push('subjects', 'personIds');
@@ -56,20 +57,28 @@ function swap(question, previous) {
   };
 }
 
+/** "What is overdue, and who has them?" needs no earlier question. */
+function hasOwnReferent({ conditions }, text) {
+  const secondClause = text.search(/(?:[,.?]|\band\b).*\b(?:it|them|those|they)\b/i);
+  return conditions.some(({ at }) => at < secondClause);
+}
+
 /** Fills in what "those", "it" and "what about" leave unsaid. A question that stands alone is left as it is. */
 export function resolveFollowUp(question, text, previous) {
-  if (!previous?.subjects || isSet(question.numbers)) return question;
+  if (!previous?.subjects || isSet(question.numbers) || hasOwnReferent(question, text)) return question;
   const nth = text.match(NTH)?.[1].toLowerCase();
   const picked = nth && previous.citedNumbers.at(nth === 'last' ? -1 : numberIn(nth) - 1);
   if (picked) return { ...question, numbers: [picked] };
   const standsAlone = isSet(question.subjects) || isSet(question.personIds);
-  const pointsBack = !standsAlone && IT.test(text) && !NO_REFERENT.test(text);
+  // In a long question, "it" and "them" mostly mean something within it.
+  const isShort = text.split(' ').length <= SHORT_QUESTION;
+  const pointsBack = isShort && !standsAlone && IT.test(text) && !NO_REFERENT.test(text);
   if (pointsBack && previous.isParticular && isSet(previous.citedNumbers) && !THOSE.test(text) && !previous.ledByEmail)
     return { ...question, numbers: previous.citedNumbers.slice(0, 1) };
-  if (PLAINLY_THOSE.test(text) || ONLY.test(text) || (THOSE.test(text) && !isSet(question.subjects)))
+  if (PLAINLY_THOSE.test(text) || ONLY.test(text) || (isShort && THOSE.test(text) && !isSet(question.subjects)))
     return narrow(question, previous);
   // After one list of states, "which ones are late?" may start afresh, and the wider answer hides nothing.
-  const startsAfresh = standsAlone || (isSet(question.conditions) && isSet(previous.conditions));
+  const startsAfresh = standsAlone || !isShort || (isSet(question.conditions) && isSet(previous.conditions));
   if (WHICH_ONES.test(text) && !startsAfresh) return narrow(question, previous);
   if (WHAT_ABOUT.test(text)) return swap(question, previous);
   if (!pointsBack) return question;

@@ -95,9 +95,10 @@ export function takeManner(remainder) {
     asksStanding,
     asksFact: Boolean(fact) && !(asksStanding && !/^\W*(when|how (much|many|long)|who|why)/i.test(text)),
     valueKinds: fact?.[0] ?? [],
-    asksWhich: /^\W*(which|what(?! (?:is |are )?the\b)|list|show|give|(are|is) there|any(thing)?|do we have)\b/i.test(
-      text,
-    ),
+    asksWhich:
+      /(^|[,.?:-] )\W*(?:(?:so|and|ok|okay|please|remind me|tell me|(?:can|could) you(?: tell me)?|i (?:want|need) to know),? )*(which|what(?! (?:is |are )?the\b)|list|show|give|(are|is) there|any(thing)?|do we have)\b/i.test(
+        text,
+      ),
     namesProject: /\b(project|job|site|things|everything|we|going|new)\b/i.test(text),
     wantsAll: /\b(all|total|ever|every|altogether)\b/i.test(text),
     wantsEver: /\b(ever|at (some|any) point|at least once)\b/i.test(text),

@@ -23,7 +23,7 @@ function longestRun(tokens, name) {
   return best;
 }
 
-/** "Ridge" is no contractor in "ridge cap", nor in "Heron Ridge" when the records speak of such a place. */
+/** "Ridge" is no contractor in "ridge cap", nor in "Cedar Ridge" when the records speak of such a place. */
 function isPartOfOtherName(tokens, { start, end }, project) {
   if (
     TRADE_PHRASES.matchAll(tokens).some(

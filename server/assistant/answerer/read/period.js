@@ -49,8 +49,16 @@ function calendarUnit(text, today) {
   return { index: match.index, words: match[0], days: BOUNDS[unit](day) };
 }
 
+// To chrono, "unit 12 tomorrow" is noon tomorrow.
+const withoutLabels = (text) =>
+  text.replace(/\b\d+(?= (?:on |this |last |next )?(?:to(?:day|morrow|night)|\w+day\b))/gi, (digits) =>
+    '_'.repeat(digits.length),
+  );
+
 function namedDay(text, today, looksAhead) {
-  const found = casual.parse(text, today, { forwardDate: looksAhead }).find((result) => DATE_WORDS.test(result.text));
+  const found = casual
+    .parse(withoutLabels(text), today, { forwardDate: looksAhead })
+    .find((result) => DATE_WORDS.test(result.text));
   if (!found) return null;
   const { start, end } = found;
   const isWeekday = start.isCertain('weekday') && !start.isCertain('day');

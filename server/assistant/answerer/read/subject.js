@@ -12,7 +12,7 @@ const DOER = /^(we|i|anyone|anybody|someone|somebody|it)$/;
 const STREET = /^(st|street|rd|road|dr|drive|ln|lane|ct|court|ave|avenue|blvd|boulevard|loop|way|circle|trail|pkwy)$/;
 const NO_TRADE = { topics: [], trades: [] };
 
-/** People write "Larkspur" for Larkspur Drive, but "Mill" alone is not Mill Road. */
+/** People write "Foxglove" for Foxglove Drive, but "Mill" alone is not Mill Road. */
 function asStreetSuffix(token, name) {
   if (!name || isFiller(name) || !STREET.test(token.word)) return null;
   const isNeeded = isCommon(name.word) || TRADE_PHRASES.matchAt([name], 0);
@@ -20,8 +20,9 @@ function asStreetSuffix(token, name) {
 }
 
 /** `between` are the small words since the term before. */
-function placed(term, { own, before, after, between, isFirst }) {
+function placed(term, { own, before, after, between, isFirst, isLast, hasSubjectBefore }) {
   const follows = (pattern) => between.some(({ word }) => pattern.test(word));
+  const asksIfDone = hasSubjectBefore && isLast && own.length === 1 && /[^e]ed$/.test(own[0].word) && !isFault(own);
   const wordTerms = own.length > 1 && !term.isReference ? own.flatMap((token) => termAt([token], 0) ?? []) : [];
   return {
     ...NO_TRADE,
@@ -33,10 +34,15 @@ function placed(term, { own, before, after, between, isFirst }) {
     isFault: isFault(own),
     isWorker: term.isWorker || (term.topics?.length > 0 && CREW.test(after?.word)),
     isAlternative: follows(/^(and|or)$/) || /[,&/]/.test(own[0].gap),
+    followsOr: follows(/^or$/),
     followsPreposition: follows(/^(on|with|about|of|regarding|for|re)$/),
     followsDirectly: !isFirst && between.length === 0 && own[0].gap === ' ',
     ...asStreetSuffix(own[0], before),
     ...(DOER.test(before?.word) && !term.isReference && { isThing: false }),
+    // "Broken window replaced?" is about the window, whether or not it was.
+    ...(asksIfDone && { isThing: false, isVague: true, topics: [], importance: 0.35 }),
+    // What is counted is often left unsaid in the records: "17 sold".
+    ...(before?.word === 'many' && { importance: 0.6 * term.importance, isThing: false }),
     // "Safe for our operators" is about safety, whoever the records say is at risk.
     ...(term.isPerson && follows(/^for$/) && { isVague: true }),
   };
@@ -62,7 +68,15 @@ export function readSubject(text, project) {
     if (term) {
       const [own, between] = [tokens.slice(start, term.end), tokens.slice(previousEnd, start)];
       terms.push(
-        placed(term, { own, between, before: tokens[start - 1], after: tokens[term.end], isFirst: terms.length === 0 }),
+        placed(term, {
+          own,
+          between,
+          before: tokens[start - 1],
+          after: tokens[term.end],
+          isFirst: terms.length === 0,
+          hasSubjectBefore: terms.some(({ isVague }) => !isVague),
+          isLast: tokens.slice(term.end).every(isFiller),
+        }),
       );
       previousEnd = term.end;
     }

@@ -1,9 +1,18 @@
-// A term is one word or phrase of a subject. Its `ways` to be found in the index are [index term, worth] pairs.
-import { isVeryCommon } from '../language/english.js';
+// A term is one word or phrase of a subject. Its `ways` to be found in the index are [index term, worth],
+// with a third term where the way counts only in a project that holds it.
+import { isCommon, isVeryCommon } from '../language/english.js';
 import { referenceTerms } from '../language/references.js';
 import { lookUp } from '../language/wordnet.js';
-import { isFiller, isNumber, isVague } from '../language/words.js';
-import { EVERYDAY_PHRASES, isAspect, KINDS_OF, termsFor, TRADE_PHRASES } from '../vocabulary/index.js';
+import { isFiller, isNumber, isVague, stem } from '../language/words.js';
+import { doubtfulTerm, plainTopicTerm } from '../records/analyse.js';
+import {
+  EVERYDAY_PHRASES,
+  isAspect,
+  KINDS_OF,
+  sensesStartingWith,
+  termsFor,
+  TRADE_PHRASES,
+} from '../vocabulary/index.js';
 
 const WORTH = {
   trade: 0.92,
@@ -12,6 +21,7 @@ const WORTH = {
   everyday: 0.8,
   kind: 0.72,
   sort: 0.7,
+  start: 0.68,
   synonym: 0.6,
   family: 0.55,
   neighbour: 0.42,
@@ -33,6 +43,14 @@ export function isFault(tokens) {
   return meanings.length > 0 && meanings.every((meaning) => meaning.isFault);
 }
 
+/** The first half of a compound whose second is a plain noun: the "floor" of "floorboard". */
+function halvesOf(word) {
+  const cuts = Array.from(word, (_, at) => at).filter((at) => at >= 4 && word.length - at >= 4);
+  return isCommon(word)
+    ? []
+    : cuts.filter((at) => isCommon(word.slice(0, at)) && isCommon(word.slice(at))).map((at) => stem(word.slice(0, at)));
+}
+
 function wordTerm(token) {
   const everyday = everydayWays([token], WORTH.everyday);
   const ways = [[token.stem, 1], ...everyday, ...worth(KINDS_OF.get(token.stem) ?? [], WORTH.kind)];
@@ -42,8 +60,10 @@ function wordTerm(token) {
   return {
     ways: [
       ...ways,
+      ...worth(isThing ? sensesStartingWith(token) : [], WORTH.start),
+      ...worth(halvesOf(token.word), WORTH.start),
       ...worth(synonyms.flatMap(termsFor), WORTH.synonym),
-      ...worth(sorts.flatMap(termsFor), WORTH.sort),
+      ...worth(isConcrete ? sorts.flatMap(termsFor) : [], WORTH.sort),
       ...worth(neighbours.flatMap(termsFor), WORTH.neighbour),
     ],
     isThing,
@@ -52,6 +72,14 @@ function wordTerm(token) {
     isChatter: everyday.length === 0 && !isConcrete,
     importance: (isThing ? 1 : 0.7) * (isVeryCommon(token.word) ? 0.85 : 1),
   };
+}
+
+function waysOfMeaning({ sense, topic, isName, isWeak }) {
+  const value = isName || isWeak ? WORTH.looseTrade : WORTH.trade;
+  return [
+    [sense, value],
+    [doubtfulTerm(sense), value, plainTopicTerm(topic)],
+  ];
 }
 
 /** `topics` are those that the phrase names; `trades` are those that it only belongs to. */
@@ -64,7 +92,7 @@ function tradeTerm(tokens, { meanings }) {
   return {
     ways: [
       ...(word?.ways.filter(([, value]) => value >= WORTH.synonym) ?? everydayWays(tokens, WORTH.everyday)),
-      ...meanings.map(({ sense, isName, isWeak }) => [sense, isName || isWeak ? WORTH.looseTrade : WORTH.trade]),
+      ...meanings.flatMap(waysOfMeaning),
       ...worth(
         firm.flatMap(({ family }) => family ?? []),
         WORTH.family,

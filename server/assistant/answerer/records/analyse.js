@@ -1,6 +1,6 @@
 import { findReferences, impliedLevels, referenceTerms } from '../language/references.js';
 import { isFiller, tokenize } from '../language/words.js';
-import { EVERYDAY_PHRASES, TRADE_PHRASES } from '../vocabulary/index.js';
+import { EVERYDAY_PHRASES, isAspect, lineageOf, TRADE_PHRASES } from '../vocabulary/index.js';
 import { TopicEvidence } from './topic-evidence.js';
 
 // How much a part of a record counts when it holds a word of the question, and as a sign of the record's trade.
@@ -10,6 +10,7 @@ const ROLES = {
   note: { match: 0.88, topic: 0.28 },
   sender: { match: 0.9, topic: 0.65 },
 };
+const BORROWED = 0.45;
 const WIDE_RANGE = 25;
 
 /** The strength from which a record belongs to a topic, and does not just mention it. */
@@ -18,10 +19,23 @@ export const BELONGS = 0.8;
 /** Held by a record whose title is in words that the vocabulary lacks. */
 export const TRADE_UNKNOWN = '?';
 
+/** A sense that a record has only by a word with other meanings. */
+export const doubtfulTerm = (sense) => `${sense}?`;
+
 export const topicTerm = (topic) => `#${topic}`;
 
 /** Held only by records that point to the topic with a word that can mean nothing else. */
 export const plainTopicTerm = (topic) => `!${topic}`;
+
+/** Words that name one trade alone and serve another in a phrase: the "fiber" of "fiber cement". */
+function borrowedWords(tokens, { start, end, meanings }) {
+  const own = meanings.filter(({ isWeak }) => !isWeak).flatMap(({ topic }) => lineageOf(topic));
+  if (end - start === 1 || own.length === 0) return [];
+  return tokens.slice(start, end - 1).filter((token) => {
+    const names = TRADE_PHRASES.matchAt([token], 0)?.meanings.filter(({ isName, isWeak }) => isName && !isWeak) ?? [];
+    return names.length > 0 && !names.some(({ topic }) => own.includes(topic) || isAspect(topic));
+  });
+}
 
 /** From a record's parts, each { text, role }: its weighted index terms, its words, and its stems in order. */
 export function analyse(parts) {
@@ -32,8 +46,9 @@ export function analyse(parts) {
     const { match, topic } = ROLES[role];
     const tokens = tokenize(text);
     const phrases = TRADE_PHRASES.matchAll(tokens);
+    const borrowed = new Set(phrases.flatMap((phrase) => borrowedWords(tokens, phrase)));
     for (const token of tokens) {
-      add(token.stem, match);
+      add(token.stem, borrowed.has(token) ? match * BORROWED : match);
       if (!isFiller(token)) words.add(token.word);
     }
     for (const { meanings } of [...phrases, ...EVERYDAY_PHRASES.matchAll(tokens)]) {
@@ -58,6 +73,6 @@ export function analyse(parts) {
   if (!evidence.titleNamesTrade) add(TRADE_UNKNOWN, 1);
   // A "panel" is a solar panel only in a record that is otherwise about solar work.
   for (const { sense, topic, match } of doubtful)
-    add(sense, match * (terms.get(topicTerm(topic)) >= BELONGS ? 0.9 : 0.4));
+    add(doubtfulTerm(sense), match * (terms.get(topicTerm(topic)) >= BELONGS ? 0.9 : 0.4));
   return { terms, words, stems: ` ${stems.join(' | ')} ` };
 }

@@ -19,25 +19,19 @@ const NOT_CORRESPONDENCE = /unsubscribe|^(automatic reply|auto-?reply|out of (th
 const ACKNOWLEDGEMENT = /^((thanks?( you)?|thx|ok(ay)?|got it|received|noted|will do|sounds good|great)\W*)*$/i;
 const OFFICE =
   /\b(office|dep(t|artment)|section|division|bureau|desk|unit|team|services?|manager|engineer(ing)?|inc|llc)\b/i;
+const PHONE = /[,|]? ?(\(?\d{3}\)?[-. ])?\d{3}[-. ]\d{4}\b/;
 const CONTACT = /\||@|www\.|\d{3}[-. ]\d{4}\b/;
 
 const isNameLine = (line) => line.length < 60 && !/[.?!:$]|\d|^[-*•]/.test(line) && /^\p{Lu}/u.test(line);
 const isTitleCase = (line) => !/(^|\s)\p{Ll}{4}/u.test(line);
 
 function isSignature([first, ...rest], senderName, isLast) {
-  if (first.length < 70 && senderName.length > 3 && first.toLowerCase().replace(/\.$/, '') === senderName) return true;
-  const namesOffice =
-    OFFICE.test(first) ||
-    first
-      .toLowerCase()
-      .split(' ')
-      .some((word) => senderName.split(' ').includes(word));
+  if (senderName.length > 3 && first.toLowerCase().replace(/\.$/, '') === senderName) return true;
+  const name = first.replace(PHONE, '').trim();
+  if (!isNameLine(name) || !isTitleCase(name)) return false;
   const isCard = (line) => (isNameLine(line) && isTitleCase(line)) || (line.length < 90 && CONTACT.test(line));
-  return (
-    isNameLine(first) &&
-    isTitleCase(first) &&
-    (rest.slice(0, 1).every(isCard) || (isLast && namesOffice && !/\d/.test(rest.join())))
-  );
+  const isMotto = (line) => isLast && (/[.!]$/.test(line) || OFFICE.test(name)) && !/\d{2}/.test(line);
+  return name !== first || rest.length === 0 || isCard(rest[0]) || rest.every(isMotto);
 }
 
 /** The messages in a body, as paragraphs of lines: the sender's own, then any that it forwards. */
@@ -59,11 +53,12 @@ function splitMessages(body, isForward) {
 function ownWords(paragraphs, senderName) {
   const kept = [];
   const written = paragraphs.filter((lines) => lines.length);
+  const last = written.findLast(([line]) => !SMALL_PRINT.test(line));
   for (const paragraph of written) {
     const lines = paragraph.map((line) => line.trim());
     const hasSpoken = kept.length > 0;
     const isLabelled = lines.some((line) => /^[-*•]|\$/.test(line));
-    if (hasSpoken && !isLabelled && isSignature(lines, senderName, paragraph === written.at(-1))) continue;
+    if (hasSpoken && !isLabelled && isSignature(lines, senderName, paragraph === last)) continue;
     const stop = lines.findIndex((line) => SIGN_OFF.test(line) || SMALL_PRINT.test(line));
     const said = paragraph.slice(GREETING.test(lines[0]) ? 1 : 0, stop < 0 ? undefined : stop);
     if (said.length) kept.push(said.join('\n').trim());

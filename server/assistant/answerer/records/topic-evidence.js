@@ -3,6 +3,7 @@ import { isFiller, startsClause } from '../language/words.js';
 import { isAspect, lineageOf } from '../vocabulary/index.js';
 
 const WEAK_CUE = 0.4;
+const LOOSE_NAME = 0.65;
 const TAGGED_CUE = 0.9;
 const SETTING = 0.55;
 const ENOUGH_FOR_AN_ASPECT = 0.8;
@@ -25,13 +26,14 @@ export class TopicEvidence {
   /** `weight` is how much this part of the record counts. A cue that is repeated counts once. */
   add({ tokens, phrases, references }, weight) {
     for (const phrase of phrases) {
-      const placed = weight * (isSetting(tokens, phrase, phrases[0]) ? SETTING : 1);
+      const inTrade = isSetting(tokens, phrase, phrases[0]) ? SETTING : 1;
       // A doubtful word with a tag after it, as in "inlet 14", is the thing itself.
       const hasTag = references.some(({ start, isPlace }) => start === phrase.start && !isPlace);
       const cue = tokens[phrase.start].stem + tokens[phrase.end - 1].stem;
       for (const { topic, isWeak, isName } of phrase.meanings) {
         const isTagged = hasTag && (isName || phrase.meanings.length === 1);
-        const worth = placed * (!isWeak ? 1 : isTagged ? TAGGED_CUE : WEAK_CUE);
+        const doubt = isTagged ? TAGGED_CUE : isName && isAspect(topic) ? LOOSE_NAME : WEAK_CUE;
+        const worth = weight * (isAspect(topic) ? 1 : inTrade) * (isWeak ? doubt : 1);
         for (const broader of lineageOf(topic)) this.#note(broader, cue, { worth, isWeak, isTagged });
       }
     }

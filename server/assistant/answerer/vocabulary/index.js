@@ -11,18 +11,22 @@ export const EVERYDAY_PHRASES = new PhraseBook();
 
 export const VOCABULARY_WORDS = new Set([...readWords('filler.txt'), ...readWords('vague.txt')]);
 
-const everydayGroups = new Map();
+const swapsOf = new Map();
+const sensesByWord = new Map();
 const parentsOf = new Map();
 const aspects = new Set();
+const FEW_SENSES = 5;
 let senseCount = 0;
+
+const append = (lists, key, items) => lists.set(key, [...(lists.get(key) ?? []), ...items]);
 
 function addGroup(book, phrases, meaning) {
   senseCount += 1;
   for (const phrase of phrases) {
     book.add(phrase, { ...meaning, sense: `=${senseCount}`, isWeak: phrase.startsWith('~') });
+    if (meaning.topic && /^\w+ /.test(phrase)) append(sensesByWord, stem(phrase.split(' ')[0]), [`=${senseCount}`]);
     for (const word of phrase.match(/[a-z]+/g) ?? []) VOCABULARY_WORDS.add(word);
   }
-  return `=${senseCount}`;
 }
 
 /** "a/b, c" are two senses in one family: near each other, but not the same thing. */
@@ -51,8 +55,18 @@ function addTopics(lines) {
 for (const file of filesIn('trades')) addTopics(readLines(file));
 for (const file of filesIn('everyday')) {
   for (const group of readGroups(file)) {
-    everydayGroups.set(addGroup(EVERYDAY_PHRASES, group, { isFault: file.endsWith('faults.txt') }), group);
+    addGroup(EVERYDAY_PHRASES, group, { isFault: file.endsWith('faults.txt') });
   }
+}
+
+for (const group of [...filesIn('everyday'), 'swaps.txt'].flatMap(readGroups)) {
+  for (const word of group) append(swapsOf, stem(word), group);
+}
+
+/** The senses of the few trade phrases that start with a word: "vinyl" leads to vinyl plank, and so to LVP. */
+export function sensesStartingWith(token) {
+  const senses = [...new Set(sensesByWord.get(token.stem))];
+  return senses.length <= FEW_SENSES ? senses : [];
 }
 
 /** A word's own stem, and the senses that the trades surely give it. */
@@ -71,13 +85,12 @@ export function termsFor(phrase) {
 export const KINDS_OF = new Map();
 for (const line of readLines('kinds.txt')) {
   const [general, kinds] = splitOn(line, '>').map((phrases) => splitOn(phrases, '/'));
-  for (const key of general.map(stem)) KINDS_OF.set(key, [...(KINDS_OF.get(key) ?? []), ...kinds.flatMap(termsFor)]);
+  for (const key of general.map(stem)) append(KINDS_OF, key, kinds.flatMap(termsFor));
 }
 
 /** The trade senses of two words with either one put another way: a "smoke sensor" is a smoke detector. */
 export function sensesOfRewordings(first, second) {
-  const synonymsOf = (token) =>
-    EVERYDAY_PHRASES.matchAt([token], 0)?.meanings.flatMap(({ sense }) => everydayGroups.get(sense)) ?? [];
+  const synonymsOf = (token) => swapsOf.get(token.stem) ?? [];
   return [
     ...synonymsOf(first).map((word) => `${word} ${second.word}`),
     ...synonymsOf(second).map((word) => `${first.word} ${word}`),
