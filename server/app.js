@@ -29,7 +29,10 @@ export async function buildApp(settings, { db, pool }) {
   app.decorate('db', db);
   app.decorate('pool', pool);
   app.decorate('write', createWriter(app));
-  app.decorate('publicUrl', () => settings.publicUrl ?? app.listeningOrigin);
+  // Kept, because mail is still written after a shutdown has closed the port.
+  let ownOrigin;
+  app.addHook('onListen', async () => (ownOrigin = app.listeningOrigin));
+  app.decorate('publicUrl', () => settings.publicUrl ?? ownOrigin);
   app.decorate('projectDeletionHooks', []);
   app.decorate('onProjectDeleted', (hook) => app.projectDeletionHooks.push(hook));
 
