@@ -59,6 +59,11 @@ describe('topics', () => {
     expect(ask('tile status').cited).toEqual(['t8']);
   });
 
+  test('an equipment tag is read as the start of its name', () => {
+    const { ask } = site({ tickets: [ticket(1, 'INV-04 trips at dawn'), ticket(2, 'Gate sags')] });
+    expect(ask("I'm no expert. How are the inverters?").cited).toEqual(['t1']);
+  });
+
   test('two topics joined by "and" give both', () => {
     expect(ask('roofing and electrical update').cited).toEqual(['t4', 't5']);
   });

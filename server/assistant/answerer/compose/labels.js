@@ -6,7 +6,14 @@ const nameOf = ({ words, isLoose, topics }, isAlone) => (isAlone && isLoose && t
 /** The subject in the asker's own words, with typos mended. */
 export function subjectLabel({ terms }) {
   const telling = terms.filter((term, index) => !term.isVague || (term.followsDirectly && terms[index - 1]?.isName));
-  const joint = (term) => (term.isAlternative ? ' and ' : term.followsDirectly || !term.isReference ? ' ' : ', ');
+  const joint = (term) =>
+    term.isAlternative
+      ? term === telling.findLast(({ isAlternative }) => isAlternative)
+        ? ' and '
+        : ', '
+      : term.followsDirectly || !term.isReference
+        ? ' '
+        : ', ';
   return shorten(
     telling.map((term, index) => (index ? joint(term) : '') + nameOf(term, telling.length === 1)).join(''),
     60,

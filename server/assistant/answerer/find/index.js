@@ -18,7 +18,11 @@ function withoutTurnsOfPhrase(question) {
   if (namesTickets && (conditions.length > 0 || wantsCount)) {
     return {
       ...question,
-      terms: terms.filter((term) => (term.isThing || term.isEveryday) && (!term.isChatter || term.isName)),
+      terms: terms.filter(
+        (term) =>
+          (term.isThing || term.isFault || term.trades.length + term.topics.length > 0) &&
+          (!term.isChatter || term.isName),
+      ),
     };
   }
   const isOnlyTalk = terms.every(

@@ -58,6 +58,9 @@ export function matchTerm(term, project) {
       raise(fits, record, strength >= BELONGS ? IN_TOPIC : strength * 0.6);
     }
   }
+  for (const tag of term.topics.length > 0 ? term.tags : []) {
+    for (const [ticket, weight] of project.tickets.holding(tag)) if (weight === 1) raise(strengths, ticket, BELONGS);
+  }
   let firmCount = 0;
   for (const fit of fits.values()) firmCount += fit >= FIRM ? 1 : 0;
   addWays(

@@ -22,6 +22,7 @@ function isSetting({ term, firmCount }, next) {
   const isPlainWord = term.topics.length + term.trades.length === 0;
   return (
     next.term.isReference ||
+    term.isPerson ||
     !term.isThing ||
     (term.isLoose && !isPlainWord) ||
     (isPlainWord && firmCount >= IN_WIDE_USE)

@@ -49,13 +49,20 @@ export function topicStrengths(topic, project) {
   }
   for (const { id, count, share, isNamedForIt, hasOneTrade } of contractorsIn(topic, project)) {
     if (!isNamedForIt && (share < SIDELINE_SHARE || count < 2)) continue;
-    const most = isNamedForIt || share >= SPECIALIST_SHARE ? Infinity : AT_THE_EDGE;
-    const least = !isNamedForIt ? 0 : hasOneTrade && share >= SPECIALIST_SHARE ? BELONGS : AT_THE_EDGE;
+    const isSpecialist = share >= SPECIALIST_SHARE;
     for (const ticket of project.tickets.holding(assigneeTerm(id)).keys()) {
-      const mayFit =
-        isNamedForIt || [TRADE_UNKNOWN, plainTopicTerm(topic)].some((sign) => project.weightIn(ticket, sign));
-      if (!mayFit) continue;
       const own = strengths.get(ticket) ?? 0;
+      const isOtherTrade = ![TRADE_UNKNOWN, plainTopicTerm(topic)].some((sign) => project.weightIn(ticket, sign));
+      const isAllTheyDo = isNamedForIt && hasOneTrade && isSpecialist;
+      if (isOtherTrade && !isNamedForIt) continue;
+      const least = isAllTheyDo
+        ? isOtherTrade
+          ? AT_THE_EDGE
+          : BELONGS
+        : isNamedForIt && !isOtherTrade
+          ? AT_THE_EDGE
+          : 0;
+      const most = isNamedForIt || isSpecialist ? Infinity : AT_THE_EDGE;
       strengths.set(ticket, Math.max(own, least, Math.min(own + SPECIALIST_BONUS, most)));
     }
   }

@@ -7,7 +7,8 @@ const PLACES = new Map(readGroups('places.txt').flatMap((names) => names.map((na
 const NUMBER_WORDS = new Map(
   readGroups('numbers.txt').flatMap(([number, ...words]) => words.map((word) => [word, number])),
 );
-const MEASURE = /^(ft|feet|foot|inch|inches|lf|sf|sy|cy|mm|psi|tons?|gal|hrs?|hours?|days?|weeks?|am|pm|x|v|amps?)$/;
+const MEASURE =
+  /^(ft|feet|foot|inch|inches|lf|sf|sy|cy|mm|psi|tons?|gal|hrs?|hours?|days?|weeks?|am|pm|percent|x|v|amps?)$/;
 
 const isOrdinal = (word) => /^(\d+|[a-z]+)(st|nd|rd|th)$|^ground$/.test(word);
 const isRangeMark = (gap, word) => /^\s?[-–]\s?$/.test(gap) || /^(to|thru|through)$/.test(word ?? '');

@@ -34,6 +34,7 @@ export const fold = (text) =>
     .replace(/\p{M}/gu, '')
     .replace(/(?<=\p{L})['’](?:(?:s|d|ll|ve|re)\b)?/gu, '')
     .replace(/\b(\p{L})[&/](\p{L})\b/gu, '$1$2')
+    .replaceAll('%', ' percent')
     .replace(OPERATING_ROOM, 'operating room');
 
 /** Each token keeps the `gap` before it, since "lots 4-9" and "lots 4, 9" differ only there. */

@@ -9,8 +9,13 @@ const LATER_STEPS = ['awaitingReview', 'accepted', 'reopened'];
 const OPPOSITES = { started: 'notStarted', done: 'unfinished', completed: 'unfinished', accepted: 'open' };
 
 /** "Open" is no status in "open trench", nor "critical" in "critical lift". */
-const startsTradePhrase = (text, { index, 0: cue }) =>
-  TRADE_PHRASES.matchAt(tokenize(text.slice(index)), 0)?.end > tokenize(cue).length;
+function isInTradePhrase(text, { index, 0: cue }) {
+  const [first, length] = [tokenize(text.slice(0, index)).length, tokenize(cue).length];
+  return TRADE_PHRASES.matchAll(tokenize(text)).some(
+    ({ start, end, meanings }) =>
+      start <= first && end >= first + length && end - start > length && meanings.some(({ isWeak }) => !isWeak),
+  );
+}
 
 function conditionAt(name, match, remainder) {
   const before = remainder.text.slice(0, match.index);
@@ -31,7 +36,7 @@ export function takeConditions(remainder) {
   const whole = remainder.text;
   const conditions = CUES.flatMap(({ name, pattern }) =>
     [...remainder.text.matchAll(pattern)]
-      .filter((match) => !startsTradePhrase(whole, match))
+      .filter((match) => !isInTradePhrase(whole, match))
       .map((match) => conditionAt(name, match, remainder)),
   ).sort((a, b) => a.at - b.at);
   // In "finished work that we accepted", the later step is the one that is meant.

@@ -73,7 +73,7 @@ const PHRASES = [
     'in[- ]progress',
     'under ?way',
     '(?:being|actively|currently) work(?:ed|ing)(?: on)?',
-    'working on',
+    'working on(?![- ]?site)',
     'in the works|wip|ongoing',
   ],
   [

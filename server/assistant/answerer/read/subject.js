@@ -22,7 +22,8 @@ function asStreetSuffix(token, name) {
 /** `between` are the small words since the term before. */
 function placed(term, { own, before, after, between, isFirst, isLast, hasSubjectBefore }) {
   const follows = (pattern) => between.some(({ word }) => pattern.test(word));
-  const asksIfDone = hasSubjectBefore && isLast && own.length === 1 && /[^e]ed$/.test(own[0].word) && !isFault(own);
+  const asksIfDone =
+    hasSubjectBefore && isLast && own.length === 1 && /[^e]ed$/.test(own[0].word) && !isFault(own, term);
   const wordTerms = own.length > 1 && !term.isReference ? own.flatMap((token) => termAt([token], 0) ?? []) : [];
   return {
     ...NO_TRADE,
@@ -31,7 +32,7 @@ function placed(term, { own, before, after, between, isFirst, isLast, hasSubject
     stems: own.map((token) => token.stem),
     parts: wordTerms.map((part) => ({ ...NO_TRADE, parts: [], ...part })),
     isName: (Boolean(before) && /^\p{Lu}/u.test(own[0].raw)) || STREET.test(after?.word),
-    isFault: isFault(own),
+    isFault: isFault(own, term),
     isWorker: term.isWorker || (term.topics?.length > 0 && CREW.test(after?.word)),
     isAlternative: follows(/^(and|or)$/) || /[,&/]/.test(own[0].gap),
     followsOr: follows(/^or$/),

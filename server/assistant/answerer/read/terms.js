@@ -4,7 +4,7 @@ import { isCommon, isVeryCommon } from '../language/english.js';
 import { referenceTerms } from '../language/references.js';
 import { lookUp } from '../language/wordnet.js';
 import { isFiller, isNumber, isVague, stem } from '../language/words.js';
-import { doubtfulTerm, plainTopicTerm } from '../records/analyse.js';
+import { doubtfulTerm, plainTopicTerm, tagTerm } from '../records/analyse.js';
 import {
   EVERYDAY_PHRASES,
   isAspect,
@@ -38,9 +38,10 @@ const everydayWays = (tokens, value) =>
 const topicsOf = (meanings) => [...new Set(meanings.map(({ topic }) => topic))];
 
 /** Says what is wrong with a thing, as "leaking" does. */
-export function isFault(tokens) {
+export function isFault(tokens, { isThing }) {
   const meanings = everydayMeanings(tokens);
-  return meanings.length > 0 && meanings.every((meaning) => meaning.isFault);
+  const faults = meanings.filter((meaning) => meaning.isFault).length;
+  return faults > 0 && (!isThing || faults === meanings.length);
 }
 
 /** The first half of a compound whose second is a plain noun: the "floor" of "floorboard". */
@@ -74,6 +75,13 @@ function wordTerm(token) {
   };
 }
 
+/** Equipment is tagged by the start of its name, or its initials: INV-04, HSP-2. */
+function tagsFor(tokens) {
+  const [{ word }] = tokens;
+  if (tokens.length > 2) return [tagTerm(tokens.map((token) => token.word[0]).join(''))];
+  return tokens.length === 1 && word.length > 5 ? [3, 4].map((length) => tagTerm(word.slice(0, length))) : [];
+}
+
 function waysOfMeaning({ sense, topic, isName, isWeak }) {
   const value = isName || isWeak ? WORTH.looseTrade : WORTH.trade;
   return [
@@ -88,11 +96,13 @@ function tradeTerm(tokens, { meanings }) {
   const firm = meanings.filter(({ isWeak }) => !isWeak);
   const names = (firm.some(({ isName }) => isName) ? firm : meanings).filter(({ isName }) => isName);
   const isLoose = Boolean(word) && firm.length === 0;
+  const tags = firm.length > 0 ? tagsFor(tokens) : [];
   const inAspect = meanings.every(({ topic }) => isAspect(topic));
   return {
     ways: [
       ...(word?.ways.filter(([, value]) => value >= WORTH.synonym) ?? everydayWays(tokens, WORTH.everyday)),
       ...meanings.flatMap(waysOfMeaning),
+      ...worth(tags, WORTH.trade),
       ...worth(
         firm.flatMap(({ family }) => family ?? []),
         WORTH.family,
@@ -102,6 +112,7 @@ function tradeTerm(tokens, { meanings }) {
     trades: topicsOf(isLoose ? [] : meanings).filter((topic) => !topicsOf(names).includes(topic)),
     isWorker: names.some(({ isWorker }) => isWorker),
     isThing: !(word && (isLoose || inAspect)) || word.isThing !== false,
+    tags,
     isAspect: inAspect,
     isLoose,
     importance: isLoose ? 0.9 : 1.1 + 0.2 * (tokens.length - 1),

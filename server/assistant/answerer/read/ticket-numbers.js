@@ -11,7 +11,7 @@ const NAMED = new RegExp(
 const MARKED = new RegExp(`(?:#\\s?|\\b(?:no|num|number|nr)\\.?\\s?|\\bt-?)${NUMBER}${MORE}`, 'i');
 const SPELLED = /\b(?:ticket|number)(?: number)? ([a-z]+)(?:[ -]([a-z]+))?/i;
 const BARE = new RegExp(`(?<![\\w$.+-])${NUMBER}${MORE}`);
-const GAUGE = /^\s*(stone|rock|gravel|rebar|bars?|wire|awg|copper|mesh|days?|weeks?|months?)\b/i;
+const GAUGE = /^\s*(percent|stone|rock|gravel|rebar|bars?|wire|awg|copper|mesh|days?|weeks?|months?)\b/i;
 
 const numbersIn = (text) => text.match(/\d+/g).map(Number);
 const isContent = (token) => !isFiller(token) && !isVague(token);

@@ -22,6 +22,9 @@ export const TRADE_UNKNOWN = '?';
 /** A sense that a record has only by a word with other meanings. */
 export const doubtfulTerm = (sense) => `${sense}?`;
 
+/** The letters of an equipment tag, such as the INV of INV-04. */
+export const tagTerm = (letters) => `tag:${letters}`;
+
 export const topicTerm = (topic) => `#${topic}`;
 
 /** Held only by records that point to the topic with a word that can mean nothing else. */
@@ -61,6 +64,7 @@ export function analyse(parts) {
     for (const reference of references) {
       // "Lots 1-60" says little about any one lot.
       for (const term of referenceTerms(reference)) add(term, reference.ids.length > WIDE_RANGE ? match * 0.65 : match);
+      if (/^[A-Z]{2,4}$/.test(tokens[reference.start].raw)) add(tagTerm(tokens[reference.start].word), match);
       for (const term of impliedLevels(reference)) add(term, match * 0.9);
     }
     evidence.add({ tokens, phrases, references }, topic);
