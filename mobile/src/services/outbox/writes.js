@@ -1,5 +1,7 @@
 import { MOVES } from '@domain/moves';
 
+const HANDED_OVER = { action: 'cancel', note: 'This work is going to someone else.' };
+
 // A form's empty text and a missing value are the same thing.
 const differs = (a, b) => (a === '' ? null : (a ?? null)) !== (b === '' ? null : (b ?? null));
 
@@ -15,10 +17,12 @@ export function createWrites({ outbox, newId, now }) {
     photos.map(({ id, file, takenAt, lat, lng }) => itemFor(ticket, 'photo', { id, kind, file, takenAt, lat, lng }));
 
   return {
-    async create(projectId, fields, { send = false, photos } = {}) {
-      const ticket = { id: newId(), projectId, title: fields.title, number: null };
+    /** `replaces` is a ticket that is cancelled along with it. */
+    async create(projectId, fields, { id = newId(), send = false, photos, replaces } = {}) {
+      const ticket = { id, projectId, title: fields.title, number: null };
       const creation = itemFor(ticket, 'create', { ...fields, send }, { version: 0 });
-      await outbox.add([creation, ...photoItems(ticket, 'issue', photos)]);
+      const cancelling = replaces ? [itemFor(replaces, 'move', HANDED_OVER, { version: replaces.version })] : [];
+      await outbox.add([creation, ...photoItems(ticket, 'issue', photos), ...cancelling]);
       return ticket.id;
     },
 
@@ -37,6 +41,6 @@ export function createWrites({ outbox, newId, now }) {
       return outbox.add([...photoItems(ticket, kind, photos), move]);
     },
 
-    comment: (ticket, text) => outbox.add([itemFor(ticket, 'comment', { id: newId(), text })]),
+    comment: (ticket, text, id = newId()) => outbox.add([itemFor(ticket, 'comment', { id, text })]),
   };
 }
