@@ -54,6 +54,7 @@ test("a field worker's screens, up to a ticket that the server has numbered", as
   await type('Title', title);
   await tap(/Keystone Concrete/, 'radio');
   await tap('Send');
+  await see(/^Pin (where I stand|at the crosshair)$/);
   await visit('Outbox', 'waiting', 'Everything is sent');
   expect((await sampleRecords()).tickets.filter((ticket) => ticket.title === title)).toMatchObject([
     { status: 'sent' },
