@@ -38,6 +38,17 @@ test('the answer names the days that it took', () => {
   expect(ask('what was completed since Monday').text).toMatch(/^\*\*2 tickets were completed since May 13\./);
 });
 
+test('lateness and age can be measured', () => {
+  const tickets = [
+    ticket(1, 'Set signs', { dueDate: '2030-05-09' }),
+    ticket(2, 'Hang gate', { dueDate: '2030-05-10' }),
+  ];
+  const { ask } = site({ tickets });
+  expect(ask('overdue by more than five days').cited).toEqual(['t1']);
+  expect(ask('open tickets older than a month').cited).toEqual(['t1', 't2']);
+  expect(ask('open tickets older than 2 months').cited).toEqual([]);
+});
+
 test("a day starts at the asker's midnight", () => {
   expect(ask('what was completed since Monday', { timeZone: 'America/Chicago' }).cited).toEqual(['t3']);
 });

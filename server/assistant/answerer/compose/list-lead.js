@@ -12,6 +12,7 @@ function statesAsked(question, calendar) {
   const conditions = question.conditions.filter(({ isEarlier }) => !(isEarlier && question.isNarrowed));
   const states = groupConditions(conditions).map((group) => group.map(says).join(' or '));
   if (use === 'due' && !asksFor(question, 'due')) states.push('due');
+  if (use === 'raising') states.push('raised');
   if (use === 'activity') states.push('updated');
   const isPast = use === 'activity' || conditions.some((condition) => isAboutHistory(condition, question));
   const isRunning = isPast && question.period?.from < calendar.today && question.period.to >= calendar.today;

@@ -70,12 +70,13 @@ export const asksFor = ({ conditions }, name) => conditions.some((condition) => 
 
 /** Whether a condition is about moves that were made, not about where tickets stand now. */
 export const isAboutHistory = ({ name }, { period, wantsEver }) =>
-  Boolean(CONDITIONS[name].actions) && Boolean(period || wantsEver);
+  Boolean(CONDITIONS[name].actions) && Boolean((period && !period.isAge) || wantsEver);
 
-/** What a question's period is a period of: 'due' dates, 'moves', any 'activity', or nothing. */
+/** What a question's period is a period of: 'due' dates, 'raising', 'moves', any 'activity', or nothing. */
 export function periodUse(question, today) {
   const { period, conditions } = question;
   if (!period) return null;
+  if (period.isAge) return asksFor(question, 'overdue') ? 'due' : 'raising';
   if (asksFor(question, 'due') || period.from > today) return 'due';
   if (conditions.some((condition) => isAboutHistory(condition, question))) return 'moves';
   if (period.from === today && period.to > today && conditions.length === 0) return 'due';
@@ -106,6 +107,7 @@ export function ticketTest(question, calendar) {
     const [from, to] = period ? [period.from ?? '', period.to ?? '9999'] : [today, '9999'];
     tests.push((ticket) => CONDITIONS.due.holds(ticket) && ticket.dueDate >= from && ticket.dueDate <= to);
   }
+  if (use === 'raising') tests.push((ticket) => isDuring(ticket.createdAt));
   if (use === 'activity') {
     tests.push((ticket) => ticket.moves.some(({ at }) => isDuring(at)) || ticket.notes.some(({ at }) => isDuring(at)));
   }

@@ -4,7 +4,7 @@ import { readGroups, readWords } from '../vocabulary/files.js';
 
 const TOKEN = /\d+\+\d\d|\d+(?:st|nd|rd|th)\b|\d{1,3}(?:,\d{3})+|\d+(?:\.\d+)?|\p{L}+/giu;
 // The one common abbreviation that is also a small word.
-const OPERATING_ROOM = /\b(?:ORs|OR(?![ ]?[A-Z]{2})|(?<=\b(?:in|at|the) )ors?(?! (?:in|at|out|near|on)\b))\b/g;
+const OPERATING_ROOM = /\b(?:ORs|OR(?=[ -]?\d)|(?<=\b(?:in|at|the) )(?:OR|ors?)(?! (?:in|at|out|near|on)\b))\b/g;
 const LONGEST_WORD = 40;
 
 const IRREGULAR = new Map(

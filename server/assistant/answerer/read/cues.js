@@ -1,6 +1,6 @@
 // The many ways to ask for a status, a priority or lateness. Earlier lines win, so "not done" is never "done".
-export const NOT = '(?:not|never|nobody|no ?one|(?:has|have|is|are|did|was|were|had)nt|yet to)';
-export const BRIDGE = '(?: (?:yet|been|be|even|has|have|gotten|got|ever|being|they|we|i))*';
+export const NOT = '(?:not|never|nobody|no ?one|nothing|(?:has|have|is|are|did|was|were|had)nt|yet to)';
+export const BRIDGE = '(?: (?:yet|been|be|even|has|have|gotten|got|ever|being|they|we|i|anybody|anyone))*';
 
 const WAITING =
   '(?:a?wait(?:ing|s)?|pending|ready|needs?|needing|up|due|sitting|requires?|queued?)(?: (?:for|on|in|to be|to))?';
@@ -13,6 +13,16 @@ const parted = (verbs, particle) => `(?:${verbs})(?=(?: [\\w|]+){1,4} ${particle
 const THEIR = '(?: (?:the|their|its|a))?';
 
 const PHRASES = [
+  ['open', '(?:not|neither)(?: yet)? (?:accepted|closed) n?or cancell?ed'],
+  ['unfinished', `(?:not|neither)(?: yet)? ${DONE} n?or cancell?ed`],
+  [
+    'overdue',
+    `${NOT}${BRIDGE} ${DONE} (?:in|on) time`,
+    '(?:expired|lapsed) (?:deadlines?|due dates?)',
+    '(?:deadlines?|due dates?) (?:has |have )?(?:expired|passed)',
+    '(?<=tickets (?:is |are )?)(?:delayed|expired|slipping)',
+    '(?:delayed|expired|slipping)(?= tickets)',
+  ],
   ['inProgress', `started,? (?:but|and) ${NOT}${BRIDGE} ${DONE}`],
   [
     'awaitingReview',
@@ -36,14 +46,15 @@ const PHRASES = [
   ],
   [
     'awaitingReview',
-    '(?:review|approval|my|our) (?:queue|pile|court)',
+    '(?:ball (?:is )?in )?(?:review|approval|my|our) (?:queue|pile|court)',
+    `${DONE},? (?:and )?${WAITING}${OUR} inspection`,
     '(?<=^what(?: is)? )ready (?:for|to) inspect(?:ion)?',
     `${NOT}${BRIDGE} reviewed`,
   ],
   ['unseen', `${NOT}${BRIDGE} (?:seen|opened|read|viewed|looked at|acknowledged)`, 'unseen|unread|unopened'],
   [
     'notStarted',
-    `${NOT}${BRIDGE} (?:start(?:ed)?|begun|touched|picked up)`,
+    `${NOT}${BRIDGE} (?:start(?:ed)?|begun|touched|picked up|gotten to|got to)`,
     'unstarted|untouched',
     'waiting to (?:be )?start(?:ed)?',
   ],
@@ -52,6 +63,7 @@ const PHRASES = [
     '(?:still|just|only|in|at|as|marked) sent',
     'sent (?:status|state|tickets)',
     'status (?:of |is )?sent',
+    '(?<=^(?:show|list)(?: me)? )sent',
   ],
   ['unfinished', `${NOT}${BRIDGE} ${DONE}`, 'unfinished|incomplete'],
   ['open', `${NOT}${BRIDGE} (?:closed(?: out)?|accepted|resolved|signed off)`],
@@ -80,8 +92,9 @@ const PHRASES = [
     'reopened',
     're-? ?open(?:ed|s|ing)?',
     parted('sent|send|sending|kick(?:ed)?|bounced?', 'back'),
-    '(?:sent|kicked|bounced|send(?:ing)?|kick(?:ing)?|thrown) back(?: for rework)?',
-    '(?:we|i) reject(?:ed)?',
+    '(?:sent|kicked|bounced|send(?:ing)?|kick(?:ing)?|thrown|put|returned) back(?: for rework)?',
+    '(?:we|i) (?:reject(?:ed)?|not accept|didnt accept)',
+    'returned to the (?:contractor|sub)',
     `failed${OUR} review`,
     '(?:in|for|needs?) rework',
   ],
@@ -90,13 +103,19 @@ const PHRASES = [
     'declin(?:ed?|es|ing)',
     'refus(?:ed?|es|ing)',
     'turn(?:ed|ing)? down',
+    'wont(?=(?: \\w+){1,2} do\\b)',
     parted('turn(?:ed|ing)?', 'down'),
-    'pushed back on',
+    'push(?:ed|ing)? back on',
     'said no(?: to)?',
   ],
   ['rejected', 'reject(?:ed|ing)?'],
   ['reassigned', 're-?assign(?:ed)?', 'changed hands'],
-  ['cancelled', 'cancell?(?:ed|ing|ations?)?', 'voided|called off|scrapped|withdrawn', parted('called', 'off')],
+  [
+    'cancelled',
+    'cancell?(?:ed|ing|ations?)?',
+    'voided|called off|scrapped|withdrawn|(?<=we )kill(?:ed)?|(?<=(?:tickets|ones) (?:got|were) )dropped',
+    parted('called', 'off'),
+  ],
   [
     'accepted',
     'accept(?:ed|ing)?',
@@ -117,7 +136,7 @@ const PHRASES = [
     'open',
     'still need to deal with',
     '(?:still )?open',
-    'outstanding|unresolved|pending|remaining|remains?|active|backlog',
+    'outstanding|unresolved|pending|remaining|remains?|active|backlog|live(?= tickets| items)|to[- ]do list|(?<=they )punch ?list',
     'on (?:their|they|his|her|the) (?:plate|list)',
   ],
   [
@@ -132,7 +151,7 @@ const PHRASES = [
     'urgent',
     '(?:high|highest|top|urgent)[- ](?:priority|pri|prio)',
     'urgents?|critical|asap',
-    'hot(?= items?| tickets?| list)',
+    'hot(?= items?| tickets?| list)|(?<=^what )hot(?=\\W*$)|emergencies',
   ],
   ['due', '(?:coming )?due(?! to\\b)', 'deadlines?'],
 ];

@@ -9,7 +9,7 @@ import { takePeriod } from './period.js';
 import { Remainder } from './remainder.js';
 import { correctSpelling } from './spelling.js';
 import { readSubject } from './subject.js';
-import { takeBareNumbers, takeTicketNumbers } from './ticket-numbers.js';
+import { takeBareNumbers, takeTicketNumbers, withFigures } from './ticket-numbers.js';
 
 /** "I'm no engineer. How is the substation?" An aside goes, unless it names something that the question may lean on. */
 function withoutAsides(text, project) {
@@ -26,7 +26,7 @@ function withoutAsides(text, project) {
 
 export function readQuestion(typed, { project, calendar, previous }) {
   const plain = fold(typed.slice(0, LIMITS.question)).replace(/\s+/g, ' ').trim();
-  const text = withoutAsides(correctSpelling(plain, project), project);
+  const text = withoutAsides(withFigures(correctSpelling(plain, project)), project);
   const remainder = new Remainder(text);
   const numbers = takeTicketNumbers(remainder, project);
   const personIds = takePeople(remainder, project);

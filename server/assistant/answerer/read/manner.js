@@ -12,6 +12,7 @@ const PROBLEMS = anyOf(
 );
 const COUNT = anyOf(
   'how many',
+  'how much(?= tickets)',
   'number of',
   '(?<!head |blow )counts?',
   'tally',

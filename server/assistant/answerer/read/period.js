@@ -27,6 +27,17 @@ const CALENDAR = /\b(this|last|previous|next|(?:the )?end of(?: the| this)?|over
 const DATE_WORDS =
   /day|night|morning|afternoon|tomorrow|ago|\b(mon|tue|wed|thu|fri|jan|feb|mar|apr|may \d|jun|jul|aug|sep|oct|nov|dec)|\d\/\d|\d{4}-/i;
 
+/** "Overdue by more than 5 days" and "older than a week" end that long ago. */
+function takeAge(remainder, today) {
+  const match = remainder.take(
+    /\b(?:by |for )?(more than|over|at least|(?:older|longer) than) (\w+) (day|week|month)s?\b/i,
+  );
+  if (!match) return null;
+  const count = Math.min(999, Number(numberIn(match[2].toLowerCase()) ?? 1));
+  const end = add(today, { [`${match[3].toLowerCase()}s`]: -count });
+  return { from: null, to: dayOf(addDays(end, /least/i.test(match[1]) ? 0 : -1)), isAge: true };
+}
+
 function rolling(text, today) {
   const match = text.match(ROLLING);
   if (!match) return null;
@@ -80,6 +91,8 @@ function vague(text, today) {
 export function takePeriod(remainder, calendar) {
   const { text } = remainder;
   const today = add(parseISO(calendar.today), { hours: 12 });
+  const age = takeAge(remainder, today);
+  if (age) return age;
   const looksAhead = /\b(due|by|until|deadlines?)\b/i.test(text) && !/\b(was|were|since)\b/i.test(text);
   const found =
     rolling(text, today) ?? calendarUnit(text, today) ?? namedDay(text, today, looksAhead) ?? vague(text, today);

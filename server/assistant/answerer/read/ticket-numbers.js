@@ -9,7 +9,6 @@ const NAMED = new RegExp(
   'i',
 );
 const MARKED = new RegExp(`(?:#\\s?|\\b(?:no|num|number|nr)\\.?\\s?|\\bt-?)${NUMBER}${MORE}`, 'i');
-const SPELLED = /\b(?:ticket|number)(?: number)? ([a-z]+)(?:[ -]([a-z]+))?/i;
 const BARE = new RegExp(`(?<![\\w$.+-])${NUMBER}${MORE}`);
 const GAUGE = /^\s*(percent|stone|rock|gravel|rebar|bars?|wire|awg|copper|mesh|days?|weeks?|months?)\b/i;
 
@@ -24,17 +23,21 @@ function isEquipment(text, match, project) {
   return Boolean(reference) && (reference.isPlace || referenceTerms(reference).some((term) => project.count(term)));
 }
 
-function takeSpelled(remainder) {
-  const match = remainder.text.match(SPELLED);
-  const [tens, ones] = [match?.[1], match?.[2]].map((word) => Number(numberIn(word?.toLowerCase() ?? '')));
-  if (!tens) return [];
-  remainder.take(ones ? SPELLED : /\b(?:ticket|number)(?: number)? [a-z]+/i);
-  return [tens + ones];
+/** Dictated numbers as figures. Small ones stay words, as in "which one", unless a ticket is meant. */
+export function withFigures(text) {
+  const valueOf = (word) => (/(st|nd|rd|th)$|^ground$/i.test(word) ? 0 : Number(numberIn(word.toLowerCase())));
+  return text
+    .replace(/\b([a-z]+ty)[ -]([a-z]+)\b/gi, (all, tens, ones) =>
+      valueOf(tens) && valueOf(ones) && valueOf(ones) < 10 ? valueOf(tens) + valueOf(ones) : all,
+    )
+    .replace(/\b(ticket |number )?([a-z]+)\b(?<!ticket|number)/gi, (all, label = '', word) =>
+      valueOf(word) > (label ? 0 : 10) ? label + valueOf(word) : all,
+    );
 }
 
-/** "#12", "ticket 12 and 14", "tkt no. 12", "T12", "ticket twelve". */
+/** "#12", "ticket 12 and 14", "tkt no. 12", "T12". */
 export function takeTicketNumbers(remainder, project) {
-  const numbers = takeSpelled(remainder);
+  const numbers = [];
   for (const pattern of [NAMED, MARKED]) {
     for (const match of remainder.text.matchAll(new RegExp(pattern, 'gi'))) {
       if (pattern === MARKED && isEquipment(remainder.text, match, project)) continue;
@@ -55,6 +58,12 @@ export function takeBareNumbers(remainder, project) {
     /\b(top|first|last|latest|than|oldest|newest|the|all)\s*$/i.test(before) || /^\s*(most|tickets)/i.test(after);
   const isAlone = !tokenize(`${before} ${after}`).some(isContent);
   const isSetOff = !tokenize(before).some(isContent) && (!next || !isContent(next) || /(ed|ing)$/.test(next.word));
+  const words = tokenize(`${before} | ${after}`);
+  const isInTalk =
+    /\b(is|was|on|with|about|for)\s+$/i.test(before) &&
+    words.filter(isContent).length === 1 &&
+    TRADE_PHRASES.matchAll(words).length === 0 &&
+    !/^\s*\w+s\b/.test(after);
   const numbers = numbersIn(match[0]);
   const fitsTicket = () =>
     !next &&
@@ -63,7 +72,7 @@ export function takeBareNumbers(remainder, project) {
     );
   if (
     isQuantity ||
-    !(isAlone || isSetOff || fitsTicket()) ||
+    !(isAlone || isSetOff || isInTalk || fitsTicket()) ||
     !numbers.every((number) => project.ticketNumbered(number))
   )
     return [];
