@@ -18,6 +18,7 @@ test('a bad address, no signal and a wrong code each say so, and the right code 
 
   await page.context().setOffline(false);
   await button(page, 'Send code').tap();
+  await expect(shown(page, 'sends no e-mail. Type 000000')).toBeVisible();
   await field(page, 'Code').fill('123456');
   await expect(page.getByRole('alert')).toContainText('code');
   await field(page, 'Code').fill('000 000');

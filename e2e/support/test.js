@@ -11,11 +11,12 @@ export { expect };
 
 export const test = base.extend({
   serverSettings: [{ SAMPLE: 'off' }, { scope: 'worker', option: true }],
+  serverMode: ['local', { scope: 'worker', option: true }],
 
   server: [
-    async ({ serverSettings }, use) => {
+    async ({ serverSettings, serverMode }, use) => {
       const DATA_DIR = mkdtempSync(join(tmpdir(), 'jobsite-'));
-      const server = await launchServer({ DATA_DIR, RATE_LIMITS: 'off', ...serverSettings });
+      const server = await launchServer({ DATA_DIR, RATE_LIMITS: 'off', ...serverSettings }, serverMode);
       await use(server);
       await server.stop();
       rmSync(DATA_DIR, { recursive: true });

@@ -36,7 +36,8 @@ export async function requestCode(app, { email, client }) {
   await app.write({}, (tx) => spend(tx, requestQuotas({ email, client })));
   const [code, salt] = [newCode(), randomBytes(16).toString('hex')];
   const hash = (await hashCode(code, salt)).toString('hex');
-  if (!(await maySignIn(app, email))) return;
+  const reply = { sentTo: app.settings.smtpUrl ? 'email' : 'console' };
+  if (!(await maySignIn(app, email))) return reply;
   await app.write({}, (tx) => replaceCode(tx.db, { email, salt, hash, expiresAt: timeIn(CODE_MINUTES * MINUTE) }));
   try {
     // Not through the mail queue, which would store the code.
@@ -45,6 +46,7 @@ export async function requestCode(app, { email, client }) {
     app.log.error(`A sign-in code was not mailed: ${error.message}`);
     if (!isAddressRefused(error)) throw refuse.unavailable('The code could not be mailed. Try again shortly.');
   }
+  return reply;
 }
 
 export async function verifyCode(app, { email, code, client }) {

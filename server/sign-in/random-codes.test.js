@@ -116,7 +116,7 @@ test('sign-up can be kept to listed domains and invited people, without telling 
   await server.restart({ signUpDomains: ['site.example'] });
   const manager = new Person(server, (await verify(await newCode())).body);
   const outsider = 'crew@paving.example';
-  expect(await request(outsider)).toMatchObject({ status: 200, body: {} });
+  expect((await request(outsider)).body).toEqual({ sentTo: 'email' });
   expect(smtp.mailsTo(outsider)).toEqual([]);
 
   const project = await manager.call('POST', '/projects', { name: 'Ridge' });
@@ -137,6 +137,6 @@ test('without SMTP the code is on the console', async () => {
   const print = vi.spyOn(console, 'log').mockImplementation(() => {});
   onTestFinished(() => print.mockRestore());
   await server.restart({ smtpUrl: undefined });
-  await request();
+  expect((await request()).body).toEqual({ sentTo: 'console' });
   expect((await verify(print.mock.lastCall[0].match(/code is (\d{6})/)[1])).status).toBe(200);
 });

@@ -16,6 +16,8 @@ const userShape = z.object({
   createdAt: time,
 });
 
+const deliveryShape = z.object({ sentTo: z.enum(['email', 'console', 'nowhere']), code: z.string().optional() });
+
 const attemptOf = (request) => ({ ...request.body, client: normalizeIP(request.ip) });
 
 export async function signInRoutes(app) {
@@ -25,12 +27,9 @@ export async function signInRoutes(app) {
     '/auth/request',
     {
       config: { public: true },
-      schema: { summary: 'Ask for a sign-in code', body: codeRequestInput, response: { 200: nothing } },
+      schema: { summary: 'Ask for a sign-in code', body: codeRequestInput, response: { 200: deliveryShape } },
     },
-    async (request) => {
-      await codes.requestCode(app, attemptOf(request));
-      return {};
-    },
+    async (request) => codes.requestCode(app, attemptOf(request)),
   );
 
   app.post(

@@ -1,17 +1,9 @@
+import { nameFromAddress } from '../../domain/guessed-name.js';
 import { DEFAULT_NOTIFICATIONS } from '../../domain/inputs/account.js';
-import { LIMITS } from '../../domain/limits.js';
 import { newId } from '../database/ids.js';
 import { membershipsOf } from '../members/queries.js';
 import { announceProject } from '../projects/announce.js';
 import { findUser, presentUser, updateUser, upsertUser } from './user-queries.js';
-
-/** site.lead@builder.example is "Site Lead". */
-function nameFromAddress(email) {
-  const [mailbox] = email.split('@');
-  const words = mailbox.split('+')[0].split(/[._-]/).filter(Boolean);
-  const name = words.map((word) => word[0].toUpperCase() + word.slice(1)).join(' ');
-  return (name || mailbox).slice(0, LIMITS.displayName).trim();
-}
 
 /** A person exists from their first invitation or sign-in on. `hasSignedIn` tells which it was. */
 export async function ensureUser(tx, email) {

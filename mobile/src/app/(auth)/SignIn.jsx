@@ -1,13 +1,14 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, Platform, Pressable, ScrollView, Text, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import TextButton from '@/components/controls/TextButton';
 import CodeStep from '@/components/sign-in/CodeStep';
 import EmailStep from '@/components/sign-in/EmailStep';
 import Logo from '@/components/sign-in/Logo';
 import ServerStep from '@/components/sign-in/ServerStep';
 import { useSession } from '@/contexts/SessionContext';
 
-const TITLES = { server: 'Welcome', email: 'Sign in', code: 'Check your e-mail' };
+const TITLES = { server: 'Welcome', email: 'Sign in', code: 'Enter your code' };
 
 // The web app always talks to the server that it came from.
 const CAN_CHOOSE_SERVER = Platform.OS !== 'web';
@@ -17,20 +18,26 @@ export default function SignIn() {
   const insets = useSafeAreaInsets();
   const [step, setStep] = useState(serverUrl ? 'email' : 'server');
   const [email, setEmail] = useState(expiredEmail ?? '');
+  const [delivery, setDelivery] = useState(null);
 
-  function askForCode(address) {
+  function askForCode(address, reply) {
     setEmail(address);
+    setDelivery(reply);
     setStep('code');
   }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerClassName="grow bg-ink">
-        <View className="grow items-center justify-center px-6 pb-8" style={{ paddingTop: insets.top + 32 }}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow bg-ink md:justify-center md:pb-8"
+      >
+        <View className="grow items-center justify-center px-6 pb-8 md:grow-0" style={{ paddingTop: insets.top + 32 }}>
           <Logo />
         </View>
         <View
-          className="w-full max-w-xl gap-4 self-center rounded-t-[56px] bg-white px-6 pt-10"
+          className="w-full max-w-xl gap-4 self-center rounded-t-[56px] bg-white px-6 pt-10 md:max-w-md md:rounded-[32px]"
           style={{ paddingBottom: insets.bottom + 24 }}
         >
           <Text role="heading" aria-level={1} className="text-2xl font-bold text-ink">
@@ -38,17 +45,12 @@ export default function SignIn() {
           </Text>
           {step === 'server' && <ServerStep onSaved={() => setStep('email')} />}
           {step === 'email' && <EmailStep email={email} onSent={askForCode} />}
-          {step === 'code' && <CodeStep email={email} onBack={() => setStep('email')} />}
+          {step === 'code' && <CodeStep email={email} delivery={delivery} onBack={() => setStep('email')} />}
           {step === 'email' && CAN_CHOOSE_SERVER && (
-            <Pressable
-              role="button"
-              className="min-h-12 justify-center active:opacity-50"
-              onPress={() => setStep('server')}
-            >
-              <Text className="text-center text-sm text-muted">
-                {serverUrl} · <Text className="font-bold text-link">Change server</Text>
-              </Text>
-            </Pressable>
+            <View className="flex-row items-center justify-center">
+              <Text className="shrink text-sm text-muted">{serverUrl}</Text>
+              <TextButton label="Change server" onPress={() => setStep('server')} />
+            </View>
           )}
         </View>
       </ScrollView>

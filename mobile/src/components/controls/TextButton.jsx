@@ -1,7 +1,8 @@
 import { Pressable, Text } from 'react-native';
 
-/** A lesser action, as words alone, that must not compete with the screen's pill. */
-export default function TextButton({ label, danger, disabled, className = '', ...props }) {
+/** A lesser action, as words alone, that must not compete with the screen's pill. `onDark` is for the header. */
+export default function TextButton({ label, danger, onDark, disabled, className = '', ...props }) {
+  const color = onDark ? 'text-white' : danger ? 'text-danger' : 'text-link';
   return (
     <Pressable
       role="button"
@@ -9,7 +10,7 @@ export default function TextButton({ label, danger, disabled, className = '', ..
       className={`min-h-12 min-w-12 justify-center px-2 active:opacity-50 ${disabled ? 'opacity-40' : ''} ${className}`}
       {...props}
     >
-      <Text className={`text-center text-base font-bold ${danger ? 'text-danger' : 'text-link'}`}>{label}</Text>
+      <Text className={`text-center text-base font-bold ${color}`}>{label}</Text>
     </Pressable>
   );
 }

@@ -6,24 +6,22 @@ import Notice from '@/components/controls/Notice';
 import SubmitButton from '@/components/controls/SubmitButton';
 import { useSession } from '@/contexts/SessionContext';
 import { useOnline } from '@/hooks/useOnline';
+import { hasMouse } from '@/utils/hasMouse';
 
 export default function EmailStep({ email, onSent }) {
   const { requestCode, expiredEmail } = useSession();
   const online = useOnline();
 
-  async function send(values) {
-    await requestCode(values.email);
-    onSent(values.email);
-  }
+  const send = async (values) => onSent(values.email, await requestCode(values.email));
 
   return (
     <Form schema={codeRequestInput} initialValues={{ email }} onSubmit={send}>
-      {({ submitForm, status }) => (
+      {({ status }) => (
         <>
           {expiredEmail ? (
             <Notice text="Sign in again. Anything that was waiting to send is kept." />
           ) : (
-            <Text className="text-base text-body">We e-mail you a code. There is no password.</Text>
+            <Text className="text-base text-body">No password needed, just a one-time code.</Text>
           )}
           <Field
             name="email"
@@ -32,8 +30,9 @@ export default function EmailStep({ email, onSent }) {
             autoComplete="email"
             autoCapitalize="none"
             autoCorrect={false}
+            autoFocus={hasMouse()}
             enterKeyHint="send"
-            onSubmitEditing={submitForm}
+            submits
           />
           {!online && !status && <Notice tone="warning" text="Connect to sign in" />}
           <SubmitButton label="Send code" />

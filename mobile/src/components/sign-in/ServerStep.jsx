@@ -15,23 +15,21 @@ export default function ServerStep({ onSaved }) {
 
   return (
     <Form schema={serverAddressInput} initialValues={{ address: serverUrl ?? '' }} onSubmit={save}>
-      {({ submitForm }) => (
-        <>
-          <Text className="text-base text-body">
-            Type your company’s Jobsite address, or paste a link from a Jobsite e-mail.
-          </Text>
-          <Field
-            name="address"
-            label="Server address"
-            placeholder="https://jobsite.company.example"
-            inputMode="url"
-            autoCapitalize="none"
-            autoCorrect={false}
-            onSubmitEditing={submitForm}
-          />
-          <SubmitButton label="Continue" />
-        </>
-      )}
+      <>
+        <Text className="text-base text-body">
+          Type your company’s Jobsite address, or paste a link from a Jobsite e-mail.
+        </Text>
+        <Field
+          name="address"
+          label="Server address"
+          placeholder="https://jobsite.company.example"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          submits
+        />
+        <SubmitButton label="Continue" />
+      </>
     </Form>
   );
 }
