@@ -1,4 +1,4 @@
-import { alertBanner, openProject } from './support/phone.js';
+import { alertBanner, openProject, tab } from './support/phone.js';
 import { expect, test } from './support/test.js';
 
 const MISSED = 130;
@@ -8,6 +8,8 @@ test('a long absence comes as one banner, and every alert is confirmed', async (
   const page = await phoneOf(site.contractor);
   await openProject(page, site.project);
   await expect(alertBanner(page)).toContainText(`${MISSED} new alerts`);
+  const badge = tab(page, /^Alerts/).getByText('99+');
+  expect(await badge.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
 
   const tickets = async () => (await site.field.call('GET', `${site.path}/tickets`)).items;
   await expect.poll(async () => (await tickets()).filter(({ receipt }) => receipt.deliveredAt).length).toBe(MISSED);

@@ -69,3 +69,20 @@ test('an email opens at its quoted passage, and deleting it takes back the answe
   await expect(shown(phone, 'has since been deleted')).toBeVisible();
   await expect(phone.getByText('June 9')).toHaveCount(0);
 });
+
+test('at a desk, a question and its follow-up need only the keyboard', async ({ site, phoneOf }) => {
+  await site.sendTicket({ title: 'Repair the silt fence' });
+  const desk = { viewport: { width: 1280, height: 760 }, isMobile: false, hasTouch: false };
+  const page = await phoneOf(null, { ...desk, path: `projects/${site.project.id}/ask` });
+  async function enter(name, text) {
+    await expect(field(page, name)).toBeFocused();
+    await page.keyboard.type(text);
+  }
+  await enter('E-mail address', `${site.manager.email}\n`);
+  await enter('Code', '000000');
+  await enter('Your question', 'What is open?\n');
+  await expect(button(page, "What's overdue?")).toBeVisible();
+  await expect(answers(page)).toHaveCount(1);
+  await enter('Your question', 'Who has it?\n');
+  await expect(answers(page)).toHaveCount(2);
+});

@@ -47,7 +47,7 @@ test('a pasted email survives a failed save, is cut with a warning, and can be d
   await expect(shown(phone, 'The subject is required.')).toBeVisible();
 
   await field(phone, 'Subject').fill('Daily logs');
-  await field(phone, 'Sender').fill('Acme Grading');
+  await field(phone, 'Sender').fill('Acme Grading <office@acme.example>');
   await field(phone, 'Message').fill('Hauled fill all day. '.repeat(2500));
   await expect(shown(phone, 'The end will be cut off.')).toBeVisible();
   await phone.context().setOffline(true);
@@ -60,6 +60,7 @@ test('a pasted email survives a failed save, is cut with a warning, and can be d
   await expect(field(phone, 'Subject')).toHaveValue('Daily logs');
   await button(phone, 'Add email').tap();
   await button(phone, /Daily logs/).tap();
+  await expect(shown(phone, /^office@acme.example$/)).toBeVisible();
   await expect(shown(phone, 'This email was cut')).toBeAttached();
   await expectAccessible(phone);
 

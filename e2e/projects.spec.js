@@ -31,6 +31,16 @@ test('a manager invites someone, changes a role and removes a member', async ({ 
   await expect(shown(manager, 'Assignee removed')).toBeVisible();
 });
 
+test('a manager who is removed while on Members is told so', async ({ phoneOf, site }) => {
+  const deputy = await site.join('manager', 'Deputy Manager');
+  const page = await phoneOf(deputy, { path: `projects/${site.project.id}/members` });
+  await expect(button(page, /^Acme Grading/)).toBeVisible();
+  await site.manager.call('DELETE', `${site.path}/members/${deputy.membership.id}`);
+  await expect(shown(page, "This project isn't available")).toBeVisible();
+  await button(page, 'Go to Projects').tap();
+  await expect(shown(page, 'No projects yet')).toBeVisible();
+});
+
 test('the owner archives a project, then deletes it by typing its name', async ({ phoneOf, site }) => {
   const page = await phoneOf(site.manager, { path: `project/${site.project.id}` });
   await button(page, 'Archive project').tap();
@@ -43,6 +53,9 @@ test('the owner archives a project, then deletes it by typing its name', async (
   await field(page, /to confirm/).fill('Cedar Flats');
   await button(page, 'Delete for good').tap();
   await expect(shown(page, 'No projects yet')).toBeVisible();
+
+  await page.goto(`./projects/${site.project.id}/members`);
+  await expect(shown(page, "This project isn't available")).toBeVisible();
 });
 
 test('My Tickets groups work across projects, most pressing first, and shows what awaits review', async ({

@@ -57,7 +57,7 @@ test('a second sheet is checked, aligned by hand, made active and deleted', asyn
   await button(card, 'Align').tap();
   await drag(page, await centreOf(handle(page, 'Move the sheet')), { x: 40, y: 0 });
   await button(page, 'Back').tap();
-  await button(page, 'Keep aligning').tap();
+  await button(page, 'Stay').tap();
   await page.context().setOffline(true);
   await button(page, 'Save').tap();
   await expect(shown(page, 'Connect to change the site plans')).toBeVisible();

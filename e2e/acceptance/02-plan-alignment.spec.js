@@ -4,7 +4,7 @@ import { button, expectAccessible, field, openProject, shown } from '../support/
 import { createSite, picture, PLAN_BOUNDS } from '../support/site.js';
 import { expect, test } from '../support/test.js';
 
-test('Plan alignment', async ({ server, phoneOf }) => {
+test('2. Plan alignment', async ({ server, phoneOf }) => {
   const site = await createSite(server.url, { plan: false });
   const landmark = { lat: 39.5005, lng: -98.349 };
   await site.sendTicket({ title: 'Survey stake', ...landmark });

@@ -4,7 +4,7 @@ import { expect, test } from '../support/test.js';
 const DRAINAGE = ['Clear the blocked culvert', 'Ponding at lot 14', 'Reset the storm inlet grate'];
 const PASSAGE = 'The drainage inspection has moved to March 12';
 
-test('Assistant sources', async ({ site, phoneOf }) => {
+test('10. Assistant sources', async ({ site, phoneOf }) => {
   for (const title of [...DRAINAGE, 'Repaint the stop bar']) await site.sendTicket({ title });
   const addEmail = (subject, body) =>
     site.manager.call('POST', `${site.path}/emails`, { subject, body, sender: 'County Works' });

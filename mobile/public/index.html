@@ -22,6 +22,9 @@
       #root {
         display: flex;
       }
+      svg {
+        flex-shrink: 0;
+      }
     </style>
     <script src="/app/register-sw.js" defer></script>
   </head>

@@ -7,6 +7,7 @@ import { colors } from '@/styles/colors';
 import TabsNavigator from './(tabs)/TabsNavigator';
 import { linking } from './links';
 import { MANAGER_SCREENS, TICKET_SCREENS } from './screens';
+import { STACK_OPTIONS } from './stackOptions';
 
 const Stack = createNativeStackNavigator();
 
@@ -27,7 +28,7 @@ const guarded = ({ route, children }) => <ManagersOnly projectId={route.params?.
 export default function RootNavigator() {
   return (
     <NavigationContainer linking={linking} theme={THEME} documentTitle={PAGE_TITLE}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabsNavigator} />
         {screensOf(TICKET_SCREENS)}
         <Stack.Group screenLayout={guarded}>{screensOf(MANAGER_SCREENS)}</Stack.Group>

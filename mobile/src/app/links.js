@@ -14,7 +14,10 @@ export const linking = {
     screens: {
       Tabs: {
         screens: {
-          ProjectsTab: { initialRouteName: 'Projects', screens: { Projects: '', SiteMap: 'projects/:projectId' } },
+          ProjectsTab: {
+            initialRouteName: 'Projects',
+            screens: { Projects: 'projects', SiteMap: 'projects/:projectId' },
+          },
           MyTickets: 'my-tickets',
           Alerts: 'alerts',
           Settings: 'settings',

@@ -5,12 +5,12 @@ import Members from './project/Members';
 import PasteEmail from './project/PasteEmail';
 import ProjectEmails from './project/ProjectEmails';
 import ProjectForm from './project/ProjectForm';
-import Outbox from './ticket/Outbox';
 import SitePlans from './project/SitePlans';
 import ComparePhotos from './ticket/ComparePhotos';
 import CompleteTicket from './ticket/CompleteTicket';
 import Navigate from './ticket/Navigate';
 import NewTicket from './ticket/NewTicket';
+import Outbox from './ticket/Outbox';
 import TicketDetail from './ticket/TicketDetail';
 
 /** The screens that cover the tab bar. */

@@ -1,15 +1,20 @@
 import { api } from '@/services/api';
+import { keyed } from '@/services/http/client';
 import { queryKeys } from '@/services/queryKeys';
+import { useCreateOnce } from './useCreateOnce';
 import { useServerWrite } from './useServerWrite';
 
 const OPTIONS = { invalidates: [queryKeys.projects], purpose: 'manage projects' };
 
-/** Without a `projectId`, `save` creates the project. */
+const amend = (id, fields) => api.patch(`/projects/${id}`, fields);
+
+const create = async (fields, key) => (await api.post('/projects', fields, { headers: keyed(key) })).data;
+
+/** `add` gives the new project's id. */
 export function useProjectWrites(projectId) {
-  const path = `/projects/${projectId}`;
-  const send = (fields) => (projectId ? api.patch(path, fields) : api.post('/projects', fields));
   return {
-    save: useServerWrite(async (fields) => (await send(fields)).data, OPTIONS),
-    remove: useServerWrite((name) => api.delete(path, { data: { name } }), OPTIONS),
+    add: useServerWrite(useCreateOnce({ create, amend }), OPTIONS),
+    change: useServerWrite((fields) => amend(projectId, fields), OPTIONS),
+    remove: useServerWrite((name) => api.delete(`/projects/${projectId}`, { data: { name } }), OPTIONS),
   };
 }

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { usePersonalData } from '@/contexts/PersonalDataContext';
+import { describeError } from '@/services/errors';
 import { useCatchUpOnFocus } from './useCatchUpOnFocus';
 
 export function useProjects() {
@@ -18,6 +19,14 @@ export function useProject(projectId) {
 export function useProjectField(projectId, field) {
   const select = useCallback((projects) => projects.find(({ id }) => id === projectId)?.[field], [projectId, field]);
   return useQuery({ ...usePersonalData().queries.projects(), select }).data;
+}
+
+const nothing = () => null;
+
+/** True from a refresh that the server did not answer until one that it does. */
+export function useIsServerSilent() {
+  const { error } = useQuery({ ...usePersonalData().queries.projects(), select: nothing, enabled: false });
+  return Boolean(error) && describeError(error).offline;
 }
 
 export function useMember(projectId) {

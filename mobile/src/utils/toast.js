@@ -1,5 +1,12 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-export const showSuccess = (message) => Toast.show({ type: 'success', text1: message, visibilityTime: 2500 });
+function show(type, message, visibilityTime) {
+  Toast.show({ type, text1: message, visibilityTime });
+  // A phone's screen reader says nothing for role="status".
+  AccessibilityInfo.announceForAccessibility(message);
+}
 
-export const showError = (message) => Toast.show({ type: 'error', text1: message, visibilityTime: 6000 });
+export const showSuccess = (message) => show('success', message, 2500);
+
+export const showError = (message) => show('error', message, 6000);

@@ -8,6 +8,7 @@ import List from '@/components/controls/List';
 import QueryState from '@/components/controls/QueryState';
 import Screen from '@/components/controls/Screen';
 import ProjectCard from '@/components/project/ProjectCard';
+import NamePrompt from '@/components/settings/NamePrompt';
 import { useProjects } from '@/hooks/useProjects';
 
 const archivedLast = (a, b) => a.archived - b.archived || a.name.localeCompare(b.name);
@@ -27,6 +28,7 @@ export default function Projects({ navigation }) {
         query.data && !isCrewOnly && <Button variant={query.data.length ? 'secondary' : 'primary'} {...newProject} />
       }
     >
+      <NamePrompt />
       <QueryState query={query}>
         {(projects) => (
           <List

@@ -1,4 +1,3 @@
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import Avatar from '@/components/controls/Avatar';
@@ -10,7 +9,7 @@ import NotificationGroup from '@/components/settings/NotificationGroup';
 import SignOutSheet from '@/components/settings/SignOutSheet';
 import { useSession } from '@/contexts/SessionContext';
 
-export default function Settings({ navigation }) {
+export default function Settings() {
   const { user } = useSession();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
@@ -26,8 +25,7 @@ export default function Settings({ navigation }) {
         />
       </Group>
       <NotificationGroup />
-      <Group title="This phone">
-        <Row icon={CloudUpload} title="Waiting to send" onPress={() => navigation.navigate('Outbox')} />
+      <Group>
         <Row danger icon={LogOut} title="Sign out" onPress={() => setSheet('signOut')} />
       </Group>
       <NameSheet visible={sheet === 'name'} onClose={close} />

@@ -13,6 +13,7 @@ import { useAlerts } from '@/contexts/AlertsContext';
 import { useProjects } from '@/hooks/useProjects';
 import { colors } from '@/styles/colors';
 import { openSiteMap } from '@/utils/navigation';
+import { STACK_OPTIONS } from '../stackOptions';
 import Alerts from './Alerts';
 import MyTickets from './MyTickets';
 import Projects from './Projects';
@@ -24,6 +25,16 @@ const Stack = createNativeStackNavigator();
 
 const BAR_HEIGHT = 58;
 
+const BADGE = { backgroundColor: colors.danger, color: colors.white, fontWeight: 'bold' };
+
+// A badge is otherwise no wider than its icon.
+const WIDE_BADGE = { ...BADGE, width: 36, maxWidth: 36, end: -18 };
+
+const badgeOf = (count) =>
+  count > 99
+    ? { tabBarBadge: '99+', tabBarBadgeStyle: WIDE_BADGE }
+    : { tabBarBadge: count || undefined, tabBarBadgeStyle: BADGE };
+
 const tabOf = (label, Icon) => ({
   tabBarAccessibilityLabel: label,
   tabBarIcon: ({ color, focused }) => <Icon size={28} color={color} strokeWidth={focused ? 2.5 : 1.75} />,
@@ -31,7 +42,7 @@ const tabOf = (label, Icon) => ({
 
 function ProjectsStack() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Projects" component={Projects} />
       <Stack.Screen name="SiteMap" component={SiteMap} getId={({ params }) => params.projectId} />
     </Stack.Navigator>
@@ -72,7 +83,7 @@ export default function TabsNavigator({ navigation }) {
           tabBarInactiveTintColor: colors.edge,
           tabBarStyle: { backgroundColor: colors.ink, borderTopWidth: 0, height: BAR_HEIGHT + insets.bottom },
           tabBarIconStyle: { marginTop: 10 },
-          tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.white, fontWeight: 'bold' },
+          tabBarAllowFontScaling: false,
         }}
       >
         <Tabs.Screen name="ProjectsTab" component={ProjectsStack} options={tabOf('Projects', MapIcon)} />
@@ -90,7 +101,7 @@ export default function TabsNavigator({ navigation }) {
           component={Alerts}
           options={{
             ...tabOf(unread ? `Alerts, ${unread} unread` : 'Alerts', Bell),
-            tabBarBadge: unread > 99 ? '99+' : unread || undefined,
+            ...badgeOf(unread),
           }}
         />
         <Tabs.Screen name="Settings" component={Settings} options={tabOf('Settings', SettingsIcon)} />

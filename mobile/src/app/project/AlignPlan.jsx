@@ -4,12 +4,12 @@ import { LIMITS } from '@domain/limits';
 import Button from '@/components/controls/Button';
 import EmptyState from '@/components/controls/EmptyState';
 import Form from '@/components/controls/Form';
+import LeaveGuard from '@/components/controls/LeaveGuard';
 import QueryState from '@/components/controls/QueryState';
 import Screen from '@/components/controls/Screen';
 import SubmitButton from '@/components/controls/SubmitButton';
 import AlignEditor from '@/components/plan/AlignEditor';
 import { alignInput, cornerTexts } from '@/components/plan/alignForm';
-import LeaveGuard from '@/components/plan/LeaveGuard';
 import { sheetOver } from '@/components/plan/sheetGeometry';
 import { useChosenSheet } from '@/hooks/useChosenSheet';
 import { useImageUri } from '@/hooks/useImageUri';
@@ -25,8 +25,8 @@ export default function AlignPlan({ navigation, route }) {
   const { projectId, planId } = route.params;
   const plans = usePlans(projectId);
   const activePlan = useActivePlan(projectId);
-  const { add, change, progress } = usePlanWrites(projectId);
   const { sheet, problem, choose, forget } = useChosenSheet();
+  const { add, change, progress } = usePlanWrites(projectId, sheet);
   const plan = plans.data?.find(({ id }) => id === planId);
   const storedImage = useImageUri({ url: plan?.imageUrl });
   const image = planId ? plan : sheet;
@@ -59,7 +59,7 @@ export default function AlignPlan({ navigation, route }) {
       };
 
   async function save(fields) {
-    await (plan ? change.mutateAsync({ id: plan.id, fields }) : add.mutateAsync({ sheet, fields }));
+    await (plan ? change.mutateAsync({ id: plan.id, fields }) : add.mutateAsync(fields));
     showSuccess('Plan saved');
     navigation.popTo('SitePlans', { projectId });
     forget();
@@ -70,7 +70,7 @@ export default function AlignPlan({ navigation, route }) {
     <Form schema={alignInput} initialValues={initialValues} onSubmit={save}>
       <Screen wide white title={TITLE} subtitle="Drag the corners, or type them" footer={footer}>
         <AlignEditor uri={plan ? storedImage : sheet.uri} aspect={aspect} />
-        <LeaveGuard />
+        <LeaveGuard text="Your changes to this plan will be lost." />
       </Screen>
     </Form>
   );

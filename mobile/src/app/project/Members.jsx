@@ -1,17 +1,21 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { isOwner, ROLE_LABELS, ROLES } from '@domain/roles';
 import Avatar from '@/components/controls/Avatar';
 import Badge from '@/components/controls/Badge';
 import Button from '@/components/controls/Button';
 import Group from '@/components/controls/Group';
+import Notice from '@/components/controls/Notice';
 import QueryState from '@/components/controls/QueryState';
 import Row from '@/components/controls/Row';
 import Screen from '@/components/controls/Screen';
 import InviteSheet from '@/components/member/InviteSheet';
 import MemberSheet from '@/components/member/MemberSheet';
+import SetUpButton from '@/components/project/SetUpButton';
 import { useMembers } from '@/hooks/useMembers';
 import { useProject } from '@/hooks/useProjects';
+import { useSetUpStep } from '@/hooks/useSetUpStep';
 import { colors } from '@/styles/colors';
 
 function MemberRow({ membership, project, onChoose }) {
@@ -22,7 +26,13 @@ function MemberRow({ membership, project, onChoose }) {
       leading={<Avatar name={membership.displayName} size={40} />}
       title={membership.displayName}
       detail={membership.invitedEmail}
-      trailing={tag ? <Badge label={tag} color={colors.body} ground={colors.page} /> : undefined}
+      trailing={
+        tag ? (
+          <View>
+            <Badge label={tag} color={colors.body} ground={colors.page} />
+          </View>
+        ) : undefined
+      }
       onPress={owns || project.archived ? undefined : () => onChoose(membership)}
     />
   );
@@ -34,6 +44,24 @@ export default function Members({ route }) {
   const query = useMembers(projectId);
   const [isInviting, setInviting] = useState(false);
   const [chosen, setChosen] = useState(null);
+  const step = useSetUpStep(projectId);
+  // A project that has just gone reaches this screen a moment before ManagersOnly replaces it.
+  if (!project) return null;
+
+  const lacksContractor = query.data?.every(({ role }) => role !== 'contractor');
+  const leadsOn = Boolean(query.data && !lacksContractor && step && step !== 'contractor');
+
+  const footer = (
+    <>
+      <Button
+        variant={leadsOn ? 'secondary' : 'primary'}
+        icon={UserPlus}
+        label="Invite"
+        onPress={() => setInviting(true)}
+      />
+      {leadsOn && <SetUpButton projectId={projectId} step={step} />}
+    </>
+  );
 
   const groupOf = (role, members) =>
     members.length > 0 && (
@@ -45,12 +73,7 @@ export default function Members({ route }) {
     );
 
   return (
-    <Screen
-      scroll
-      title="Members"
-      subtitle={project.name}
-      footer={!project.archived && <Button icon={UserPlus} label="Invite" onPress={() => setInviting(true)} />}
-    >
+    <Screen scroll title="Members" subtitle={project.name} footer={!project.archived && footer}>
       <QueryState query={query}>
         {(members) =>
           ROLES.map((role) =>
@@ -61,6 +84,9 @@ export default function Members({ route }) {
           )
         }
       </QueryState>
+      {lacksContractor && !project.archived && (
+        <Notice text="Tickets go to contractors. Invite one, and you can send them work straight away." />
+      )}
       <InviteSheet projectId={projectId} visible={isInviting} onClose={() => setInviting(false)} />
       {chosen && <MemberSheet membership={chosen} onClose={() => setChosen(null)} />}
     </Screen>

@@ -23,7 +23,7 @@ const NO_EMAILS = (
   <EmptyState
     icon={Mail}
     title="No emails yet"
-    text="Import saved .eml files or paste an email. Ask Status will answer from them too."
+    text="Ask Status answers from emails too. Paste one, or save messages from your mail app as .eml files and import them."
   />
 );
 
@@ -42,7 +42,7 @@ export default function ProjectEmails({ navigation, route }) {
   const importFiles = () =>
     pickEmailFiles().then(
       (files) => batch.start(projectId, files),
-      () => showError('The files could not be opened. Save them on this phone and try again.'),
+      () => showError('The files could not be opened. Save them on this device and try again.'),
     );
 
   const footer = (

@@ -2,6 +2,7 @@ import { projectInput } from '@domain/inputs/project';
 import { isOwner } from '@domain/roles';
 import Field from '@/components/controls/Field';
 import Form from '@/components/controls/Form';
+import LeaveGuard from '@/components/controls/LeaveGuard';
 import Notice from '@/components/controls/Notice';
 import Screen from '@/components/controls/Screen';
 import SubmitButton from '@/components/controls/SubmitButton';
@@ -14,11 +15,11 @@ export default function ProjectForm({ navigation, route }) {
   const projectId = route.params?.projectId;
   const { data: project } = useProject(projectId);
   const member = useMember(projectId);
-  const { save } = useProjectWrites(projectId);
+  const { add, change } = useProjectWrites(projectId);
   const editable = !project?.archived;
 
   async function submit(fields) {
-    const { id } = await save.mutateAsync(fields);
+    const id = projectId ? await change.mutateAsync(fields).then(() => projectId) : await add.mutateAsync(fields);
     // The map goes under Site Plans, so that Back leads on to the project.
     openSiteMap(navigation, { projectId: id });
     navigation.navigate('SitePlans', { projectId: id });
@@ -33,15 +34,16 @@ export default function ProjectForm({ navigation, route }) {
       <Screen
         scroll
         white
-        title={project ? 'Edit project' : 'New project'}
+        title={projectId ? 'Edit project' : 'New project'}
         footer={editable && <SubmitButton label="Save" />}
       >
         {!editable && (
           <Notice tone="warning" text="This project is archived. Everyone can read it; nobody can change it." />
         )}
-        <Field name="name" label="Name" readOnly={!editable} autoFocus={!project} />
+        <Field name="name" label="Name" submits readOnly={!editable} autoFocus={!projectId} />
         <Field name="description" label="Description (optional)" readOnly={!editable} multiline />
         {project && isOwner(project, member) && <OwnerActions project={project} />}
+        <LeaveGuard text="What you typed will be lost." />
       </Screen>
     </Form>
   );

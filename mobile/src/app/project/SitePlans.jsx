@@ -1,18 +1,20 @@
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { View } from 'react-native';
 import Button from '@/components/controls/Button';
 import ConfirmSheet from '@/components/controls/ConfirmSheet';
 import EmptyState from '@/components/controls/EmptyState';
 import Notice from '@/components/controls/Notice';
 import QueryState from '@/components/controls/QueryState';
 import Screen from '@/components/controls/Screen';
+import TextButton from '@/components/controls/TextButton';
 import PlanCard from '@/components/plan/PlanCard';
+import SetUpButton from '@/components/project/SetUpButton';
 import { useChosenSheet } from '@/hooks/useChosenSheet';
 import { usePlans } from '@/hooks/usePlans';
 import { usePlanWrites } from '@/hooks/usePlanWrites';
 import { useProject } from '@/hooks/useProjects';
+import { useSetUpStep } from '@/hooks/useSetUpStep';
 import { describeError } from '@/services/errors';
 import { openSiteMap } from '@/utils/navigation';
 import { showError } from '@/utils/toast';
@@ -23,6 +25,7 @@ export default function SitePlans({ navigation, route }) {
   const plans = usePlans(projectId);
   const { activate, remove } = usePlanWrites(projectId);
   const { problem, choose } = useChosenSheet();
+  const step = useSetUpStep(projectId);
   const [doomed, setDoomed] = useState(null);
   const align = (planId) => navigation.navigate('AlignPlan', { projectId, ...(planId && { planId }) });
   const hasPlans = plans.data?.length > 0;
@@ -35,23 +38,23 @@ export default function SitePlans({ navigation, route }) {
   const footer = (
     <>
       {Boolean(problem) && <Notice tone="danger" text={problem} />}
-      <View className="flex-row gap-2">
+      {!project?.archived && (
         <Button
-          className="grow"
-          variant="secondary"
-          label="Open Site Map"
-          onPress={() => openSiteMap(navigation, { projectId })}
+          variant={hasPlans ? 'secondary' : 'primary'}
+          icon={Plus}
+          label="Add plan"
+          onPress={async () => (await choose()) && align()}
         />
-        {!project?.archived && (
-          <Button className="grow" icon={Plus} label="Add plan" onPress={async () => (await choose()) && align()} />
-        )}
-      </View>
+      )}
+      {hasPlans && step && <SetUpButton projectId={projectId} step={step} />}
+      {hasPlans && !step && <Button label="Open Site Map" onPress={() => openSiteMap(navigation, { projectId })} />}
     </>
   );
 
   return (
-    <Screen scroll title="Site Plans" subtitle={project?.name} footer={footer}>
+    <Screen scroll title="Site Plans" subtitle={project?.name} footer={(hasPlans || !project?.archived) && footer}>
       {project?.archived && <Notice text="This project is archived, so its plans cannot be changed." />}
+      {plans.data?.length > 1 && <Notice text="Everyone sees the active plan on Site Map." />}
       <QueryState query={plans}>
         {(sheets) =>
           hasPlans ? (
@@ -74,7 +77,9 @@ export default function SitePlans({ navigation, route }) {
               icon={Layers}
               title="No site plan uploaded"
               text={`Add a sheet as a PNG or JPG of up to 20\u00a0MB, with north at the top. Then line it up with the map.`}
-            />
+            >
+              <TextButton label="Do this later" onPress={() => openSiteMap(navigation, { projectId })} />
+            </EmptyState>
           )
         }
       </QueryState>

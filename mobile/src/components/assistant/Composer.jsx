@@ -5,6 +5,7 @@ import { LIMITS } from '@domain/limits';
 import IconButton from '@/components/controls/IconButton';
 import { useOnline } from '@/hooks/useOnline';
 import { colors } from '@/styles/colors';
+import { hasMouse } from '@/utils/hasMouse';
 
 const COUNTED_FROM = LIMITS.question - 100;
 
@@ -39,7 +40,14 @@ export default function Composer({ draft, canAsk, onAsk }) {
     if (!canSend) return;
     onAsk(question);
     change('');
-    Keyboard.dismiss();
+    if (!hasMouse()) Keyboard.dismiss();
+  }
+
+  // At a desk the field keeps the focus, ready for a follow-up.
+  function sendOnEnter(event) {
+    if (event.key !== 'Enter' || event.shiftKey || event.nativeEvent.isComposing) return;
+    event.preventDefault();
+    send();
   }
 
   return (
@@ -56,6 +64,7 @@ export default function Composer({ draft, canAsk, onAsk }) {
           blurOnSubmit
           enterKeyHint="send"
           onSubmitEditing={send}
+          {...(hasMouse() && { autoFocus: true, onKeyPress: sendOnEnter })}
           className="max-h-32 min-h-12 flex-1 rounded-3xl border border-edge bg-white px-4 py-[11px] text-[16px] leading-6 text-ink web:placeholder-shown:text-ink"
         />
         <IconButton onDark icon={ArrowUp} label="Ask" disabled={!canSend} className="bg-ink" onPress={send} />

@@ -1,12 +1,16 @@
 import { Formik } from 'formik';
+import { useRef } from 'react';
 import { describeError } from '@/services/errors';
 import { validateWith } from '@/utils/forms';
 
 /**
  * A Formik form that is checked by the server's own schema. `onSubmit` gets the cleaned values. If it rejects, the
  * message goes beside the field that it names, or else into the form's `status`; what was typed stays.
+ * A second submit joins the one under way.
  */
 export default function Form({ schema, onSubmit, ...formik }) {
+  const underWay = useRef(null);
+
   async function submit(values, { setErrors, setStatus }) {
     setStatus(undefined);
     try {
@@ -18,5 +22,7 @@ export default function Form({ schema, onSubmit, ...formik }) {
     }
   }
 
-  return <Formik validate={validateWith(schema)} onSubmit={submit} {...formik} />;
+  const submitOnce = (...args) => (underWay.current ??= submit(...args).finally(() => (underWay.current = null)));
+
+  return <Formik validate={validateWith(schema)} onSubmit={submitOnce} {...formik} />;
 }

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useOnline } from '@/hooks/useOnline';
 
 const PADDED = { padding: 16 };
@@ -16,7 +16,13 @@ const Line = () => <View className="h-px bg-line" />;
 export default function List({ data, empty, cards, query, ...props }) {
   const online = useOnline();
   const [refreshing, setRefreshing] = useState(false);
-  if (data.length === 0) return empty;
+  if (data.length === 0) {
+    return (
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+        {empty}
+      </ScrollView>
+    );
+  }
 
   function refresh() {
     setRefreshing(true);

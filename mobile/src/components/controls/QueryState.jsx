@@ -12,9 +12,11 @@ export default function QueryState({ query, children }) {
   const online = useOnline();
   if (query.data !== undefined) return children(query.data);
   if (!online) return <EmptyState icon={WifiOff} title="You're offline" text="This will load when you have signal." />;
-  if (query.error) {
+  // From the first failure on: the retries that follow it can take many seconds.
+  const error = query.error ?? query.failureReason;
+  if (error) {
     return (
-      <EmptyState icon={CircleAlert} title="This didn't load" text={describeError(query.error).message}>
+      <EmptyState icon={CircleAlert} title="This didn't load" text={describeError(error).message}>
         <Button variant="secondary" label="Try again" onPress={() => query.refetch()} />
       </EmptyState>
     );

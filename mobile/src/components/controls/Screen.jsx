@@ -1,7 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { useContext, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFieldInSight } from '@/hooks/useFieldInSight';
 import Header from './Header';
 import SyncStrip from './SyncStrip';
 
@@ -16,6 +17,9 @@ export default function Screen({ scroll, scrollRef, wide, white, footer, back = 
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottom = isAboveTabBar ? 0 : insets.bottom;
+  const ownRef = useRef(null);
+  const scroller = scrollRef ?? ownRef;
+  const fieldInSight = useFieldInSight(scroller);
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <Header back={back} {...header} />
@@ -23,7 +27,8 @@ export default function Screen({ scroll, scrollRef, wide, white, footer, back = 
       <View className={`flex-1 ${white ? 'bg-white' : 'bg-page'}`} style={{ paddingBottom: footer ? 0 : bottom }}>
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
+            ref={scroller}
+            {...fieldInSight}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName={`grow gap-4 p-4 ${COLUMN}`}

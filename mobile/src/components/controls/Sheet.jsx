@@ -10,10 +10,13 @@ export default function Sheet({ visible, title, onClose, children }) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="flex-1 justify-end bg-black/50" style={{ paddingTop: insets.top + 24 }}>
+        <View
+          className="flex-1 justify-end bg-black/50 md:justify-center md:pb-6"
+          style={{ paddingTop: insets.top + 24 }}
+        >
           <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
           <View
-            className="w-full max-w-xl shrink self-center rounded-t-[32px] bg-white"
+            className="w-full max-w-xl shrink self-center rounded-t-[32px] bg-white md:max-w-lg md:rounded-[32px]"
             style={{ paddingBottom: insets.bottom }}
           >
             <View className="flex-row items-center pl-5 pr-2 pt-3">

@@ -7,6 +7,7 @@ import { useEffect, useState } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { useOnline } from '@/hooks/useOnline';
 import { useOutbox } from '@/hooks/useOutbox';
+import { useIsServerSilent } from '@/hooks/useProjects';
 import { colors } from '@/styles/colors';
 
 // On a good link a write is gone before this, and the screen does not jump for it.
@@ -21,20 +22,23 @@ function useHasLasted(isOn) {
   return isOn && hasLasted;
 }
 
-/** Under every header: no signal, and how much is waiting to send. */
+/** Under every header: no signal or no server, and how much is waiting to send. */
 export default function SyncStrip() {
   const navigation = useNavigation();
   const isOnList = useRoute().name === 'Outbox';
   const online = useOnline();
+  const isServerSilent = useIsServerSilent();
   const { items } = useOutbox();
   const isSlow = useHasLasted(items.length > 0);
   const refused = items.filter(({ state }) => state === 'refused').length;
 
   if (isOnList || items.length === 0 || (online && !isSlow && !refused)) {
-    return online ? null : (
+    return online && !isServerSilent ? null : (
       <View role="status" className="flex-row items-center gap-2 bg-warning-pale px-4 py-2">
         <WifiOff size={18} color={colors.warning} />
-        <Text className="flex-1 text-sm font-semibold text-warning">Offline. Showing what is saved on this phone.</Text>
+        <Text className="flex-1 text-sm font-semibold text-warning">
+          {online ? 'The server is not answering' : 'Offline'}. Showing what is saved on this device.
+        </Text>
       </View>
     );
   }

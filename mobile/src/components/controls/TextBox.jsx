@@ -11,7 +11,7 @@ export default function TextBox({ label, error, hint, multiline, ...props }) {
         multiline={multiline}
         textAlignVertical={multiline ? 'top' : 'center'}
         placeholderTextColor={colors.muted}
-        className={`rounded-2xl border bg-white px-4 py-3 text-[16px] text-ink web:placeholder-shown:text-ink ${multiline ? 'min-h-28' : 'min-h-14'} ${error ? 'border-danger' : 'border-edge'}`}
+        className={`rounded-2xl border px-4 py-3 text-[16px] text-ink web:placeholder-shown:text-ink ${props.readOnly ? 'bg-page' : 'bg-white'} ${multiline ? 'min-h-28' : 'min-h-14'} ${error ? 'border-danger' : 'border-edge'}`}
         {...props}
       />
     </Labelled>

@@ -1,9 +1,10 @@
 import { Pressable, Text, View } from 'react-native';
 import Avatar from '@/components/controls/Avatar';
 import { formatDay } from '@/utils/dates';
+import { senderOf } from './senderOf';
 
 export default function EmailRow({ email, onPress }) {
-  const from = email.senderName ?? email.sender;
+  const from = senderOf(email).name;
   return (
     <Pressable role="button" onPress={onPress} className="flex-row gap-3 bg-white p-4 active:bg-tint">
       <Avatar name={from} size={44} />
@@ -12,7 +13,7 @@ export default function EmailRow({ email, onPress }) {
           <Text numberOfLines={1} className="flex-1 text-sm text-muted">
             {from}
           </Text>
-          <Text className="text-sm text-muted">{email.sentAt ? formatDay(email.sentAt) : 'no date'}</Text>
+          <Text className="text-sm text-muted">{email.sentAt ? formatDay(email.sentAt) : 'No date'}</Text>
         </View>
         <Text numberOfLines={2} className="text-base font-bold text-ink">
           {email.subject}

@@ -5,6 +5,7 @@ import { BODY_CUT, UNKNOWN_HOUR } from '@domain/inputs/email';
 import Avatar from '@/components/controls/Avatar';
 import Notice from '@/components/controls/Notice';
 import { formatDay, formatMoment } from '@/utils/dates';
+import { senderOf } from './senderOf';
 
 const BODY = 'text-base leading-6 text-ink';
 const ROOM_ABOVE_PASSAGE = 160;
@@ -24,21 +25,23 @@ function splitAt(body, { start, end }) {
 
 const whenSent = (sentAt) => (sentAt.endsWith(UNKNOWN_HOUR) ? formatDay(sentAt.slice(0, 10)) : formatMoment(sentAt));
 
-function Envelope({ email: { subject, sender, senderName, sentAt, importedAt } }) {
+function Envelope({ email }) {
+  const { subject, sentAt, importedAt } = email;
+  const { name, address } = senderOf(email);
   return (
     <View className="mb-4 gap-3 border-b border-line pb-4">
       <Text selectable role="heading" aria-level={2} className="text-xl font-bold text-ink">
         {subject}
       </Text>
       <View className="flex-row items-center gap-3">
-        <Avatar name={senderName ?? sender} size={44} />
+        <Avatar name={name} size={44} />
         <View className="flex-1">
           <Text selectable className="text-base font-semibold text-ink">
-            {senderName ?? sender}
+            {name}
           </Text>
-          {Boolean(senderName) && (
+          {Boolean(address) && (
             <Text selectable className="text-sm text-muted">
-              {sender}
+              {address}
             </Text>
           )}
           <Text className="text-sm text-muted">

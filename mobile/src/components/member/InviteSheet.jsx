@@ -4,6 +4,7 @@ import Form from '@/components/controls/Form';
 import Sheet from '@/components/controls/Sheet';
 import SubmitButton from '@/components/controls/SubmitButton';
 import { useMemberWrites } from '@/hooks/useMembers';
+import { hasMouse } from '@/utils/hasMouse';
 import { showSuccess } from '@/utils/toast';
 import RoleChoice from './RoleChoice';
 
@@ -11,8 +12,8 @@ export default function InviteSheet({ projectId, visible, onClose }) {
   const { invite } = useMemberWrites(projectId);
 
   async function send(invitation) {
-    await invite.mutateAsync(invitation);
-    showSuccess(`Invited ${invitation.email}`);
+    const { data: member } = await invite.mutateAsync(invitation);
+    showSuccess(`Invited ${member.displayName}`);
     onClose();
   }
 
@@ -27,6 +28,7 @@ export default function InviteSheet({ projectId, visible, onClose }) {
             autoCapitalize="none"
             autoCorrect={false}
             autoFocus
+            submits={hasMouse()}
           />
           <RoleChoice />
           <SubmitButton label="Send invitation" />

@@ -19,11 +19,13 @@ export default function AlignEditor({ uri, aspect }) {
   const { values, setValues, submitCount, isValid } = useFormikContext();
   const { position } = usePosition();
   const [keepShape, setKeepShape] = useState(true);
+  const [isGuessed, setGuessed] = useState(false);
   const map = useRef(null);
   const isPlaced = useRef(Boolean(values.southWest));
 
   function change(texts) {
     isPlaced.current = true;
+    setGuessed(false);
     setValues({ ...values, ...texts });
   }
 
@@ -34,27 +36,32 @@ export default function AlignEditor({ uri, aspect }) {
   }
 
   // A project's first sheet starts where the user stands, if the fix comes before they begin.
-  const startAt = useEffectEvent((point) => changeAndShow(cornerTexts(sheetAt(point, aspect))));
+  const startAt = useEffectEvent((point) => {
+    changeAndShow(cornerTexts(sheetAt(point, aspect)));
+    setGuessed(true);
+  });
   useEffect(() => {
     if (position && !isPlaced.current) startAt(position);
   }, [position]);
 
   return (
-    <>
+    <View className="flex-1 md:flex-row">
       <AlignMap
-        {...{ map, uri, aspect, keepShape, position }}
+        {...{ map, uri, aspect, keepShape, position, isGuessed }}
         opacity={values.opacity}
         bounds={boundsIn(values)}
         onChange={(bounds) => change(cornerTexts(bounds))}
       />
-      <View className={`shrink border-t border-line ${submitCount > 0 && !isValid ? 'max-h-[70%]' : 'max-h-[45%]'}`}>
+      <View
+        className={`shrink border-t border-line md:max-h-full md:w-96 md:border-t-0 ${submitCount > 0 && !isValid ? 'max-h-[60%]' : 'max-h-[45%]'}`}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="w-full max-w-2xl gap-3 self-center px-4 pb-4"
+          contentContainerClassName="w-full max-w-2xl gap-3 self-center p-4 pt-3"
         >
-          <OpacitySlider />
           <CornerField name="southWest" label="South-west corner" onChange={changeAndShow} />
           <CornerField name="northEast" label="North-east corner" onChange={changeAndShow} />
+          <OpacitySlider />
           <Field name="name" label="Name" maxLength={LIMITS.planName} />
           <View className="flex-row">
             <Chip
@@ -66,6 +73,6 @@ export default function AlignEditor({ uri, aspect }) {
           </View>
         </ScrollView>
       </View>
-    </>
+    </View>
   );
 }

@@ -1,7 +1,9 @@
 import Crop from 'lucide-react-native/icons/crop';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
+import Notice from '@/components/controls/Notice';
 import FittedMap from '@/components/map/FittedMap';
 import { SITE_ZOOM } from '@/components/map/mapLook';
 import MapNote from '@/components/map/MapNote';
@@ -14,13 +16,20 @@ import { sheetAt, sheetOver, stretchOf } from './sheetGeometry';
 const NOTICEABLE_STRETCH = 0.05;
 const TOWN_ZOOM = 13;
 
+const HOW_TO_PLACE =
+  'Find the sheet’s bottom-left and top-right corners in any maps app, and copy their coordinates below.';
+
 /** The sheet over the satellite map. `map` is the ref by which the form shows corners that were typed. */
-export default function AlignMap({ map, uri, aspect, opacity, bounds, keepShape, position, onChange }) {
+export default function AlignMap({ map, uri, aspect, opacity, bounds, keepShape, position, isGuessed, onChange }) {
   const [view, setView] = useState(null);
   const [focus] = useState(bounds ? cornersOf(bounds) : []);
   // From farther out, the sheet would land miles from where it was meant to.
   const isOverGround = view?.zoom >= TOWN_ZOOM;
   const stretch = bounds ? stretchOf(bounds, aspect) : 0;
+
+  // The form's errors and the keyboard take their room from the map, and give it back.
+  const refit = useEffectEvent(() => bounds && map.current?.show(cornersOf(bounds)));
+  useEffect(() => void refit(), [view?.height]);
 
   function placeHere() {
     const placed = sheetAt(map.current.centre(), aspect);
@@ -33,14 +42,18 @@ export default function AlignMap({ map, uri, aspect, opacity, bounds, keepShape,
       <FittedMap ref={map} interactive satellite focus={focus} margin={78} onMove={setView}>
         {() => position && <PositionDot position={position} />}
       </FittedMap>
-      {bounds && view && <DraggableSheet {...{ uri, aspect, opacity, bounds, view, keepShape, onChange }} />}
+      {bounds && view && <DraggableSheet {...{ uri, opacity, bounds, view, keepShape, onChange }} />}
       <View className="absolute inset-x-3 top-2 items-center" pointerEvents="box-none">
-        {!bounds && (
-          <MapNote
-            icon={Crop}
-            text={isOverGround ? 'Is this the site?' : 'Type the corners to place the sheet'}
-            action={isOverGround && { label: 'Place here', onPress: placeHere }}
-          />
+        {!bounds && isOverGround && (
+          <MapNote icon={Crop} text="Is this the site?" action={{ label: 'Place here', onPress: placeHere }} />
+        )}
+        {!bounds && !isOverGround && (
+          <View className="pointer-events-none w-full max-w-md">
+            <Notice text={HOW_TO_PLACE} />
+          </View>
+        )}
+        {isGuessed && (
+          <MapNote icon={LocateFixed} text="This is only a guess, from where you stand. Set the real corners." />
         )}
         {stretch > NOTICEABLE_STRETCH && (
           <MapNote

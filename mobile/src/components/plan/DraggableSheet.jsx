@@ -1,12 +1,8 @@
-import { Image } from 'expo-image';
 import { useRef } from 'react';
-import { View } from 'react-native';
+import SheetImage from '@/components/map/SheetImage';
 import { cornersOf, pixelOf, worldSize } from '@/utils/mercator';
 import { dragSheet } from './sheetGeometry';
 import SheetHandle from './SheetHandle';
-
-// The image is laid out once and then scaled, since a view the size of a zoomed sheet would exhaust a phone's memory.
-const DRAWN_EDGE = 1024;
 
 // The middle comes first, under the corners of a sheet that is drawn small.
 const HANDLES = [
@@ -18,12 +14,11 @@ const HANDLES = [
 ];
 
 /** The sheet as an ordinary view over the map, because Android's map cannot fade an overlay. */
-export default function DraggableSheet({ uri, aspect, opacity, bounds, view, keepShape, onChange }) {
+export default function DraggableSheet({ uri, opacity, bounds, view, keepShape, onChange }) {
   const grabbed = useRef(bounds);
   const [southWest, northEast] = cornersOf(bounds).map((corner) => pixelOf(corner, view));
   const [width, height] = [northEast.x - southWest.x, southWest.y - northEast.y];
   const centre = { x: southWest.x + width / 2, y: northEast.y + height / 2 };
-  const drawn = { width: DRAWN_EDGE * Math.min(1, aspect), height: DRAWN_EDGE / Math.max(1, aspect) };
 
   function drag(handle, { x, y }) {
     const shift = { x: x / worldSize(view), y: y / worldSize(view) };
@@ -32,19 +27,7 @@ export default function DraggableSheet({ uri, aspect, opacity, bounds, view, kee
 
   return (
     <>
-      <View
-        style={{
-          ...drawn,
-          opacity,
-          position: 'absolute',
-          pointerEvents: 'none',
-          left: centre.x - drawn.width / 2,
-          top: centre.y - drawn.height / 2,
-          transform: [{ scaleX: width / drawn.width }, { scaleY: height / drawn.height }],
-        }}
-      >
-        {Boolean(uri) && <Image source={{ uri }} accessibilityLabel="The sheet" contentFit="fill" style={drawn} />}
-      </View>
+      {Boolean(uri) && <SheetImage label="The sheet" {...{ uri, bounds, view, opacity }} />}
       {HANDLES.map((handle) => (
         <SheetHandle
           key={handle.label}

@@ -20,9 +20,7 @@ export default function PlanCard({ plan, isActive, readOnly, isActivating, onAli
       <View className="flex-row gap-3">
         <Photo photo={{ thumbnailUrl: plan.thumbnailUrl }} className="h-20 w-28 rounded-xl border border-line" />
         <View className="flex-1 gap-1">
-          <Text numberOfLines={2} className="text-lg font-semibold leading-6 text-ink">
-            {plan.name}
-          </Text>
+          <Text className="text-lg font-semibold leading-6 text-ink">{plan.name}</Text>
           <Text className="text-sm text-muted">{sizeOf(plan)}</Text>
           {isActive && <Badge icon={Check} label="Active" color={colors.success} ground={colors['success-pale']} />}
         </View>

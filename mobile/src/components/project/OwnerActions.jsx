@@ -7,21 +7,21 @@ import Button from '@/components/controls/Button';
 import Heading from '@/components/controls/Heading';
 import { useProjectWrites } from '@/hooks/useProjectWrites';
 import { describeError } from '@/services/errors';
-import { openTab } from '@/utils/navigation';
+import { openProjects } from '@/utils/navigation';
 import { showError, showSuccess } from '@/utils/toast';
 import DeleteProjectSheet from './DeleteProjectSheet';
 
 export default function OwnerActions({ project }) {
   const navigation = useNavigation();
-  const { save } = useProjectWrites(project.id);
+  const { change } = useProjectWrites(project.id);
   const [isDeleting, setDeleting] = useState(false);
 
   const toggleArchived = () =>
-    save.mutate({ archived: !project.archived }, { onError: (error) => showError(describeError(error).message) });
+    change.mutate({ archived: !project.archived }, { onError: (error) => showError(describeError(error).message) });
 
   function leave() {
     showSuccess('Project deleted');
-    openTab(navigation, 'ProjectsTab', { screen: 'Projects', pop: true });
+    openProjects(navigation);
   }
 
   return (
@@ -31,7 +31,7 @@ export default function OwnerActions({ project }) {
         variant="secondary"
         icon={Archive}
         label={project.archived ? 'Unarchive project' : 'Archive project'}
-        busy={save.isPending}
+        busy={change.isPending}
         onPress={toggleArchived}
       />
       <Button variant="danger" icon={Trash} label="Delete project" onPress={() => setDeleting(true)} />

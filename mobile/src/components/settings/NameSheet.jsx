@@ -6,7 +6,7 @@ import SubmitButton from '@/components/controls/SubmitButton';
 import { useSession } from '@/contexts/SessionContext';
 import { useServerWrite } from '@/hooks/useServerWrite';
 
-export default function NameSheet({ visible, onClose }) {
+export default function NameSheet({ visible, onClose, onSaved = onClose }) {
   const { user, updateProfile } = useSession();
   const rename = useServerWrite(updateProfile);
   return (
@@ -14,14 +14,16 @@ export default function NameSheet({ visible, onClose }) {
       <Form
         schema={profileInput}
         initialValues={{ displayName: user.displayName }}
-        onSubmit={(fields) => rename.mutateAsync(fields).then(onClose)}
+        onSubmit={(fields) => rename.mutateAsync(fields).then(onSaved)}
       >
         <>
           <Field
             name="displayName"
             label="Name"
-            hint="Others see this on tickets and alerts."
+            hint="Yours or your firm’s. It shows on tickets and alerts."
+            submits
             autoFocus
+            selectTextOnFocus
             autoComplete="name"
           />
           <SubmitButton label="Save" />

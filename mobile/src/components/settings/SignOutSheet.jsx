@@ -25,7 +25,7 @@ export default function SignOutSheet({ visible, onClose }) {
     <ConfirmSheet
       visible={visible}
       title="Sign out?"
-      text={`You will need signal and a new code for ${user.email} to sign in again.`}
+      text={`You will need a new code for ${user.email} to sign in again.`}
       confirmLabel={items.length > 0 ? 'Sign out anyway' : 'Sign out'}
       keepLabel="Stay signed in"
       onConfirm={leave}
@@ -35,7 +35,7 @@ export default function SignOutSheet({ visible, onClose }) {
         <Notice
           tone="warning"
           title={`${counted(items.length, 'item')} not sent yet`}
-          text="Nobody gets this work until you sign in again on this phone."
+          text="Nobody gets this work until you sign in again on this device."
           action={{ label: 'Review', onPress: review }}
         />
       )}
