@@ -22,7 +22,7 @@ export default function SheetImage({ uri, label, bounds, view, opacity = 1 }) {
   };
   return (
     <View testID="sheet" style={style}>
-      <Image source={{ uri }} accessibilityLabel={label} contentFit="fill" allowDownscaling={false} style={DRAWN} />
+      <Image source={{ uri }} accessibilityLabel={label} contentFit="fill" style={DRAWN} />
     </View>
   );
 }
