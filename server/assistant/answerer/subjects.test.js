@@ -73,6 +73,7 @@ describe('other words for the same thing', () => {
   test.each([
     ['is that wall socket still not working', 't5'],
     ['culvrt cloged?', 't1'],
+    ['any probs in rm 214', 't5'],
     ['is the manhole cover wobbly', 't7'],
     ['what did the bobcat damage', 't9'],
   ])('"%s"', (question, id) => expect(ask(question).cited).toEqual([id]));

@@ -2,6 +2,7 @@
 import { isOpen } from '../../../../domain/statuses.js';
 import { recordsLike } from './likeness.js';
 import { firstBy } from './ranking.js';
+import { WORTH_TELLING } from './topics.js';
 
 const MOST_TRACED = 12;
 const LIKENESS_WORTH = 2.3;
@@ -35,6 +36,9 @@ export function fringeOf(members, matches, project) {
       if (score >= (members.size > 1 ? ENOUGH : ENOUGH_BESIDE_ONE)) scores.set(record, score);
     }
   }
-  const room = Math.min(MOST, Math.round(SHARE_OF_ANSWER * members.size));
+  const theirs = [...scores.keys()].filter((record) =>
+    matches.some(({ strengths }) => strengths.get(record) === WORTH_TELLING),
+  ).length;
+  const room = Math.min(MOST, Math.max(theirs, Math.round(SHARE_OF_ANSWER * members.size)));
   return firstBy(scores.keys(), (a, b) => scores.get(b) - scores.get(a), room);
 }

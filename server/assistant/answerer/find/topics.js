@@ -4,16 +4,26 @@ import { assigneeTerm } from '../records/project.js';
 import { lineageOf, TRADE_PHRASES } from '../vocabulary/index.js';
 
 const UNCONFIRMED = 0.6;
+export const WORTH_TELLING = 0.79;
 const AT_THE_EDGE = 0.75;
 const SIDELINE_SHARE = 0.3;
 const SPECIALIST_SHARE = 0.5;
 const SPECIALIST_BONUS = 0.45;
 
-const tradesInName = (name) =>
-  TRADE_PHRASES.matchAll(tokenize(name))
+/** In "Walnut Street Millwork", a loose word ahead of the trade is only part of the name. */
+function tradesInName(name) {
+  const names = TRADE_PHRASES.matchAll(tokenize(name))
     .flatMap(({ meanings }) => meanings)
-    .filter(({ isName }) => isName)
+    .filter(({ isName }) => isName);
+  return names
+    .slice(
+      Math.max(
+        0,
+        names.findIndex(({ isWeak }) => !isWeak),
+      ),
+    )
     .map(({ topic }) => topic);
+}
 
 /** Each contractor's share of tickets in a topic, and whether the firm is named for it. */
 export function contractorsIn(topic, project) {
@@ -38,6 +48,13 @@ export function contractorsIn(topic, project) {
     });
 }
 
+/** What a ticket's contractor alone says of it. Work of another trade is told with theirs, but not counted as it. */
+function leastFor({ isNamedForIt, hasOneTrade, isSpecialist, isOtherTrade }) {
+  if (!isNamedForIt) return 0;
+  if (!hasOneTrade) return isOtherTrade ? 0 : AT_THE_EDGE;
+  return isSpecialist && !isOtherTrade ? BELONGS : WORTH_TELLING;
+}
+
 /** Record → its strength in the topic. A faint cue is enough on a ticket of the contractor who does that trade. */
 export function topicStrengths(topic, project) {
   const term = topicTerm(topic);
@@ -53,15 +70,8 @@ export function topicStrengths(topic, project) {
     for (const ticket of project.tickets.holding(assigneeTerm(id)).keys()) {
       const own = strengths.get(ticket) ?? 0;
       const isOtherTrade = ![TRADE_UNKNOWN, plainTopicTerm(topic)].some((sign) => project.weightIn(ticket, sign));
-      const isAllTheyDo = isNamedForIt && hasOneTrade && isSpecialist;
       if (isOtherTrade && !isNamedForIt) continue;
-      const least = isAllTheyDo
-        ? isOtherTrade
-          ? AT_THE_EDGE
-          : BELONGS
-        : isNamedForIt && !isOtherTrade
-          ? AT_THE_EDGE
-          : 0;
+      const least = leastFor({ isNamedForIt, hasOneTrade, isSpecialist, isOtherTrade });
       const most = isNamedForIt || isSpecialist ? Infinity : AT_THE_EDGE;
       strengths.set(ticket, Math.max(own, least, Math.min(own + SPECIALIST_BONUS, most)));
     }

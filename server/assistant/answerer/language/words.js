@@ -66,4 +66,5 @@ const VAGUE = new Set(readWords('vague.txt').map(stem));
 export const isFiller = (token) => FILLER.has(token.word);
 
 /** Helps to choose between records, but is no subject on its own. */
-export const isVague = (token) => VAGUE.has(token.stem);
+export const isVague = (token) =>
+  VAGUE.has(token.stem) && !/(ance|ence|ive|able|ity|er|or)s?$/.test(token.word.slice(token.stem.length - 1));

@@ -2,11 +2,19 @@ import distance from 'damerau-levenshtein';
 import SearchableMap from 'minisearch/SearchableMap';
 import { isEnglish, isFamiliar } from '../language/english.js';
 import { stem, tokenize } from '../language/words.js';
-import { readWords } from '../vocabulary/files.js';
+import { readGroups, readWords } from '../vocabulary/files.js';
 import { VOCABULARY_WORDS } from '../vocabulary/index.js';
 
 const ASKING_WORDS = new Set(readWords('asking.txt'));
 const KNOWN = SearchableMap.from([...VOCABULARY_WORDS, ...ASKING_WORDS].map((word) => [word, 1]));
+
+const SHORTHAND = new Map(readGroups('shorthand.txt').flatMap(([word, ...forms]) => forms.map((form) => [form, word])));
+
+// Only in lower case and standing alone, since N, OD and Y are also a direction, a diameter and a gridline.
+const spelledOut = (text) =>
+  text
+    .replace(/\bhw(?= m[a-z]+)/i, 'how')
+    .replace(/(?<![\w-])[a-z\d]+(?![\w-])/g, (word) => SHORTHAND.get(word) ?? word);
 
 const consonants = (word) => word.replace(/(?<!^)[aeiouy]/g, '').replace(/(.)\1/g, '$1');
 
@@ -40,7 +48,7 @@ function correct(word, project, names) {
 export function correctSpelling(text, project) {
   const nameWords = [...project.people.values()].flatMap(({ displayName }) => tokenize(displayName));
   const names = SearchableMap.from(nameWords.map(({ word }) => [word, 1]));
-  return text.replace(/\b[a-z]{4,24}\b/gi, (typed) => {
+  return spelledOut(text).replace(/\b[a-z]{4,24}\b/gi, (typed) => {
     if (/^[A-Z]{4,5}$/.test(typed) && /[a-z]/.test(text)) return typed;
     const word = correct(typed.toLowerCase(), project, names);
     return word === typed.toLowerCase() ? typed : word;

@@ -1,8 +1,9 @@
 // What is left of a question, as terms, each knowing how it stands to its neighbours.
 import { isCommon } from '../language/english.js';
 import { findReferences, referenceTerms } from '../language/references.js';
+import { lookUp } from '../language/wordnet.js';
 import { isFiller, tokenize } from '../language/words.js';
-import { sensesOfRewordings, TRADE_PHRASES } from '../vocabulary/index.js';
+import { sensesOfRewordings, termsFor, TRADE_PHRASES } from '../vocabulary/index.js';
 import { isFault, referenceTerm, termAt } from './terms.js';
 
 const MOST_TERMS = 14;
@@ -49,9 +50,12 @@ function placed(term, { own, before, after, between, isFirst, isLast, hasSubject
   };
 }
 
+/** Two words may be one name, which the records put otherwise: a "fish tank" is an aquarium. */
 function addRewordings(first, second) {
   if (first.stems.length + second.stems.length > 2) return;
-  const ways = sensesOfRewordings(...tokenize(`${first.words} ${second.words}`)).map((sense) => [sense, REWORDED]);
+  const pair = tokenize(`${first.words} ${second.words}`);
+  const synonyms = lookUp(pair.map(({ word }) => word).join('_')).synonyms.flatMap(termsFor);
+  const ways = [...sensesOfRewordings(...pair), ...synonyms].map((way) => [way, REWORDED]);
   for (const term of [first, second]) term.ways = [...term.ways, ...ways];
 }
 

@@ -4,7 +4,7 @@ import { isCommon, isVeryCommon } from '../language/english.js';
 import { referenceTerms } from '../language/references.js';
 import { lookUp } from '../language/wordnet.js';
 import { isFiller, isNumber, isVague, stem } from '../language/words.js';
-import { doubtfulTerm, plainTopicTerm, tagTerm } from '../records/analyse.js';
+import { doubtfulTerm, initialsTerm, plainTopicTerm, tagTerm } from '../records/analyse.js';
 import {
   EVERYDAY_PHRASES,
   isAspect,
@@ -62,6 +62,7 @@ function wordTerm(token) {
     ways: [
       ...ways,
       ...worth(isThing ? sensesStartingWith(token) : [], WORTH.start),
+      ...worth(token.word.length <= 3 && !isCommon(token.word) ? [initialsTerm(token.word)] : [], WORTH.family),
       ...worth(halvesOf(token.word), WORTH.start),
       ...worth(synonyms.flatMap(termsFor), WORTH.synonym),
       ...worth(isConcrete ? sorts.flatMap(termsFor) : [], WORTH.sort),

@@ -1,6 +1,6 @@
 import { findReferences, impliedLevels, referenceTerms } from '../language/references.js';
 import { isFiller, tokenize } from '../language/words.js';
-import { EVERYDAY_PHRASES, isAspect, lineageOf, TRADE_PHRASES } from '../vocabulary/index.js';
+import { EVERYDAY_PHRASES, lineageOf, TRADE_PHRASES } from '../vocabulary/index.js';
 import { TopicEvidence } from './topic-evidence.js';
 
 // How much a part of a record counts when it holds a word of the question, and as a sign of the record's trade.
@@ -25,10 +25,19 @@ export const doubtfulTerm = (sense) => `${sense}?`;
 /** The letters of an equipment tag, such as the INV of INV-04. */
 export const tagTerm = (letters) => `tag:${letters}`;
 
+export const initialsTerm = (letters) => `initials:${letters}`;
+
 export const topicTerm = (topic) => `#${topic}`;
 
 /** Held only by records that point to the topic with a word that can mean nothing else. */
 export const plainTopicTerm = (topic) => `!${topic}`;
+
+/** The initials of each two or three words in a row, so that "TI" finds "tenant improvement". */
+const initialsIn = (tokens) =>
+  [2, 3]
+    .flatMap((length) => tokens.slice(length - 1).map((_, start) => tokens.slice(start, start + length)))
+    .filter((run) => run.every((token) => /^\p{L}{3}/u.test(token.word) && !isFiller(token)))
+    .map((run) => run.map(({ word }) => word[0]).join(''));
 
 /** Words that name one trade alone and serve another in a phrase: the "fiber" of "fiber cement". */
 function borrowedWords(tokens, { start, end, meanings }) {
@@ -36,7 +45,11 @@ function borrowedWords(tokens, { start, end, meanings }) {
   if (end - start === 1 || own.length === 0) return [];
   return tokens.slice(start, end - 1).filter((token) => {
     const names = TRADE_PHRASES.matchAt([token], 0)?.meanings.filter(({ isName, isWeak }) => isName && !isWeak) ?? [];
-    return names.length > 0 && !names.some(({ topic }) => own.includes(topic) || isAspect(topic));
+    return (
+      names.length > 0 &&
+      !names.some(({ topic }) => own.includes(topic)) &&
+      !EVERYDAY_PHRASES.matchAt([token], 0)?.meanings.some(({ isFault }) => isFault)
+    );
   });
 }
 
@@ -60,6 +73,7 @@ export function analyse(parts) {
         else for (const term of [meaning.sense, meaning.family]) if (term) add(term, match);
       }
     }
+    if (role === 'title') for (const letters of initialsIn(tokens)) add(initialsTerm(letters), match);
     const references = findReferences(tokens, phrases);
     for (const reference of references) {
       // "Lots 1-60" says little about any one lot.
