@@ -31,7 +31,7 @@ export async function buildApp(settings, { db, pool }) {
   app.decorate('write', createWriter(app));
   // Kept, because mail is still written after a shutdown has closed the port.
   let ownOrigin;
-  app.addHook('onListen', async () => (ownOrigin = app.listeningOrigin));
+  app.addHook('onListen', async () => void (ownOrigin = app.listeningOrigin));
   app.decorate('publicUrl', () => settings.publicUrl ?? ownOrigin);
   app.decorate('projectDeletionHooks', []);
   app.decorate('onProjectDeleted', (hook) => app.projectDeletionHooks.push(hook));
