@@ -7,6 +7,7 @@ import { clearTable, furthestFeedPosition, insertRows, migrationsOf, startFeedEr
 import { withStorage } from './storage.js';
 
 const FILE_KEY = /^[\da-f-]{36}\.\w+$/;
+const FILES_AT_ONCE = 16;
 
 /** Reads the whole backup and changes nothing. Gives its manifest. */
 async function verify(path) {
@@ -21,8 +22,19 @@ async function verify(path) {
   return JSON.parse(manifest);
 }
 
+/** Together, so that they share their waits for the disk. None is still being written when a failure is thrown. */
+async function putFiles(store, files) {
+  async function put({ name, bytes }) {
+    // A key's bytes never change, so a file that is there whole is left alone.
+    if (!(await store.get(name))?.equals(bytes)) await store.put(name, bytes);
+  }
+  const failure = (await Promise.allSettled(files.map(put))).find(({ status }) => status === 'rejected');
+  if (failure) throw failure.reason;
+}
+
 /** Files go in as an upload's do, so that a restore which stops half way leaves none for good. */
 async function restoreFiles({ db, store }, path) {
+  const waiting = [];
   let count = 0;
   for await (const { folder, name, bytes } of readArchive(path)) {
     if (folder === 'records' && name === 'files')
@@ -31,10 +43,11 @@ async function restoreFiles({ db, store }, path) {
         JSON.parse(bytes).map(({ key }) => key),
         timeIn(DAY),
       );
-    // A key's bytes never change, so a file that is there whole is left alone.
-    if (folder === 'files' && !(await store.get(name))?.equals(bytes)) await store.put(name, bytes);
-    count += folder === 'files';
+    if (folder !== 'files') continue;
+    count += 1;
+    if (waiting.push({ name, bytes }) === FILES_AT_ONCE) await putFiles(store, waiting.splice(0));
   }
+  await putFiles(store, waiting);
   return count;
 }
 
