@@ -30,7 +30,13 @@ export const longitude = numberBetween('The longitude', -180, 180);
 
 export const id = (name) => z.guid(`${name} is not a valid id.`).toLowerCase();
 
+/** For a field that cannot be cleared. Many clients write null for what they leave out. */
+export const omittable = (schema) => schema.nullish().transform((value) => value ?? undefined);
+
 const BAD_ADDRESS = 'Enter a valid e-mail address.';
+
+// RFC 5322's unquoted form. zod's own pattern refuses r&d@… and the xn-- form of other scripts' domains.
+const ADDRESS = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]*[a-z\d]$/;
 
 /** Any letter case and stray spaces give the same person. */
 export const emailAddress = z
@@ -38,7 +44,7 @@ export const emailAddress = z
   .trim()
   .toLowerCase()
   .max(254, BAD_ADDRESS)
-  .check(z.email(BAD_ADDRESS));
+  .check(z.email({ pattern: ADDRESS, error: BAD_ADDRESS }));
 
 /** The first message for each field of a failed parse: what a form shows and an error reply carries. */
 export function messagesByField(issues) {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.js';
 import { ROLES } from '../roles.js';
-import { emailAddress, id, oneOf, text } from './fields.js';
+import { emailAddress, id, omittable, oneOf, text } from './fields.js';
 
 export const projectInput = z.object({
   name: text('The name', { min: 1, max: LIMITS.projectName }),
@@ -9,7 +9,7 @@ export const projectInput = z.object({
 });
 
 export const projectChangeInput = projectInput
-  .extend({ archived: z.boolean('Archived must be true or false.'), activePlanId: id('The plan') })
+  .extend({ archived: z.boolean('Archived must be true or false.'), activePlanId: omittable(id('The plan')) })
   .partial();
 
 export const confirmsDeletion = (project, typedName) => typedName.trim() === project.name;

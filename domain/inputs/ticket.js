@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits.js';
 import { ACTIONS } from '../moves.js';
 import { PRIORITIES } from '../priorities.js';
-import { id, latitude, longitude, oneOf, text } from './fields.js';
+import { id, latitude, longitude, omittable, oneOf, text } from './fields.js';
 
 const version = z.int32('The version must be the whole number that the ticket has.');
 
@@ -19,8 +19,9 @@ export const ticketFields = z.object({
 });
 
 export const newTicketInput = ticketFields.extend({
-  id: id('The ticket').optional(),
-  send: z.boolean('Send must be true or false.').optional(),
+  id: omittable(id('The ticket')),
+  priority: omittable(ticketFields.shape.priority),
+  send: omittable(z.boolean('Send must be true or false.')),
 });
 
 export const ticketEditInput = ticketFields.partial().extend({ version });
@@ -33,6 +34,6 @@ export const moveInput = z.object({
 });
 
 export const commentInput = z.object({
-  id: id('The comment').optional(),
+  id: omittable(id('The comment')),
   text: text('The comment', { min: 1, max: LIMITS.comment }),
 });
