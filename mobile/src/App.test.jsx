@@ -1,5 +1,5 @@
 // Every screen, drawn by the phone's own code against the real server.
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { MANAGER_SCREENS, TICKET_SCREENS } from '@/app/screens';
 import { fetchAll } from '@/services/api';
 import { followLink, see, signOut, startAndSignIn, tap, type } from '../testing/whole-app';
@@ -77,6 +77,23 @@ test("a contractor's screens, and none of a manager's", async () => {
   expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
   await followLink(`${path}/ask`);
   await see('For managers only');
+  await signOut();
+});
+
+test('a new owner names themselves, is asked before losing a typed project, and saves it', async () => {
+  await startAndSignIn(`owner.${Date.now()}@site.example`);
+  await tap('Change name');
+  await type('Name', 'Quarry Holdings');
+  await tap('Save');
+  await waitFor(() => expect(screen.queryByText(/^Others see you/)).toBeNull(), { timeout: 30_000 });
+
+  await tap('New project');
+  await type('Name', 'Quarry Road');
+  await tap('Back');
+  await tap('Stay');
+  await tap('Save');
+  await see('Do this later');
+  expect(await fetchAll('/projects')).toMatchObject([{ name: 'Quarry Road' }]);
   await signOut();
 });
 

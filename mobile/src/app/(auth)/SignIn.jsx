@@ -7,6 +7,7 @@ import EmailStep from '@/components/sign-in/EmailStep';
 import Logo from '@/components/sign-in/Logo';
 import ServerStep from '@/components/sign-in/ServerStep';
 import { useSession } from '@/contexts/SessionContext';
+import { useAwaitedCode } from '@/hooks/useAwaitedCode';
 
 const TITLES = { server: 'Welcome', email: 'Sign in', code: 'Enter your code' };
 
@@ -16,14 +17,14 @@ const CAN_CHOOSE_SERVER = Platform.OS !== 'web';
 export default function SignIn() {
   const { serverUrl, expiredEmail } = useSession();
   const insets = useSafeAreaInsets();
-  const [step, setStep] = useState(serverUrl ? 'email' : 'server');
+  const [isChoosingServer, setChoosingServer] = useState(!serverUrl);
   const [email, setEmail] = useState(expiredEmail ?? '');
-  const [delivery, setDelivery] = useState(null);
+  const [awaited, setAwaited] = useAwaitedCode();
+  const step = isChoosingServer ? 'server' : awaited ? 'code' : 'email';
 
-  function askForCode(address, reply) {
-    setEmail(address);
-    setDelivery(reply);
-    setStep('code');
+  function changeAddress() {
+    setEmail(awaited.email);
+    setAwaited(null);
   }
 
   return (
@@ -43,13 +44,13 @@ export default function SignIn() {
           <Text role="heading" aria-level={1} className="text-2xl font-bold text-ink">
             {TITLES[step]}
           </Text>
-          {step === 'server' && <ServerStep onSaved={() => setStep('email')} />}
-          {step === 'email' && <EmailStep email={email} onSent={askForCode} />}
-          {step === 'code' && <CodeStep email={email} delivery={delivery} onBack={() => setStep('email')} />}
+          {step === 'server' && <ServerStep onSaved={() => setChoosingServer(false)} />}
+          {step === 'email' && <EmailStep email={email} onSent={setAwaited} />}
+          {step === 'code' && <CodeStep {...awaited} onBack={changeAddress} onDone={() => setAwaited(null)} />}
           {step === 'email' && CAN_CHOOSE_SERVER && (
             <View className="flex-row items-center justify-center">
               <Text className="shrink text-sm text-muted">{serverUrl}</Text>
-              <TextButton label="Change server" onPress={() => setStep('server')} />
+              <TextButton label="Change server" onPress={() => setChoosingServer(true)} />
             </View>
           )}
         </View>

@@ -34,7 +34,7 @@ function WhereToFindIt({ email, delivery: { sentTo, code } }) {
 }
 
 /** `delivery` is the server's reply to the request for a code. */
-export default function CodeStep({ email, delivery, onBack }) {
+export default function CodeStep({ email, delivery, onBack, onDone }) {
   const { requestCode, verifyCode } = useSession();
   const [code, setCode] = useState('');
   const [error, setError] = useState(null);
@@ -54,7 +54,7 @@ export default function CodeStep({ email, delivery, onBack }) {
     setBusy(false);
   }
 
-  const verify = (digits) => attempt(() => verifyCode(email, digits));
+  const verify = (digits) => attempt(() => verifyCode(email, digits).then(onDone));
 
   function type(digits) {
     if (busy || digits === code) return;

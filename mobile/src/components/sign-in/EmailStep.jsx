@@ -12,7 +12,7 @@ export default function EmailStep({ email, onSent }) {
   const { requestCode, expiredEmail } = useSession();
   const online = useOnline();
 
-  const send = async (values) => onSent(values.email, await requestCode(values.email));
+  const send = async (values) => onSent({ email: values.email, delivery: await requestCode(values.email) });
 
   return (
     <Form schema={codeRequestInput} initialValues={{ email }} onSubmit={send}>
