@@ -1,11 +1,11 @@
 import { newAddress } from './support/person.js';
-import { button, field, heading, openProject, shown, tab } from './support/phone.js';
+import { button, field, heading, shown, tab } from './support/phone.js';
 import { expect, test } from './support/test.js';
 
 test('a manager invites someone, changes a role and removes a member', async ({ phoneOf, site }) => {
   const ticket = await site.sendTicket({ title: 'Regrade swale' });
-  const contractor = await phoneOf(site.contractor);
-  await openProject(contractor, site.project);
+  const contractor = await phoneOf(site.contractor, { path: `projects/${site.project.id}` });
+  await expect(heading(contractor, site.project.name)).toBeVisible();
   const manager = await phoneOf(site.manager, { path: `projects/${site.project.id}/members` });
 
   const email = newAddress('surveyor');

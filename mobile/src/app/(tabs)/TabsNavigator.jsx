@@ -25,7 +25,7 @@ const Stack = createNativeStackNavigator();
 
 const BAR_HEIGHT = 58;
 
-const BADGE = { backgroundColor: colors.danger, color: colors.white, fontWeight: 'bold' };
+const BADGE = { backgroundColor: colors.danger, color: colors.white, fontSize: 12, fontWeight: 'bold' };
 
 // A badge is otherwise no wider than its icon.
 const WIDE_BADGE = { ...BADGE, width: 36, maxWidth: 36, end: -18 };
