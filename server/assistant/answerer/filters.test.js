@@ -45,6 +45,11 @@ describe('filters', () => {
     expect(numbers(ask('any open trenches?'))).toEqual([9]);
   });
 
+  test('a firm named for a thing is the firm, where no ticket speaks of the thing', () => {
+    const people = [{ id: 'civil', displayName: 'Greenway Paving', role: 'contractor' }];
+    expect(site({ people, tickets: [ticket(1, 'Gate sags')] }).ask("Greenway's open items").cited).toEqual(['t1']);
+  });
+
   test('contractors are compared', () => {
     expect(ask('who has the most open tickets').text).toMatch(/^\*\*Marlstone Civil has the most, with 3\./);
   });

@@ -26,6 +26,8 @@ describe('topics', () => {
     'walk me through the stormwater',
     'give me the condensed edition on drainage',
     'dranage staus',
+    'The board meets tonight, brief me on drainage',
+    'the mayor asked about drainage',
   ])('"%s" cites the three tickets and the email, and nothing else', (question) => {
     expect(ask(question).cited).toEqual(['swale', 't1', 't2', 't3']);
   });

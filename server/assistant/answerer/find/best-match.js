@@ -6,7 +6,7 @@ import { lastWord } from './revisions.js';
 // The share of the subject that a record must cover.
 const ENOUGH = { ifTelling: 0.32, otherwise: 0.58, despiteALack: 0.66, inAnAdvert: 0.9, toBeSure: 0.55 };
 // The weight of the terms that it must firmly hold: about one uncommon thing, or two.
-const TELLING = { usually: 0.7, despiteALack: 1.15 };
+const TELLING = { usually: 0.7, despiteALack: 1.25 };
 // How alike another record must be, and how near in score, to be given too. A plain fact needs little company.
 const COMPANY = {
   forFact: { likeness: 0.3, score: 0.7, twin: 0.45 },

@@ -5,10 +5,10 @@ import { firstBy } from './ranking.js';
 import { WORTH_TELLING } from './topics.js';
 
 const MOST_TRACED = 12;
-const LIKENESS_WORTH = 2.3;
+const LIKENESS_WORTH = 1.8;
 const ENOUGH = 0.6;
 const ENOUGH_BESIDE_ONE = 0.75;
-const SHARE_OF_ANSWER = 0.5;
+const SHARE_OF_ANSWER = 0.7;
 const MOST = 3;
 
 const signsOf = ({ term, strengths, fits }) => (term.topics.length > 0 ? strengths : fits);

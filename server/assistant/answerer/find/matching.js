@@ -101,7 +101,7 @@ export function matchPeople(personIds, project) {
 function leastFit(fits) {
   let close = 0;
   for (const fit of fits.values()) if (fit >= 0.85 && ++close === 2) return 0.78;
-  return FIRM;
+  return close > 0 ? 0.73 : FIRM;
 }
 
 /** The records that are about a term. A topic takes its members; a title's word will do when other terms narrow it. */

@@ -8,7 +8,7 @@ export const WORTH_TELLING = 0.79;
 const AT_THE_EDGE = 0.75;
 const SIDELINE_SHARE = 0.3;
 const SPECIALIST_SHARE = 0.5;
-const SPECIALIST_BONUS = 0.45;
+const SPECIALIST_BONUS = 0.55;
 
 /** In "Walnut Street Millwork", a loose word ahead of the trade is only part of the name. */
 function tradesInName(name) {

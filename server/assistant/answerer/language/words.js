@@ -60,11 +60,14 @@ export const startsClause = ({ gap }) => /[,;:|!?()\n]|\.\s|\s-\s/.test(gap);
 export const isNumber = (word) => /^\d/.test(word);
 
 const FILLER = new Set(readWords('filler.txt'));
-const VAGUE = new Set(readWords('vague.txt').map(stem));
+const VAGUE_WORDS = new Set(readWords('vague.txt'));
+const VAGUE_STEMS = new Set([...VAGUE_WORDS].map(stem));
+// An allowance is not as vague as to allow.
+const DERIVED = /(ance|ence|ive|able|ity|er|or)s?$/;
 
 /** Says nothing about which records are meant. */
 export const isFiller = (token) => FILLER.has(token.word);
 
 /** Helps to choose between records, but is no subject on its own. */
-export const isVague = (token) =>
-  VAGUE.has(token.stem) && !/(ance|ence|ive|able|ity|er|or)s?$/.test(token.word.slice(token.stem.length - 1));
+export const isVague = ({ word, stem }) =>
+  VAGUE_STEMS.has(stem) && (!DERIVED.test(word) || VAGUE_WORDS.has(word.replace(/s$/, '')));

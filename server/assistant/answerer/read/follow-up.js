@@ -5,9 +5,9 @@ const THOSE =
   /\b(?:(?:of|among|are|were|about|list|show|show me|has|have|on) (?:those|these|them)|those ones|of (?:which|that))\b|^\W*(?:those|these)\b/i;
 const PLAINLY_THOSE = /\b(?:of|among) (?:those|these|them)\b/i;
 const IT =
-  /\b(?:it|its|he|she|(?:this|that) (?:one|ticket)|them|those|these)\b|\b(?:that|this|they)(?: \w+)?\W*$|^\W*(?:why|who|when|how come|how much|more|details?)\W*$/i;
+  /\b(?:it|he|she|(?:this|that) (?:one|ticket)|them|those|these)\b|\b(?:that|this|they)(?: \w+)?\W*$|^\W*(?:why|who|when|how come|how much|more|details?)\W*$/i;
 const NO_REFERENT =
-  /\b(?:how(?:s| is)? it (?:going|looking|coming)|tickets|items|anything|everything|all|project|job|week|month)\b/i;
+  /\b(?:how(?:s| is)? it (?:going|looking|coming)|tickets|items|every|anything|everything|all|project|job|week|month)\b/i;
 const WHICH_ONES = /\bwhich ones?\b/i;
 const WHAT_ABOUT = /^\W*(?:(?:and|ok|okay|so),? )?(?:(?:what|how) about|and|same for)\b/i;
 const ONLY = /^\W*(?:just|only)\b/i;

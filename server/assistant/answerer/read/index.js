@@ -1,6 +1,7 @@
 // Stage one: from a person's words to what they ask for.
 import { LIMITS } from '../../../../domain/limits.js';
 import { fold } from '../language/words.js';
+import { withoutAside } from './asides.js';
 import { takeConditions } from './conditions.js';
 import { resolveFollowUp } from './follow-up.js';
 import { takeManner } from './manner.js';
@@ -11,22 +12,9 @@ import { correctSpelling } from './spelling.js';
 import { readSubject } from './subject.js';
 import { takeBareNumbers, takeTicketNumbers, withFigures } from './ticket-numbers.js';
 
-/** "I'm no engineer. How is the substation?" An aside goes, unless it names something that the question may lean on. */
-function withoutAsides(text, project) {
-  const isAside = (sentence) =>
-    /^(i|im|we|my|sorry|forgive|excuse|pardon|thanks?|hi|hello|good)\b.*[.!]$/i.test(sentence) &&
-    !/\d/.test(sentence) &&
-    !readSubject(sentence, project).some(
-      (term) => term.isName || term.isFault || (term.topics.length + term.trades.length > 0 && !term.isAspect),
-    );
-  const sentences = text.split(/(?<=[a-z]{2}[.!?]) /i);
-  const kept = sentences.filter((sentence) => !isAside(sentence)).join(' ');
-  return kept && !/\b(it|that|they|them)\b/i.test(kept) ? kept : text;
-}
-
 export function readQuestion(typed, { project, calendar, previous }) {
   const plain = fold(typed.slice(0, LIMITS.question)).replace(/\s+/g, ' ').trim();
-  const text = withoutAsides(withFigures(correctSpelling(plain, project)), project);
+  const text = withoutAside(withFigures(correctSpelling(plain, project)), { project, calendar });
   const remainder = new Remainder(text);
   const numbers = takeTicketNumbers(remainder, project);
   const personIds = takePeople(remainder, project);

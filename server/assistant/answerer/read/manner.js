@@ -58,6 +58,7 @@ const FACTS = [
       'whens?',
       'what (?:day|date|time|night|week|month)',
       'how soon',
+      '^dates? (?:of|for)',
       '(?<!due |to |their |its )date(?=\\W*$)',
       'eta',
       '(?:the|a|new) (?:\\w+ ){0,3}(?:date|deadline)(?!s)',

@@ -1,4 +1,4 @@
-import { isFamiliar } from '../language/english.js';
+import { isCommon, isFamiliar } from '../language/english.js';
 import { isFiller, isVague, tokenize } from '../language/words.js';
 import { TRADE_PHRASES } from '../vocabulary/index.js';
 
@@ -55,7 +55,10 @@ function mentionOf(person, tokens, project) {
     !isTradeName(token) &&
     token.word.length > 1 &&
     (run.from + index === 0 || !(isFamiliar(token.word) || TRADE_PHRASES.matchAt([token], 0)));
-  const isFirmsOpening = person.role === 'contractor' && run.from === 0 && said.length > 1;
+  // A firm may be named for a thing, as "Greenway" is, where no ticket speaks of the thing.
+  const isUnusedWord =
+    !isCommon(said[0].word) && !isFiller(said[0]) && project.tickets.holding(said[0].stem).size === 0;
+  const isFirmsOpening = person.role === 'contractor' && run.from === 0 && (said.length > 1 || isUnusedWord);
   // Staff may go by their role, and "the owner" or "quality" is seldom a way to name them.
   const isRoleWord = person.role !== 'contractor' && ROLE_WORDS.test(said[0].word);
   if (!isWhole && !isFirmsOpening && (isRoleWord || !said.some(isOwnWord))) return null;

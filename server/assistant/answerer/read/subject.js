@@ -41,10 +41,13 @@ function placed(term, { own, before, after, between, isFirst, isLast, hasSubject
     followsDirectly: !isFirst && between.length === 0 && own[0].gap === ' ',
     ...asStreetSuffix(own[0], before),
     ...(DOER.test(before?.word) && !term.isReference && { isThing: false }),
+    // "Where are we exposed on…"
+    ...(before?.word === 'we' && after?.word === 'on' && { isChatter: true, isFault: false, trades: [] }),
     // "Broken window replaced?" is about the window, whether or not it was.
     ...(asksIfDone && { isThing: false, isVague: true, topics: [], importance: 0.35 }),
     // What is counted is often left unsaid in the records: "17 sold".
     ...(before?.word === 'many' && { importance: 0.6 * term.importance, isThing: false }),
+    ...(own[0].word === 'people' && before?.word !== 'many' && { isVague: true, importance: 0.3 }),
     // "Safe for our operators" is about safety, whoever the records say is at risk.
     ...(term.isPerson && follows(/^for$/) && { isVague: true }),
   };

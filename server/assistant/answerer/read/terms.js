@@ -55,7 +55,7 @@ function halvesOf(word) {
 function wordTerm(token) {
   const everyday = everydayWays([token], WORTH.everyday);
   const ways = [[token.stem, 1], ...everyday, ...worth(KINDS_OF.get(token.stem) ?? [], WORTH.kind)];
-  if (isNumber(token.word)) return { ways, importance: 0.7 };
+  if (isNumber(token.word)) return { ways, importance: 0.7, isThing: true };
   if (isVague(token)) return { ways, importance: 0.3, isVague: true };
   const { isThing, isConcrete, isPerson, synonyms, sorts, neighbours } = lookUp(token.word);
   return {

@@ -20,6 +20,13 @@ function isSetting(tokens, { start }, first) {
   return LOCATIVE.test(joint?.word ?? '') && !startsClause(tokens[start]);
 }
 
+/** The "Main" of Main Street is no water main, and a detour "on Oak" is no tree. */
+function isProperName(tokens, { start, end }, isWeak) {
+  const token = tokens[start];
+  if (start === 0 || startsClause(token) || !/^\p{Lu}\p{Ll}/u.test(token.raw)) return false;
+  return isWeak || (end === start + 1 && /^(on|at|along)$/.test(tokens[start - 1].raw));
+}
+
 export class TopicEvidence {
   #topics = new Map();
 
@@ -29,8 +36,10 @@ export class TopicEvidence {
       const inTrade = isSetting(tokens, phrase, phrases[0]) ? SETTING : 1;
       // A doubtful word with a tag after it, as in "inlet 14", is the thing itself.
       const hasTag = references.some(({ start, isPlace }) => start === phrase.start && !isPlace);
+      const isLabel = references.some(({ start }) => start === phrase.start);
       const cue = tokens[phrase.start].stem + tokens[phrase.end - 1].stem;
       for (const { topic, isWeak, isName } of phrase.meanings) {
+        if (!isLabel && isProperName(tokens, phrase, isWeak)) continue;
         const isTagged = hasTag && (isName || phrase.meanings.length === 1);
         const doubt = isTagged ? TAGGED_CUE : isName && isAspect(topic) ? LOOSE_NAME : WEAK_CUE;
         const worth = weight * (isAspect(topic) ? 1 : inTrade) * (isWeak ? doubt : 1);
