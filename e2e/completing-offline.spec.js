@@ -111,6 +111,10 @@ test('a completion of a ticket that was cancelled meanwhile is kept until it is 
   await expect(button(phone, 'Retry')).toBeHidden();
   await phone.reload();
   await expectDrawn(button(phone, 'Kept photo 1'));
+  await phone.goto('./waiting');
+  await expect(shown(phone, 'to a ticket that is cancelled')).toBeVisible();
+  await expect(button(phone, 'Retry')).toBeHidden();
+  await button(phone, /^#1 · Inlet/).tap();
 
   await button(phone, 'Discard').tap();
   await button(phone, 'Discard it').tap();

@@ -56,7 +56,7 @@ test('a draft is sent, declined and reassigned, and its sender sees how far each
   await expect.poll(async () => (await other.call('GET', '/alerts')).items[0].kind).toBe('cancelled');
 });
 
-test('"Send to someone else" cancels the ticket and sends a filled-in copy', async ({ site, phoneOf }) => {
+test('"Send to someone else" cancels the ticket only when its copy is sent', async ({ site, phoneOf }) => {
   const other = await site.join('contractor', 'Basin Utilities');
   const ticket = await site.sendTicket({
     title: 'Hydrant is leaking',
@@ -66,17 +66,26 @@ test('"Send to someone else" cancels the ticket and sends a filled-in copy', asy
   const sender = await phoneOf(site.field, { path: ticketPage(ticket) });
 
   await button(sender, 'Send to someone else').tap();
-  await button(sender, 'Cancel it and open a copy').tap();
-  await expect(field(sender, 'Title')).toHaveValue('Hydrant is leaking');
-  await sender.getByRole('radio', { name: 'Basin Utilities' }).tap();
-  await button(sender, /^Send/).tap();
+  await expect(shown(sender, 'Sending this cancels #1 and tells Acme Grading.')).toBeVisible();
+  await expect(sender.getByRole('radio')).toHaveText(['Basin Utilities']);
+  await expect(sender.getByRole('radio')).toBeInViewport();
+  await expect(shown(sender, 'near this pin')).toBeHidden();
+  await expect(button(sender, 'Save draft')).toBeHidden();
+  await field(sender, 'Title').fill('Hydrant 4 is leaking');
+  await button(sender, 'Back').tap();
+  await expect(ticketState(sender)).toHaveText('SentUrgent');
 
-  const { title, description, priority, lat, lng } = ticket;
+  await sender.reload();
+  await button(sender, 'Send to someone else').tap();
+  await expect(field(sender, 'Title')).toHaveValue('Hydrant 4 is leaking');
+  await button(sender, 'Send').tap();
+
+  const { description, priority, lat, lng } = ticket;
   await expect
     .poll(async () => (await site.field.call('GET', `${site.path}/tickets`)).items.sort((a, b) => a.number - b.number))
     .toMatchObject([
       { status: 'cancelled' },
-      { status: 'sent', assigneeId: other.id, title, description, priority, lat, lng },
+      { status: 'sent', assigneeId: other.id, title: 'Hydrant 4 is leaking', description, priority, lat, lng },
     ]);
   expect((await site.contractor.call('GET', '/alerts')).items[0].kind).toBe('cancelled');
 });
@@ -102,4 +111,15 @@ test('a ticket offers only what its reader may do, as members leave and the proj
   await site.manager.call('PATCH', site.path, { archived: true });
   await expect(shown(sender, 'This project is archived')).toBeVisible();
   await expect(button(sender, /^(Edit|Cancel ticket|Reassign|Add a comment)$/)).toHaveCount(0);
+});
+
+test('sending a draft whose contractor has left asks for another', async ({ site, phoneOf }) => {
+  await site.join('contractor', 'Basin Utilities');
+  const ticket = await site.sendTicket({ title: 'Hydrant is leaking', send: false });
+  await site.manager.call('DELETE', `${site.path}/members/${site.contractor.membership.id}`);
+  const sender = await phoneOf(site.field, { path: ticketPage(ticket) });
+  await expect(shown(sender, 'Acme Grading')).toBeVisible();
+  await button(sender, 'Send').tap();
+  await choose(sender, 'Basin Utilities');
+  await expect(ticketState(sender)).toHaveText('Sent');
 });

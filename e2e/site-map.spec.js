@@ -85,3 +85,12 @@ test('cited tickets show alone, and an archived project takes no pins', async ({
   await expect(shown(page, 'Archived, read-only')).toBeVisible();
   await expect(button(page, /^Pin /)).toBeHidden();
 });
+
+test("the browser's Back leaves a form that the tab bar opened", async ({ site, phoneOf }) => {
+  const page = await phoneOf(site.field, { at: SITE_CENTRE });
+  await tab(page, 'Add a ticket').tap();
+  await field(page, 'Title').fill('Trench is open');
+  await page.goBack();
+  await expect(page).toHaveURL(new RegExp(`/projects/${site.project.id}$`));
+  await expect(shown(page, 'Unfinished: Trench is open')).toBeVisible();
+});

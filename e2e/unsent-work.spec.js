@@ -26,6 +26,8 @@ async function send(page, title, contractor, photo) {
 /** The names in this browser's stores of cached rows and of files. */
 const storedNames = (page) =>
   page.evaluate(async () => {
+    // Opening the database before the app has made it would make an empty one.
+    if (!(await indexedDB.databases()).some(({ name }) => name === 'files')) return '';
     const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const files = (await done(indexedDB.open('files'))).transaction('files').objectStore('files');
     return [...Object.keys(localStorage), ...(await done(files.getAllKeys()))].join('\n');

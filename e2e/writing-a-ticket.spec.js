@@ -1,7 +1,8 @@
-import { chooseFile, drag, centreOf, crosshair, storedTickets, writeTicket } from './support/map.js';
+import { drag, centreOf, crosshair, storedTickets, writeTicket } from './support/map.js';
 import { button, expectAccessible, field, openProject, shown } from './support/phone.js';
 import { picture, SITE_CENTRE } from './support/site.js';
 import { expect, test } from './support/test.js';
+import { pressShutter, ticketState } from './support/ticket-screens.js';
 
 const radio = (page, name) => page.getByRole('radio', { name });
 
@@ -48,17 +49,24 @@ test('every field is checked and stored, and the last contractor comes first', a
   });
 });
 
-test('a half-written ticket survives going back and a restart, with its photo and its pin', async ({
+test('a half-written ticket survives the camera, going back and a restart, with its photo and its pin', async ({
   site,
   phoneOf,
 }) => {
-  const page = await phoneOf(site.field, { at: SITE_CENTRE });
+  const page = await phoneOf(site.field, { at: SITE_CENTRE, permissions: ['camera'] });
   await openProject(page, site.project);
   await expect(button(page, 'Pin where I stand')).toBeVisible();
   await writeTicket(page, 'Trench is open');
-  await chooseFile(page, 'Library', await picture());
+  await button(page, 'Take photo').tap();
+  await expect(button(page, 'Shutter')).toBeVisible();
+  // A phone short of memory kills the app while its camera is open.
+  await page.reload();
+  await button(page, 'Take photo').tap();
+  await pressShutter(page);
   await expect(button(page, 'Remove photo 1')).toBeEnabled();
+  await expect(field(page, 'Title')).toHaveValue('Trench is open');
   await button(page, 'Back').tap();
+  await openProject(page, site.project);
   await expect(shown(page, 'Unfinished: Trench is open')).toBeVisible();
 
   await page.reload();
@@ -100,6 +108,7 @@ test('with no contractor a draft waits, is sent later, and can then be corrected
   await button(page, 'Send').tap();
   const stored = () => site.field.call('GET', `/tickets/${id}`);
   await expect.poll(stored).toMatchObject({ status: 'sent', title: 'Washout at the headwall', assigneeId: hired.id });
+  await expect(ticketState(page)).toHaveText('Sent');
 
   await button(page, 'Edit').tap();
   await button(page, /^Move pin/).tap();

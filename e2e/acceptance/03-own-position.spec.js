@@ -3,7 +3,7 @@ import { blueDot, centreOf, placeOnPlan, planImage } from '../support/map.js';
 import { button, expectAccessible, openProject, shown } from '../support/phone.js';
 import { expect, test } from '../support/test.js';
 
-test('Own position', async ({ site, phoneOf }) => {
+test('3. Own position', async ({ site, phoneOf }) => {
   const at = { lat: 39.5004, lng: -98.351, accuracy: 20 };
   const page = await phoneOf(site.field, { at });
   await openProject(page, site.project);

@@ -13,7 +13,7 @@ import { button, expectAccessible, openProject, shown } from '../support/phone.j
 import { SITE_CENTRE } from '../support/site.js';
 import { expect, test } from '../support/test.js';
 
-test('Location denied', async ({ site, phoneOf }) => {
+test('4. Location denied', async ({ site, phoneOf }) => {
   const page = await phoneOf(site.field);
   await openProject(page, site.project);
   const banner = shown(page, 'Location off — your position is hidden');

@@ -2,7 +2,7 @@ import { pins, storedTickets, writeTicket } from '../support/map.js';
 import { alertBanner, button, expectAccessible, openProject, shown } from '../support/phone.js';
 import { expect, test } from '../support/test.js';
 
-test('Send ticket', async ({ site, phoneOf }) => {
+test('5. Send ticket', async ({ site, phoneOf }) => {
   const at = { lat: 39.5003, lng: -98.3507 };
   await site.join('contractor', 'Bluestem Concrete');
   const contractor = await phoneOf(site.contractor);

@@ -3,7 +3,7 @@ import { alertBanner, button, openProject, shellIsKept, shown } from '../support
 import { SITE_CENTRE } from '../support/site.js';
 import { expect, test } from '../support/test.js';
 
-test('Offline create', async ({ site, phoneOf }) => {
+test('9. Offline create', async ({ site, phoneOf }) => {
   const contractor = await phoneOf(site.contractor);
   const page = await phoneOf(site.field, { at: SITE_CENTRE });
   await openProject(page, site.project);
@@ -20,6 +20,9 @@ test('Offline create', async ({ site, phoneOf }) => {
   await expect(planImage(page)).toBeVisible();
   await expect(pins(page, /^Draft Silt fence is down.*Pending sync/)).toBeVisible();
   await storedTickets(site, 0);
+  await button(page, 'List').tap();
+  await expect(button(page, /^Draft · Acme/)).toHaveText(/Silt fence is downPending sync$/);
+  await button(page, 'Back to the map').tap();
 
   await page.context().setOffline(false);
   await expect(pins(page, /^#1 Silt fence is down, Sent$/)).toBeVisible();

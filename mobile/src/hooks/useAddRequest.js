@@ -13,7 +13,8 @@ export function useAddRequest({ isReady, awaitsFix, onAdd }) {
 
   const answer = useEffectEvent(() => {
     navigation.setParams({ add: undefined });
-    if (navigation.isFocused()) onAdd();
+    // In the same turn, the browser's history would keep `add`, and its Back would open the form again.
+    setTimeout(() => navigation.isFocused() && onAdd());
   });
 
   useEffect(() => {

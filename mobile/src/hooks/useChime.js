@@ -18,8 +18,8 @@ export function useChime(alerts) {
   const last = useRef({ ids: new Set(), at: 0 });
 
   useEffect(() => {
-    // A chime must not stop the music or the call that is playing.
-    setAudioModeAsync({ interruptionMode: 'mixWithOthers' }).catch(log.warn);
+    // A chime must not stop the music or the call that is playing, nor sound on a silenced phone.
+    setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: false }).catch(log.warn);
   }, []);
 
   useEffect(() => {

@@ -1,8 +1,8 @@
 import { useKeptForm } from './useKeptForm';
 import { useContractors } from './usePeople';
 
-/** A project's contractors, those that this person used last coming first. `remember` moves one to the front. */
-export function useContractorChoices(projectId) {
+/** A project's contractors but `exceptId`, this person's latest coming first. `remember` moves one to the front. */
+export function useContractorChoices(projectId, exceptId) {
   const query = useContractors(projectId);
   const { ready, saved, save } = useKeptForm(`recent-contractors/${projectId}`);
   const recent = saved?.ids ?? [];
@@ -10,7 +10,7 @@ export function useContractorChoices(projectId) {
   return {
     ready,
     query,
-    contractors: [...(query.data ?? [])].sort((a, b) => rank(a) - rank(b)),
+    contractors: (query.data ?? []).filter(({ id }) => id !== exceptId).sort((a, b) => rank(a) - rank(b)),
     remember: (id) => save({ ids: [id, ...recent.filter((other) => other !== id)] }),
   };
 }

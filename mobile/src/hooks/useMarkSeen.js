@@ -3,6 +3,9 @@ import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useAlerts } from '@/contexts/AlertsContext';
 
+// An alert is in the list a moment before it is on the banner.
+const BANNER_LAG_MS = 200;
+
 function watchApp(listener) {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();
@@ -22,6 +25,10 @@ export function useMarkSeen(ticketId) {
   const shownSince = useRef(null);
   useEffect(() => {
     shownSince.current = isShown ? (shownSince.current ?? Date.now()) : null;
-    if (isShown && newest && (!isOnBanner || Date.parse(newest.at) < shownSince.current)) markTicketSeen(ticketId);
+    if (!isShown || !newest) return undefined;
+    if (Date.parse(newest.at) < shownSince.current) return void markTicketSeen(ticketId);
+    if (isOnBanner) return undefined;
+    const timer = setTimeout(markTicketSeen, BANNER_LAG_MS, ticketId);
+    return () => clearTimeout(timer);
   }, [isShown, newest, isOnBanner, markTicketSeen, ticketId]);
 }

@@ -2,7 +2,8 @@ import { isProof } from '@domain/moves';
 import { refusePhoto } from '@domain/photo-rules';
 import { useOutbox } from './useOutbox';
 
-function isStillAllowed({ op, payload }, { ticket, project, member, steps }) {
+/** Whether sending a refused item again could work. The second argument is useTicketAccess's `access`. */
+export function isStillAllowed({ op, payload }, { ticket, project, member, steps }) {
   if (project.archived) return false;
   if (op === 'move') return steps.moves.includes(payload.action);
   if (op === 'edit') return steps.canEdit;

@@ -1,4 +1,5 @@
 import { canCreateTickets, canEditTicket } from '@domain/roles';
+import { canSendToSomeoneElse } from '@domain/ticket-steps';
 import { useOutbox } from './useOutbox';
 import { useMember, useProjects } from './useProjects';
 import { useTicket } from './useTickets';
@@ -15,7 +16,8 @@ function obstacleTo({ project, member, item, ticket }, { outboxId, ticketId }) {
 
 /**
  * What New Ticket starts from: the `ticket` to edit, with the refused outbox `item` to mend, or the `original` to
- * copy. `query` is what is still loading, and `obstacle` says why there can be no form.
+ * copy, which the copy `replaces` if a contractor holds it. `query` is what is still loading, and `obstacle` says why
+ * there can be no form.
  */
 export function useTicketSource(params) {
   const { projectId, ticketId, outboxId, copyOf } = params;
@@ -32,5 +34,6 @@ export function useTicketSource(params) {
   if (sourceId && !query.data) return { query };
   const project = projects.data.find(({ id }) => id === projectId);
   const source = { project, member, item, [copyOf ? 'original' : 'ticket']: query.data };
-  return { ...source, obstacle: obstacleTo(source, params) };
+  const replaces = copyOf && member && canSendToSomeoneElse(query.data, member) ? query.data : undefined;
+  return { ...source, replaces, obstacle: obstacleTo(source, params) };
 }

@@ -1,28 +1,29 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { Pressable, Text } from 'react-native';
+import { useRef } from 'react';
 import AlertRow from '@/components/alerts/AlertRow';
 import EmptyState from '@/components/controls/EmptyState';
 import List from '@/components/controls/List';
 import QueryState from '@/components/controls/QueryState';
 import Screen from '@/components/controls/Screen';
+import TextButton from '@/components/controls/TextButton';
 import { useAlerts } from '@/contexts/AlertsContext';
 import { useMinute } from '@/hooks/useMinute';
+import { useTopOnNews } from '@/hooks/useTopOnNews';
 
 export default function Alerts() {
   const { query, unread, open, markAllSeen } = useAlerts();
   const now = useMinute();
+  const list = useRef(null);
+  useTopOnNews(query.data?.[0]?.id, () => list.current?.scrollToOffset({ offset: 0, animated: false }));
 
-  const markAll = unread > 0 && (
-    <Pressable role="button" onPress={() => markAllSeen()} className="min-h-12 justify-center px-3 active:opacity-50">
-      <Text className="text-base font-semibold text-white">Mark all read</Text>
-    </Pressable>
-  );
+  const markAll = unread > 0 && <TextButton onDark label="Mark all read" onPress={() => markAllSeen()} />;
 
   return (
     <Screen title="Alerts" back={false} actions={markAll}>
       <QueryState query={query}>
         {(alerts) => (
           <List
+            ref={list}
             query={query}
             data={alerts}
             empty={

@@ -14,6 +14,7 @@ import { useProjects } from '@/hooks/useProjects';
 const EMPTY = {
   current: { title: 'Nothing assigned', text: 'Tickets that you send or receive show here.' },
   review: { title: 'Nothing to review', text: 'Completed work comes back here.' },
+  returned: { title: 'Nothing returned', text: 'What you complete or decline waits here for an answer.' },
   closed: { title: 'Nothing closed yet', text: 'Accepted and cancelled tickets show here.' },
 };
 
@@ -26,6 +27,7 @@ export default function MyTickets() {
   const { data: projects = [] } = useProjects();
   const [view, setView] = useState('current');
   const toReview = query.data?.review.created.length;
+  const returned = query.data?.returned.assigned.length;
   const chipOf = (name) => ({ role: 'radio', selected: view === name, onPress: () => setView(name) });
   const projectName = (id) => (projects.length > 1 ? projects.find((project) => project.id === id)?.name : undefined);
 
@@ -34,6 +36,7 @@ export default function MyTickets() {
       <View role="radiogroup" aria-label="Show" className="flex-row flex-wrap gap-2 px-4 pb-1 pt-3">
         <Chip label="Open" {...chipOf('current')} />
         {(toReview > 0 || view === 'review') && <Chip label={`To review (${toReview})`} {...chipOf('review')} />}
+        {(returned > 0 || view === 'returned') && <Chip label={`Returned (${returned})`} {...chipOf('returned')} />}
         <Chip label="Closed" {...chipOf('closed')} />
       </View>
       <QueryState query={query}>

@@ -59,7 +59,11 @@ function Fields({ ticket, project, member, save }) {
       }
     >
       {Boolean(obstacle) && !isSubmitting && (
-        <Notice tone="warning" title={obstacle} text="Your photos and note stay on this phone." />
+        <Notice
+          tone="warning"
+          title={obstacle}
+          text={values.photos.length > 0 && 'Your photos and note stay on this phone.'}
+        />
       )}
       <ReopenReason ticket={ticket} nameOf={nameOf} />
       {before && (

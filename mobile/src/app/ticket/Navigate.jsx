@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { isAssignee } from '@domain/roles';
 import { ticketLabel } from '@domain/ticket-label';
 import Button from '@/components/controls/Button';
+import Notice from '@/components/controls/Notice';
 import Screen from '@/components/controls/Screen';
 import MapButton from '@/components/map/MapButton';
 import PlanMap from '@/components/map/PlanMap';
@@ -57,6 +58,11 @@ function WayToPin({ ticket, member, steps }) {
         )
       }
     >
+      {ticket.status === 'cancelled' && (
+        <View className="bg-white px-4 pt-3">
+          <Notice tone="warning" title="This ticket is cancelled" />
+        </View>
+      )}
       <Guidance {...location} />
       <View className="flex-1">
         <PlanMap

@@ -13,12 +13,17 @@ function pointIn(params) {
   return Number.isFinite(lat + lng) ? { lat, lng } : undefined;
 }
 
+function titleFor({ ticketId, outboxId, copyOf }) {
+  if (copyOf) return 'Send to someone else';
+  return ticketId || outboxId ? 'Edit Ticket' : 'New Ticket';
+}
+
 /** Writes a new ticket or a copy, and edits a draft, a sent ticket or one that the server refused. */
 export default function NewTicket({ route: { params } }) {
   const source = useTicketSource(params);
   const unfinished = useUnfinishedTicket(params);
-  const choices = useContractorChoices(params.projectId);
-  const title = params.ticketId || params.outboxId ? 'Edit Ticket' : 'New Ticket';
+  const choices = useContractorChoices(params.projectId, source.replaces?.assigneeId);
+  const title = titleFor(params);
 
   if (source.query || source.obstacle || !unfinished.ready || !choices.ready) {
     return (

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { isAssignor } from '@domain/roles';
 import { ticketLabel } from '@domain/ticket-label';
 import Screen from '@/components/controls/Screen';
@@ -17,6 +17,7 @@ import WithTicket from '@/components/ticket/WithTicket';
 import { useMarkSeen } from '@/hooks/useMarkSeen';
 import { useNameOf } from '@/hooks/usePeople';
 import { useRefusal } from '@/hooks/useRefusal';
+import { useTopOnNews } from '@/hooks/useTopOnNews';
 
 function Detail(access) {
   const { ticket, project, member, steps } = access;
@@ -26,8 +27,7 @@ function Detail(access) {
 
   // A new status and its reason are at the top, and the button that caused it may be far down.
   const page = useRef(null);
-  const isRefused = Boolean(refusal);
-  useEffect(() => void page.current?.scrollTo({ y: 0 }), [ticket.status, isRefused]);
+  useTopOnNews(`${ticket.status} ${Boolean(refusal)}`, () => page.current?.scrollTo({ y: 0, animated: false }));
 
   // Until a refused new ticket is mended, nothing else that is done to it can go.
   const isStuck = refusal?.mendable?.op === 'create';
@@ -52,9 +52,9 @@ function Detail(access) {
       <Summary {...about} />
       <Particulars {...about} />
       {isAssignor(ticket, member) && !isStuck && <Receipts {...about} />}
-      {!isStuck && <OtherActions {...about} steps={steps} />}
-      <Timeline {...about} />
+      {!isStuck && <OtherActions ticket={ticket} steps={steps} />}
       <Comments {...about} readOnly={project.archived} />
+      <Timeline {...about} />
     </Screen>
   );
 }

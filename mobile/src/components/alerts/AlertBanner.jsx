@@ -2,23 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { AccessibilityInfo, Pressable, Text, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { alertHeadline } from '@domain/alerts';
 import IconButton from '@/components/controls/IconButton';
 import { useAlertLinks, useAlerts } from '@/contexts/AlertsContext';
+import { useBannerPlace } from '@/hooks/useBannerPlace';
 import { useChime } from '@/hooks/useChime';
 import { colors } from '@/styles/colors';
 import { openTab } from '@/utils/navigation';
 
-// Long enough to pull a glove off. The Alerts tab keeps its badge afterwards.
-const SHOWN_FOR_MS = 20_000;
+const isOneTicket = (alerts) => alerts.every(({ ticketId }) => ticketId === alerts[0].ticketId);
 
+/** `alerts` are newest first, and of one ticket's only the newest still holds. */
 function wordsFor(alerts) {
   const urgent = alerts.filter(({ priority }) => priority === 'urgent').length;
   const [first] = alerts;
-  if (alerts.length === 1) {
+  if (isOneTicket(alerts)) {
     const lead = `${urgent ? 'Urgent: ' : ''}${alertHeadline(first)}`;
     return { urgent, lead, title: first.title, note: first.note && `“${first.note}”` };
   }
@@ -26,33 +26,39 @@ function wordsFor(alerts) {
   return { urgent, lead, title: `${alerts.length} new alerts${urgent ? `, ${urgent} urgent` : ''}` };
 }
 
-/** Lies over whichever screen is open. Several alerts at once are one banner, which leads to the Alerts tab. */
+/** Lies over whichever screen is open. Alerts for several tickets are one banner, which leads to the Alerts tab. */
 export default function AlertBanner() {
   const { arrivals, dismissArrivals, open } = useAlerts();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
+  const { top, shownForMs } = useBannerPlace(arrivals);
   useAlertLinks();
   useChime(arrivals);
 
   useEffect(() => {
+    if (arrivals.length === 0) return;
+    const { lead, title } = wordsFor(arrivals);
+    AccessibilityInfo.announceForAccessibility(`${lead}. ${title}`);
+  }, [arrivals]);
+
+  useEffect(() => {
     if (arrivals.length === 0) return undefined;
-    const timer = setTimeout(dismissArrivals, SHOWN_FOR_MS);
+    const timer = setTimeout(dismissArrivals, shownForMs);
     return () => clearTimeout(timer);
-  }, [arrivals, dismissArrivals]);
+  }, [arrivals, dismissArrivals, shownForMs]);
 
   if (arrivals.length === 0) return null;
   const { urgent, lead, title, note } = wordsFor(arrivals);
 
   function follow() {
     dismissArrivals();
-    if (arrivals.length === 1) open(arrivals[0]);
+    if (isOneTicket(arrivals)) open(arrivals[0]);
     else openTab(navigation, 'Alerts');
   }
 
   return (
     <Animated.View
       entering={FadeInUp}
-      style={{ position: 'absolute', top: insets.top + 8, left: 8, right: 8, pointerEvents: 'box-none' }}
+      style={{ position: 'absolute', top, left: 8, right: 8, pointerEvents: 'box-none' }}
     >
       <View
         role="alert"
@@ -68,7 +74,10 @@ export default function AlertBanner() {
             <BellRing size={24} color={colors.white} />
           </View>
           <View className="flex-1">
-            <Text numberOfLines={2} className={`text-sm font-semibold ${urgent ? 'text-danger' : 'text-body'}`}>
+            <Text
+              numberOfLines={isOneTicket(arrivals) ? undefined : 2}
+              className={`text-sm font-semibold ${urgent ? 'text-danger' : 'text-body'}`}
+            >
               {lead}
             </Text>
             <Text numberOfLines={2} className="text-base font-bold text-ink">

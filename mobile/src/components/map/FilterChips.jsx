@@ -4,6 +4,7 @@ import { STATUS_LABELS, STATUSES } from '@domain/statuses';
 import Chip from '@/components/controls/Chip';
 import { statusColors } from '@/styles/colors';
 import { statusIcons } from '@/styles/status';
+import { hasMouse } from '@/utils/hasMouse';
 
 /** The status chips carry the pins' colours and icons, so they are the map's legend too. */
 export default function FilterChips({ filters, mineFirst }) {
@@ -21,7 +22,7 @@ export default function FilterChips({ filters, mineFirst }) {
 
   return (
     <View role="group" aria-label="Filters" className="border-b border-line bg-white">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-3 py-2">
+      <ScrollView horizontal showsHorizontalScrollIndicator={hasMouse()} contentContainerClassName="gap-2 px-3 py-2">
         <Chip label="All" selected={chosen.length === 0} onPress={clear} />
         {mineFirst && mine}
         {chip('open', 'Open')}

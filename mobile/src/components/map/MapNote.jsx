@@ -1,4 +1,5 @@
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
+import TextButton from '@/components/controls/TextButton';
 import { colors } from '@/styles/colors';
 
 /** A short remark that floats on a map. `action` is { label, onPress }. */
@@ -15,15 +16,7 @@ export default function MapNote({ icon: Icon, text, action }) {
       <Text numberOfLines={2} className="my-1.5 shrink text-sm font-semibold text-ink">
         {text}
       </Text>
-      {action && (
-        <Pressable
-          role="button"
-          onPress={action.onPress}
-          className="min-h-12 min-w-12 justify-center active:opacity-50"
-        >
-          <Text className="text-center text-base font-bold text-link">{action.label}</Text>
-        </Pressable>
-      )}
+      {action && <TextButton className="-mr-2" {...action} />}
     </View>
   );
 }

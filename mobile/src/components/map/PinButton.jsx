@@ -5,7 +5,7 @@ import { formatDistance } from '@/utils/distances';
 
 /** Site Map's "+". It says in words where the pin will fall. */
 export default function PinButton({ aim, busy, onPress }) {
-  const accuracy = aim.isAtMe && aim.position.accuracy ? `Within ${formatDistance(aim.position.accuracy)}. ` : '';
+  const accuracy = aim.isAtMe && aim.position.accuracy ? `GPS ±${formatDistance(aim.position.accuracy)}. ` : '';
   return (
     <View className="-my-1 gap-1">
       <Button
@@ -15,7 +15,7 @@ export default function PinButton({ aim, busy, onPress }) {
         onPress={onPress}
       />
       <Text numberOfLines={1} className="text-center text-sm text-muted">
-        {aim.isAtMe ? `${accuracy}Or slide the map to another spot.` : 'Slide the map, or hold a finger on the spot.'}
+        {aim.isAtMe ? `${accuracy}Or slide the map.` : 'Slide the map to aim.'}
       </Text>
     </View>
   );

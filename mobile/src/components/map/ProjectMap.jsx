@@ -7,6 +7,7 @@ import Button from '@/components/controls/Button';
 import Screen from '@/components/controls/Screen';
 import { useSession } from '@/contexts/SessionContext';
 import { useAddRequest } from '@/hooks/useAddRequest';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { usePinAim } from '@/hooks/usePinAim';
 import { useActivePlan } from '@/hooks/usePlans';
 import { useTicketFilters } from '@/hooks/useTicketFilters';
@@ -53,6 +54,8 @@ export default function ProjectMap({ project, citedIds, savedId }) {
     if (citedIds) aim.showAll();
   });
   useEffect(() => void ((citedIds || savedId) && reveal()), [citedIds, savedId]);
+
+  useAndroidBack(isListed, () => setListed(false));
 
   const footer = isListed ? (
     <Button variant="secondary" icon={MapIcon} label="Back to the map" onPress={() => setListed(false)} />

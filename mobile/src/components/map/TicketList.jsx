@@ -1,19 +1,12 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { byUrgency } from '@domain/priorities';
-import { isOpen } from '@domain/statuses';
 import Button from '@/components/controls/Button';
 import EmptyState from '@/components/controls/EmptyState';
 import List from '@/components/controls/List';
 import QueryState from '@/components/controls/QueryState';
 import TicketCard from '@/components/ticket/TicketCard';
-
-const isLive = (ticket) => isOpen(ticket) || ticket.status === 'draft';
-
-/** Unsent tickets first, then live ones by urgency, with the newest first among equals. */
-const inReadingOrder = (a, b) =>
-  Boolean(b.sync) - Boolean(a.sync) || isLive(b) - isLive(a) || byUrgency(a, b) || b.number - a.number;
+import { inReadingOrder } from '@/utils/readingOrder';
 
 const renderCard = ({ item }) => <TicketCard ticket={item} />;
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import Sheet from '@/components/controls/Sheet';
 import TicketCard from '@/components/ticket/TicketCard';
 import { counted } from '@/utils/counted';
+import { inReadingOrder } from '@/utils/readingOrder';
 import Crosshair from './Crosshair';
 import MapButton from './MapButton';
 import { MAX_ZOOM, PIN_SHAPE } from './mapLook';
@@ -18,7 +19,7 @@ const LISTED_AT_ONCE = 5;
 export default function TicketMap({ projectId, tickets, focus, aim, onGesture, onPin, onShowList, onReady }) {
   const navigation = useNavigation();
   const [stackedIds, setStackedIds] = useState(null);
-  const stacked = stackedIds ? tickets.filter(({ id }) => stackedIds.has(id)) : [];
+  const stacked = stackedIds ? tickets.filter(({ id }) => stackedIds.has(id)).sort(inReadingOrder) : [];
 
   function openTicket({ id }) {
     setStackedIds(null);

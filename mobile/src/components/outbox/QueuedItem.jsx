@@ -21,7 +21,7 @@ function Changes({ projectId, conflict: { before, after } }) {
   );
 }
 
-export default function QueuedItem({ item, online, onEdit, onRetry, onDiscard }) {
+export default function QueuedItem({ item, online, canRetry, onEdit, onRetry, onDiscard }) {
   const { op, payload, state } = item;
   const isRefused = state === 'refused';
   const isMendable = op === 'create' || op === 'edit';
@@ -47,13 +47,15 @@ export default function QueuedItem({ item, online, onEdit, onRetry, onDiscard })
       {item.conflict && <Changes {...item} />}
       {isRefused && (
         <View className="flex-row flex-wrap gap-2">
-          {isMendable && <Button className="grow" label="Edit" onPress={() => onEdit(item)} />}
-          <Button
-            className="grow"
-            variant={isMendable ? 'secondary' : 'primary'}
-            label="Retry"
-            onPress={() => onRetry(item)}
-          />
+          {canRetry && isMendable && <Button className="grow" label="Edit" onPress={() => onEdit(item)} />}
+          {canRetry && (
+            <Button
+              className="grow"
+              variant={isMendable ? 'secondary' : 'primary'}
+              label="Retry"
+              onPress={() => onRetry(item)}
+            />
+          )}
           <Button className="grow" variant="danger" label="Discard" onPress={() => onDiscard(item)} />
         </View>
       )}

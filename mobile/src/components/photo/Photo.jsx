@@ -20,6 +20,7 @@ export default function Photo({ photo, label = '', whole, sharp = whole, classNa
     >
       {uri ? (
         <Image
+          accessible={Boolean(label)}
           source={{ uri }}
           accessibilityLabel={label}
           contentFit={whole ? 'contain' : 'cover'}

@@ -26,7 +26,7 @@ export default function PhotoPicker({ photos, onChange, max, before, required, o
           {photos.map((photo, index) => (
             <View key={photo.id} className={TILE}>
               <Photo photo={photo} label={`Photo ${index + 1}`} className="aspect-[4/3] w-full" />
-              <View className="flex-row">
+              <View className="flex-row flex-wrap">
                 <TextButton
                   className="grow"
                   label="Retake"

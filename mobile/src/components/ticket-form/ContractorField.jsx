@@ -14,11 +14,10 @@ function NoContractors({ project, query }) {
   const navigation = useNavigation();
   if (!query.data)
     return <Notice text="The contractors have not loaded yet. You can save a draft and send it later." />;
-  if (!canManage(project)) return <Notice text="No contractors yet. Save a draft, and ask a manager to invite one." />;
+  const lack = query.data.length > 0 ? 'This project has no other contractor.' : 'No contractors yet.';
+  if (!canManage(project)) return <Notice text={`${lack} Ask a manager to invite one.`} />;
   const invite = () => navigation.navigate('Members', { projectId: project.id });
-  return (
-    <Notice text="No contractors yet. Invite one, or save a draft." action={{ label: 'Invite', onPress: invite }} />
-  );
+  return <Notice text={lack} action={{ label: 'Invite', onPress: invite }} />;
 }
 
 /** `choices` is from useContractorChoices. */

@@ -1,7 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { LIMITS } from '@domain/limits';
-import { ticketLabel } from '@domain/ticket-label';
 import Notice from '@/components/controls/Notice';
 import { usePhotoCopying } from '@/hooks/usePhotoCopying';
 import { useTicket } from '@/hooks/useTickets';
@@ -28,6 +27,5 @@ export default function CopyPhotos({ originalId, onBusyChange }) {
   useEffect(() => void (hasDetails && copy()), [hasDetails]);
 
   const lacks = hasDetails ? missed : original.photoCount;
-  const lacking = lacks > 0 ? ` Its ${counted(lacks, 'photo')} could not be fetched yet.` : '';
-  return <Notice text={`A copy of ${ticketLabel(original)}. Choose who gets it.${lacking}`} />;
+  return lacks > 0 && <Notice tone="warning" text={`The original's ${counted(lacks, 'photo')} could not be loaded.`} />;
 }

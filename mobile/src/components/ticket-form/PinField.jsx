@@ -12,7 +12,7 @@ import MovePin from './MovePin';
 import NearbyTickets from './NearbyTickets';
 
 /** The pin on a strip of the plan, with its coordinates and the way to move it. */
-export default function PinField({ projectId, planId, ticket }) {
+export default function PinField({ projectId, planId, ticket, exceptId }) {
   const { values, errors, submitCount, setValues } = useFormikContext();
   const isFocused = useIsFocused();
   const { position } = usePosition();
@@ -52,7 +52,7 @@ export default function PinField({ projectId, planId, ticket }) {
           </View>
         </Pressable>
       </Labelled>
-      {pin && <NearbyTickets projectId={projectId} lat={lat} lng={lng} exceptId={ticket?.id} />}
+      {pin && <NearbyTickets projectId={projectId} lat={lat} lng={lng} exceptId={exceptId} />}
       {isMoving && isFocused && (
         <MovePin {...{ projectId, planId }} point={pin} onMove={moveTo} onClose={() => setMoving(false)} />
       )}

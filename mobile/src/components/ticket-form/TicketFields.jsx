@@ -11,13 +11,16 @@ import PriorityField from './PriorityField';
 // Text is counted near its limit rather than cut at it, so that nothing pasted is lost unseen.
 const countNear = (text, max) => (text.length > max * 0.8 ? `${text.length} of ${max} characters` : undefined);
 
-/** What a ticket needs comes first, so that most are sent without scrolling. */
-export default function TicketFields({ source: { project, ticket, item }, planId, choices, canSend, onBusyChange }) {
+/** What a ticket needs comes first, so that most are sent without scrolling. A copy needs only its contractor. */
+export default function TicketFields({ source, planId, choices, canSend, onBusyChange }) {
+  const { project, ticket, original, item } = source;
   const { values } = useFormikContext();
+  const contractor = canSend && <ContractorField project={project} choices={choices} />;
   return (
     <>
       {item && <Notice tone="danger" title="Not sent" text={item.lastError} />}
-      <PinField projectId={project.id} planId={planId} ticket={ticket} />
+      {original && contractor}
+      <PinField projectId={project.id} planId={planId} ticket={ticket} exceptId={(ticket ?? original)?.id} />
       <Field
         name="title"
         label="Title"
@@ -25,7 +28,7 @@ export default function TicketFields({ source: { project, ticket, item }, planId
         returnKeyType="done"
         hint={countNear(values.title, LIMITS.title.max)}
       />
-      {canSend && <ContractorField project={project} choices={choices} />}
+      {!original && contractor}
       <PhotosField attached={ticket?.photos.filter(({ kind }) => kind === 'issue') ?? []} onBusyChange={onBusyChange} />
       <PriorityField />
       <DueDateField />

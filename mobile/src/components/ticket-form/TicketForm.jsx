@@ -7,23 +7,26 @@ import IconButton from '@/components/controls/IconButton';
 import Screen from '@/components/controls/Screen';
 import KeepTyping from '@/components/ticket/KeepTyping';
 import { useTicketSaving } from '@/hooks/useTicketSaving';
+import { newId } from '@/services/newId';
 import { openSiteMap } from '@/utils/navigation';
 import { showSuccess } from '@/utils/toast';
+import CopyNotice from './CopyNotice';
 import CopyPhotos from './CopyPhotos';
 import TicketFields from './TicketFields';
 import { changedValues, isWorthKeeping, startingValues, ticketFormInput } from './ticketForm';
 import TicketFormActions from './TicketFormActions';
 
-function presetContractor({ contractors, query }, { assigneeId }, { ticket, original }) {
+function presetContractor({ contractors, query }, { assigneeId }, { ticket }) {
   if (assigneeId) return !query.data || contractors.some(({ id }) => id === assigneeId) ? assigneeId : null;
-  return contractors.length === 1 && !ticket && !original ? contractors[0].id : null;
+  return contractors.length === 1 && !ticket ? contractors[0].id : null;
 }
 
 /** `restored` are the values kept from an earlier visit, and `unfinished` is where this one keeps its own. */
 export default function TicketForm({ title, source, droppedAt, restored, unfinished, choices }) {
   const navigation = useNavigation();
-  const { project, ticket, original, item } = source;
+  const { project, ticket, original, replaces, item } = source;
   const saveTicket = useTicketSaving(source);
+  const [id] = useState(() => (ticket ? undefined : (unfinished.saved?.id ?? newId())));
   const [start] = useState(() => startingValues(source, droppedAt));
   const [isPhotoBusy, setPhotoBusy] = useState(false);
   const [isDiscarding, setDiscarding] = useState(false);
@@ -33,14 +36,16 @@ export default function TicketForm({ title, source, droppedAt, restored, unfinis
 
   const [initialValues] = useState(() => {
     const values = { ...start, ...restored };
-    return { ...values, assigneeId: canSend ? presetContractor(choices, values, source) : start.assigneeId };
+    // The app may have been killed between queuing an edit's photos and clearing the form.
+    const photos = values.photos.filter((photo) => !ticket?.photos.some((attached) => attached.id === photo.id));
+    return { ...values, photos, assigneeId: canSend ? presetContractor(choices, values, source) : start.assigneeId };
   });
 
   function keep({ send, ...values }) {
     if (isOver.current) return;
     const changes = changedValues(values, start);
     const pin = !ticket && { lat: values.lat, lng: values.lng };
-    if (isWorthKeeping(changes, { isNew: !ticket })) unfinished.save({ values: { ...changes, ...pin }, droppedAt });
+    if (isWorthKeeping(changes, { isNew: !ticket })) unfinished.save({ id, values: { ...changes, ...pin }, droppedAt });
     else if (unfinished.saved) unfinished.clear();
   }
 
@@ -48,7 +53,7 @@ export default function TicketForm({ title, source, droppedAt, restored, unfinis
     // The buttons are still there while the screen slides away.
     if (isOver.current) return;
     isOver.current = true;
-    const writing = { fields: { ...fields, planId }, changed: changedValues(fields, start), photos, send };
+    const writing = { id, fields: { ...fields, planId }, changed: changedValues(fields, start), photos, send };
     const savedId = await saveTicket(writing).catch((error) => {
       isOver.current = false;
       throw error;
@@ -67,7 +72,7 @@ export default function TicketForm({ title, source, droppedAt, restored, unfinis
     navigation.goBack();
   }
 
-  const discardLabel = ticket ? 'Discard changes' : 'Discard ticket';
+  const discardLabel = ticket || original ? 'Discard changes' : 'Discard ticket';
   return (
     <Form schema={ticketFormInput} initialValues={initialValues} onSubmit={submit}>
       <Screen
@@ -80,9 +85,10 @@ export default function TicketForm({ title, source, droppedAt, restored, unfinis
             <IconButton onDark icon={Trash} label={discardLabel} onPress={() => setDiscarding(true)} />
           )
         }
-        footer={<TicketFormActions canSend={canSend} isWaiting={isPhotoBusy} />}
+        footer={<TicketFormActions canSend={canSend} canDraft={!replaces} isWaiting={isPhotoBusy} />}
       >
         <KeepTyping save={keep} />
+        {original && <CopyNotice original={original} replaces={replaces} />}
         {original && !restored && <CopyPhotos originalId={original.id} onBusyChange={setPhotoBusy} />}
         <TicketFields {...{ source, planId, choices, canSend }} onBusyChange={setPhotoBusy} />
         <ConfirmSheet

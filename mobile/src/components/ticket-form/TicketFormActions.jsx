@@ -4,7 +4,7 @@ import { Text, View } from 'react-native';
 import Button from '@/components/controls/Button';
 import Notice from '@/components/controls/Notice';
 
-export default function TicketFormActions({ canSend, isWaiting }) {
+export default function TicketFormActions({ canSend, canDraft, isWaiting }) {
   const { values, errors, status, submitCount, isSubmitting, setFieldValue, submitForm } = useFormikContext();
   // The field at fault may be scrolled out of sight.
   const [fault] = submitCount > 0 ? Object.values(errors) : [];
@@ -20,8 +20,8 @@ export default function TicketFormActions({ canSend, isWaiting }) {
       {Boolean(fault) && <Text className="text-center text-sm text-danger">{fault}</Text>}
       {canSend ? (
         <View className="flex-row gap-2">
-          <Button className="flex-[2]" variant="secondary" label="Save draft" {...submits(false)} />
-          <Button className="flex-[3]" icon={Send} label="Send" {...submits(true)} />
+          {canDraft && <Button className="grow" variant="secondary" label="Save draft" {...submits(false)} />}
+          <Button className="grow-[2]" icon={Send} label="Send" {...submits(true)} />
         </View>
       ) : (
         <Button label="Save changes" {...submits(false)} />

@@ -6,7 +6,7 @@ import Avatar from '@/components/controls/Avatar';
 import Button from '@/components/controls/Button';
 import { useTicketWrites } from '@/hooks/useTicketWrites';
 import { counted } from '@/utils/counted';
-import { formatMoment } from '@/utils/dates';
+import EntryTime from './EntryTime';
 import NoteSheet from './NoteSheet';
 import Quote from './Quote';
 import Section from './Section';
@@ -17,19 +17,19 @@ export default function Comments({ ticket, nameOf, readOnly }) {
   const unloaded = ticket.commentCount - ticket.comments.length;
   if (readOnly && !ticket.commentCount) return null;
 
-  async function post({ text }) {
-    await comment(ticket, text);
+  async function post({ text }, id) {
+    await comment(ticket, text, id);
     setIsWriting(false);
   }
 
   return (
     <Section title="Comments">
-      {ticket.comments.map(({ id, authorId, text, at, pending }) => (
-        <View key={id} className="flex-row gap-3">
-          <Avatar name={nameOf(authorId)} size={32} />
+      {ticket.comments.map((entry) => (
+        <View key={entry.id} className="flex-row gap-3">
+          <Avatar name={nameOf(entry.authorId)} size={32} />
           <View className="flex-1 gap-1">
-            <Quote author={nameOf(authorId)} text={text} />
-            <Text className="text-sm text-muted">{pending ? 'Waiting to send' : formatMoment(at)}</Text>
+            <Quote author={nameOf(entry.authorId)} text={entry.text} />
+            <EntryTime entry={entry} />
           </View>
         </View>
       ))}
@@ -41,6 +41,7 @@ export default function Comments({ ticket, nameOf, readOnly }) {
         <NoteSheet
           title="Add a comment"
           keepAs={`comment:${ticket.id}`}
+          sentIds={ticket.comments.map(({ id }) => id)}
           schema={commentInput}
           field={{ name: 'text', label: 'Comment', hint: 'Everyone who can see this ticket can read it.' }}
           submit={{ label: 'Post' }}

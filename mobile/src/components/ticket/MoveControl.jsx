@@ -5,6 +5,7 @@ import { MOVES } from '@domain/moves';
 import Button from '@/components/controls/Button';
 import Row from '@/components/controls/Row';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
+import { useContractors } from '@/hooks/usePeople';
 import { useTicketWrites } from '@/hooks/useTicketWrites';
 import ContractorSheet from './ContractorSheet';
 import { MOVE_WORDING } from './moveWording';
@@ -13,6 +14,7 @@ import NoteSheet from './NoteSheet';
 function Control({ ticket, action, asRow, onDone, ...button }) {
   const navigation = useNavigation();
   const { move } = useTicketWrites();
+  const { data: contractors } = useContractors(ticket.projectId);
   const [isAsking, setIsAsking] = useState(false);
   const { icon, sheet, label = MOVES[action].label } = MOVE_WORDING[action];
   const close = () => setIsAsking(false);
@@ -24,8 +26,9 @@ function Control({ ticket, action, asRow, onDone, ...button }) {
   }
   const [makeOnce, isBusy] = useOneAtATime(make);
 
-  const lacksContractor =
-    action === 'reassign' || (action === 'send' && (!ticket.assigneeId || ticket.assigneeRemoved));
+  // A draft's contractor may have left the project, or taken another role, since it was written.
+  const hasContractor = contractors?.some(({ id }) => id === ticket.assigneeId) ?? Boolean(ticket.assigneeId);
+  const lacksContractor = action === 'reassign' || (action === 'send' && !hasContractor);
   function press() {
     if (MOVES[action].needs === 'photo') navigation.navigate('CompleteTicket', { ticketId: ticket.id });
     else if (sheet || lacksContractor) setIsAsking(true);
@@ -42,7 +45,7 @@ function Control({ ticket, action, asRow, onDone, ...button }) {
       {isAsking && sheet && (
         <NoteSheet
           {...sheet}
-          keepAs={`${action}:${ticket.id}`}
+          keepAs={`${action}:${ticket.id}:${ticket.round}`}
           schema={moveNoteInput(action)}
           onSubmit={make}
           onClose={close}

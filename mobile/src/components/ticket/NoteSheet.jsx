@@ -1,25 +1,29 @@
+import { useState } from 'react';
 import { Text } from 'react-native';
 import Field from '@/components/controls/Field';
 import Form from '@/components/controls/Form';
 import Sheet from '@/components/controls/Sheet';
 import SubmitButton from '@/components/controls/SubmitButton';
 import { useKeptForm } from '@/hooks/useKeptForm';
+import { newId } from '@/services/newId';
 import KeepTyping from './KeepTyping';
 
-function NoteForm({ keepAs, schema, field, submit, onSubmit }) {
-  const kept = useKeptForm(keepAs);
-  if (!kept.ready) return null;
+function NoteForm({ kept, sentIds = [], schema, field, submit, onSubmit }) {
+  // The app may have been killed between queuing the text and clearing the form.
+  const [{ id, ...typed }] = useState(() =>
+    kept.saved && !sentIds.includes(kept.saved.id) ? kept.saved : { id: newId(), [field.name]: '' },
+  );
   return (
     <Form
       schema={schema}
-      initialValues={kept.saved ?? { [field.name]: '' }}
+      initialValues={typed}
       onSubmit={async (values) => {
-        await onSubmit(values);
+        await onSubmit(values, id);
         kept.clear();
       }}
     >
       <>
-        <KeepTyping save={kept.save} />
+        <KeepTyping save={(values) => kept.save({ ...values, id })} />
         <Field multiline autoFocus {...field} />
         <SubmitButton {...submit} />
       </>
@@ -27,12 +31,16 @@ function NoteForm({ keepAs, schema, field, submit, onSubmit }) {
   );
 }
 
-/** Asks for one piece of text. What is typed is kept under `keepAs` until it is submitted, even if the app is killed. */
-export default function NoteSheet({ title, text, onClose, ...form }) {
+/**
+ * Asks for one piece of text. What is typed is kept under `keepAs` until it is submitted, even if the app is killed.
+ * `onSubmit` gets it with an id of its own; text whose id is among `sentIds` is not offered again.
+ */
+export default function NoteSheet({ title, text, keepAs, onClose, ...form }) {
+  const kept = useKeptForm(keepAs);
   return (
     <Sheet visible title={title} onClose={onClose}>
       {Boolean(text) && <Text className="text-base text-body">{text}</Text>}
-      <NoteForm {...form} />
+      {kept.ready && <NoteForm kept={kept} {...form} />}
     </Sheet>
   );
 }

@@ -12,7 +12,9 @@ import Quote from './Quote';
 
 const OP_NAMES = { create: 'this ticket', edit: 'your changes', comment: 'your comment', photo: 'your photos' };
 
-const namesOf = (items) => [...new Set(items.map(({ op, payload }) => OP_NAMES[op] ?? MOVES[payload.action].label))];
+const namesOf = (items) => [
+  ...new Set(items.map(({ op, payload }) => OP_NAMES[op] ?? `“${MOVES[payload.action].label}”`)),
+];
 
 /** Why this person's work did not go through, with that work in view. `refusal` is useRefusal's. */
 export default function RefusalNotice({ ticket, refusal, nameOf }) {

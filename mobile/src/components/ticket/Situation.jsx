@@ -27,7 +27,7 @@ function noticeFor({ ticket, member, nameOf }) {
     return { tone: 'warning', text: `${nameOf(ticket.assigneeId)} is no longer on this project.` };
   }
   if (last?.action === 'decline')
-    return { tone: 'danger', icon, title: `Declined by ${nameOf(last.actorId)}`, text: last.note };
+    return { tone: 'danger', title: `Declined by ${nameOf(last.actorId)}`, text: last.note };
   if (last?.action === 'cancel') return { icon, title: `Cancelled by ${nameOf(last.actorId)}`, text: last.note };
   if (last?.action === 'accept') return { tone: 'success', title: `Accepted by ${nameOf(last.actorId)}` };
   if (last?.action !== 'complete' || !isAssignee(ticket, member)) return null;

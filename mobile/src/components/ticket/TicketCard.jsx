@@ -1,24 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import UserX from 'lucide-react-native/icons/user-x';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo } from 'react';
 import { Pressable, Text, View } from 'react-native';
-import { isOverdue } from '@domain/statuses';
+import { isOverdue, UNFINISHED_STATUSES } from '@domain/statuses';
 import { ticketLabel } from '@domain/ticket-label';
 import Badge from '@/components/controls/Badge';
 import Photo from '@/components/photo/Photo';
+import { useSession } from '@/contexts/SessionContext';
 import { useNameOf } from '@/hooks/usePeople';
 import { colors } from '@/styles/colors';
+import { counted } from '@/utils/counted';
 import { calendarDate, formatDay } from '@/utils/dates';
-import PriorityBadge from './PriorityBadge';
-import StatusBadge from './StatusBadge';
-import SyncBadge from './SyncBadge';
+import StateBadges from './StateBadges';
 
 const ALARM = { color: colors.danger, ground: colors['danger-pale'] };
 const CALM = { color: colors.body, ground: colors.page };
 
 function DueBadge({ ticket }) {
-  if (!ticket.dueDate) return null;
+  if (!ticket.dueDate || !['draft', ...UNFINISHED_STATUSES].includes(ticket.status)) return null;
   const late = isOverdue(ticket, calendarDate());
   const label = `${late ? 'Overdue since' : 'Due'} ${formatDay(ticket.dueDate)}`;
   return <Badge icon={CalendarClock} label={label} {...(late ? ALARM : CALM)} />;
@@ -28,7 +28,10 @@ function DueBadge({ ticket }) {
 function TicketCard({ ticket, projectName, onPress }) {
   const navigation = useNavigation();
   const nameOf = useNameOf(ticket.projectId);
-  const where = [ticketLabel(ticket), projectName, ticket.assigneeId && nameOf(ticket.assigneeId)].filter(Boolean);
+  const { user } = useSession();
+  const { assigneeId, creatorId } = ticket;
+  const otherParty = assigneeId === user.id ? `from ${nameOf(creatorId)}` : assigneeId && nameOf(assigneeId);
+  const where = [ticketLabel(ticket), projectName, otherParty].filter(Boolean);
   return (
     <Pressable
       role="button"
@@ -51,13 +54,12 @@ function TicketCard({ ticket, projectName, onPress }) {
           />
         )}
       </View>
-      <View className="flex-row flex-wrap gap-2">
-        <StatusBadge status={ticket.status} />
-        <SyncBadge sync={ticket.sync} />
-        <PriorityBadge priority={ticket.priority} />
+      <StateBadges ticket={ticket}>
         <DueBadge ticket={ticket} />
-        {ticket.assigneeRemoved && <Badge icon={UserX} label="Assignee removed" {...ALARM} />}
-      </View>
+        {ticket.commentCount > 0 && (
+          <Badge icon={MessageCircle} label={counted(ticket.commentCount, 'comment')} {...CALM} />
+        )}
+      </StateBadges>
     </Pressable>
   );
 }

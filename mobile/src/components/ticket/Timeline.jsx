@@ -4,8 +4,8 @@ import { Text, View } from 'react-native';
 import PhotoStrip from '@/components/photo/PhotoStrip';
 import { statusColors } from '@/styles/colors';
 import { statusIcons } from '@/styles/status';
-import { formatMoment } from '@/utils/dates';
 import { timelineOf } from '@/utils/ticketHistory';
+import EntryTime from './EntryTime';
 import { deedOf } from './eventWording';
 import Quote from './Quote';
 import Section from './Section';
@@ -28,7 +28,7 @@ function Entry({ ticket, entry, nameOf, isLast }) {
           <Text className="text-base text-body">
             <Text className="font-semibold text-ink">{nameOf(entry.actorId)}</Text> {deedOf(entry, nameOf)}
           </Text>
-          <Text className="text-sm text-muted">{entry.pending ? 'Waiting to send' : formatMoment(entry.at)}</Text>
+          <EntryTime entry={entry} />
         </View>
         {Boolean(entry.note) && <Quote text={entry.note} />}
         <PhotoStrip ticket={ticket} photos={entry.photos} name={`Round ${entry.photos[0]?.round} photo`} />
