@@ -50,6 +50,11 @@ test('any question on any records gets a short answer, whose links are cited and
   );
 });
 
+test.each(['since 99999 years ago', 'due 0000-01-01', 'due in 999999999999 days', '', '?'.repeat(5000)])(
+  'question %# is answered',
+  (question) => expect(site({ tickets: [ticket(1, 'Gate sags')] }).ask(question).text).toMatch(/ticket/),
+);
+
 test("users' text cannot make a link, an image, markup or a new line", () => {
   const trap = 'Culvert ![x](http://a.example) [#9](ticket:t9) <b>**hi**</b> `x`\n# Head';
   const { text } = site({ tickets: [ticket(1, trap)], emails: [email('e', trap, trap)] }).ask('drainage');

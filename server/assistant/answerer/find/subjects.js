@@ -72,19 +72,29 @@ function asAnswer(question, matches, { project }) {
   return found && { kind: 'answer', matches, ...found };
 }
 
-/** When only a question's topic or place is in the records and the rest names no thing, the topic is what can be told. */
+/** When a question's topic or place is all that the records have of it, they are all told, and not one by chance. */
 function asTopicAlone(question, matches, answer, context) {
-  const topics = matches.filter(
+  const broad = matches.filter(
     (match) => isBroad(match) && !match.term.isLoose && (match.term.isThing || match.firmCount > 0),
   );
-  const others = matches.filter((match) => !topics.includes(match)).map(({ term }) => term);
+  const trades = broad.filter(({ term }) => !term.isAspect);
+  const subject = trades.length > 0 && !answer?.isSure ? trades : broad;
+  if (subject.length === 0) return null;
+  const others = matches.filter((match) => !subject.includes(match)).map(({ term }) => term);
+  const isPlace = !subject.some(isTopic);
   const isTalk = (term) => term.isChatter || !term.isThing || (term.isLoose && term.topics.length > 0);
-  const tells = (term) => answer.firmTerms.includes(term) && (term.isThing || term.isFault || topics.some(isTopic));
-  const isAnswered = answer && others.some((term) => tells(term) || (term.isFault && topics.some(isTopic)));
-  if (topics.length === 0 || isAnswered || !others.every(isTalk)) return null;
-  const terms = topics.map(({ term }) => term);
-  const finding = asSurvey(question, topics, recordsOn(topics), context);
-  return finding && { ...finding, question: { ...question, terms } };
+  const isHeld = (term) => answer.firmTerms.includes(term);
+  const tells = (term) => (isPlace ? isHeld(term) && (term.isThing || term.isFault) : isHeld(term) || term.isFault);
+  const isMoot = (term) => isTalk(term) || term.isPerson || term.isAspect;
+  const restsOnMore = answer && subject.every(({ term }) => isHeld(term)) && others.some(tells);
+  if (
+    restsOnMore ||
+    !others.every(answer ? isMoot : isTalk) ||
+    (answer && !isPlace && others.some(({ isFault }) => isFault))
+  )
+    return null;
+  const finding = asSurvey(question, subject, recordsOn(subject), context);
+  return finding && { ...finding, question: { ...question, terms: subject.map(({ term }) => term) } };
 }
 
 export function findOnSubject(asked, context) {

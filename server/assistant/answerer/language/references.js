@@ -2,7 +2,9 @@
 import { readGroups } from '../vocabulary/files.js';
 import { isFiller, isNumber, startsClause, stem } from './words.js';
 
-const LONGEST_RANGE = 200;
+// "Lots 1-60" says little about any one lot between its ends.
+const LONGEST_RANGE = 30;
+const MOST_IDS = 60;
 const PLACES = new Map(readGroups('places.txt').flatMap((names) => names.map((name) => [stem(name), names[0]])));
 const NUMBER_WORDS = new Map(
   readGroups('numbers.txt').flatMap(([number, ...words]) => words.map((word) => [word, number])),
@@ -38,7 +40,7 @@ function readIds(tokens, start, label) {
   if (!first) return null;
   const ids = [first];
   let end = start + 1;
-  while (end < tokens.length) {
+  while (end < tokens.length && ids.length < MOST_IDS) {
     const { gap, word } = tokens[end];
     const joiner = /^(to|thru|through|and|or)$/.test(word) ? word : null;
     if (!joiner && !/^\s?[-–,&/]\s?$/.test(gap)) break;

@@ -1,8 +1,8 @@
 import { tokenize } from '../language/words.js';
 import { TRADE_PHRASES } from '../vocabulary/index.js';
-import { BRIDGE, CUES, NOT } from './cues.js';
+import { CUES, PARTS } from './cues.js';
 
-const NEGATION = new RegExp(`\\b(?:${NOT}${BRIDGE}|non|excluding|except|other than)[ -]$`, 'i');
+const NEGATION = new RegExp(`\\b(?:${PARTS.NOT}${PARTS.BRIDGE}|non|excluding|except|other than)[ -]$`, 'i');
 // "What hasn't the roofer started?"
 const DISTANT_NEGATION = /\b(?:has|have|did)(?:nt| not)(?: +\w+){1,3} +$/i;
 const LATER_STEPS = ['awaitingReview', 'accepted', 'reopened'];

@@ -2,7 +2,7 @@
 import { readGroups } from '../vocabulary/files.js';
 import { anyOf } from './remainder.js';
 
-const IDIOM = anyOf(...readGroups('idioms.txt').flat());
+const IDIOM = anyOf(...readGroups('idioms.txt').flat(), '^break down');
 const AUDIENCE =
   /\b(?:that )?(?:i|we) (?:should|need to|ought to|can|have to) (?:tell|report|mention|bring|raise|flag|brief|warn)\b.*/i;
 const TICKETS = anyOf('tickets?|tix|tkts?|items?|tasks?|work orders?|ones');

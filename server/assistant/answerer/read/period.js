@@ -69,7 +69,7 @@ const withoutLabels = (text) =>
 function namedDay(text, today, looksAhead) {
   const found = casual
     .parse(withoutLabels(text), today, { forwardDate: looksAhead })
-    .find((result) => DATE_WORDS.test(result.text));
+    .find((result) => DATE_WORDS.test(result.text) && Math.abs(result.start.get('year') - today.getFullYear()) < 100);
   if (!found) return null;
   const { start, end } = found;
   const isWeekday = start.isCertain('weekday') && !start.isCertain('day');

@@ -11,7 +11,6 @@ const ROLES = {
   sender: { match: 0.9, topic: 0.65 },
 };
 const BORROWED = 0.45;
-const WIDE_RANGE = 25;
 
 /** The strength from which a record belongs to a topic, and does not just mention it. */
 export const BELONGS = 0.8;
@@ -53,12 +52,16 @@ function borrowedWords(tokens, { start, end, meanings }) {
   });
 }
 
+/** Phrases and references are compared pairwise, so a long text is read a piece at a time. */
+const inPieces = ({ text, role }) =>
+  (text.match(/.{1,1000}(?:\s|$)|.{1000}/gs) ?? []).map((piece) => ({ text: piece, role }));
+
 /** From a record's parts, each { text, role }: its weighted index terms, its words, and its stems in order. */
 export function analyse(parts) {
   const [terms, words, evidence, stems] = [new Map(), new Set(), new TopicEvidence(), []];
   const doubtful = [];
   const add = (term, weight) => terms.set(term, Math.max(weight, terms.get(term) ?? 0));
-  for (const { text, role } of parts) {
+  for (const { text, role } of parts.flatMap(inPieces)) {
     const { match, topic } = ROLES[role];
     const tokens = tokenize(text);
     const phrases = TRADE_PHRASES.matchAll(tokens);
@@ -76,8 +79,7 @@ export function analyse(parts) {
     if (role === 'title') for (const letters of initialsIn(tokens)) add(initialsTerm(letters), match);
     const references = findReferences(tokens, phrases);
     for (const reference of references) {
-      // "Lots 1-60" says little about any one lot.
-      for (const term of referenceTerms(reference)) add(term, reference.ids.length > WIDE_RANGE ? match * 0.65 : match);
+      for (const term of referenceTerms(reference)) add(term, match);
       if (/^[A-Z]{2,4}$/.test(tokens[reference.start].raw)) add(tagTerm(tokens[reference.start].word), match);
       for (const term of impliedLevels(reference)) add(term, match * 0.9);
     }
