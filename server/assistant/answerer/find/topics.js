@@ -26,7 +26,7 @@ function tradesInName(name) {
 }
 
 /** Each contractor's share of tickets in a topic, and whether the firm is named for it. */
-export function contractorsIn(topic, project) {
+function contractorsIn(topic, project) {
   const counts = new Map();
   for (const [{ assigneeId }, strength] of project.tickets.holding(topicTerm(topic))) {
     if (strength >= BELONGS) counts.set(assigneeId, (counts.get(assigneeId) ?? 0) + 1);
