@@ -50,5 +50,6 @@ test('a refused comment reads "Not sent"', async ({ site, phoneOf }) => {
 
   await site.manager.call('PATCH', site.path, { archived: true });
   await page.context().setOffline(false);
+  await expect(shown(page, 'so its tickets are read-only')).toBeVisible();
   await expect(section(page, 'Comments')).toContainText('Which gate?Not sent');
 });

@@ -15,7 +15,7 @@ export default function Comments({ ticket, nameOf, readOnly }) {
   const { comment } = useTicketWrites();
   const [isWriting, setIsWriting] = useState(false);
   const unloaded = ticket.commentCount - ticket.comments.length;
-  if (readOnly && !ticket.commentCount) return null;
+  if (readOnly && !ticket.commentCount && ticket.comments.length === 0) return null;
 
   async function post({ text }, id) {
     await comment(ticket, text, id);
