@@ -7,6 +7,7 @@ import { feedPosition } from '../projects/queries.js';
 import { createThread } from '../threads.js';
 import { changedTickets } from '../tickets/history.js';
 import { IDLE_MS, PROJECTS_AT_ONCE } from './limits.js';
+import { projectName } from './queries.js';
 
 const EMAILS_AT_ONCE = 50;
 
@@ -46,7 +47,9 @@ export function createAnswerers(db) {
       }
     }
     const people = await peopleOf(db, projectId);
-    return { position, people, ...(await thread.run('answer', { projectId, copy, position, people, ...request })) };
+    const name = await projectName(db, projectId);
+    const found = await thread.run('answer', { projectId, copy, position, people, name, ...request });
+    return { position, people, ...found };
   }
 
   /** One question at a time for a project, so that two catch-ups cannot put an older copy over a newer. */

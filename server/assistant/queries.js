@@ -36,6 +36,9 @@ export async function lastAnswer(db, member) {
 export const answersUsing = async (db, projectId, emailId) =>
   (await messagesIn(db, projectId).where('usedEmailIds', 'like', `%${emailId}%`).execute()).map(fromRow);
 
+export const projectName = async (db, projectId) =>
+  (await db.selectFrom('projects').select('name').where('id', '=', projectId).executeTakeFirst())?.name;
+
 export async function latestTickets(db, projectId, limit) {
   const query = db.selectFrom('tickets').select('document').where('projectId', '=', projectId);
   return (await query.orderBy('seq', 'desc').limit(limit).execute()).map(({ document }) => JSON.parse(document));

@@ -24,10 +24,10 @@ export function update({ changes, ...which }) {
 }
 
 /** `position` is how far the updates before this call reached. */
-export function answer({ position, people, question, options, emailsToRank, ...which }) {
+export function answer({ position, people, name, question, options, emailsToRank, ...which }) {
   const project = opened(which);
-  const names = JSON.stringify(people);
-  if (names !== project.names) project.answerer.update({ people });
+  const names = JSON.stringify([name, people]);
+  if (names !== project.names) project.answerer.update({ name, people });
   Object.assign(project, { position, names });
   return {
     answer: project.answerer.answer(question, options),

@@ -51,7 +51,9 @@ describe('filters', () => {
   });
 
   test('contractors are compared', () => {
-    expect(ask('who has the most open tickets').text).toMatch(/^\*\*Marlstone Civil has the most, with 3\./);
+    expect(ask('who has the most open tickets').text).toMatch(
+      /^\*\*Marlstone Civil has the most open tickets, with 3\./,
+    );
   });
 });
 

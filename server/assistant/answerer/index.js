@@ -13,7 +13,7 @@ const idsOf = (citations, type) => citations.filter((citation) => citation.type 
 export function createAnswerer() {
   const project = new Project();
   return {
-    /** Adds or replaces { tickets, emails, people }, and forgets { removedEmailIds }. */
+    /** Adds or replaces { tickets, emails, people } and the project's { name }, and forgets { removedEmailIds }. */
     update: (changes) => project.update(changes),
 
     /** Pass the last answer's `memo` as `previous`, so that follow-ups are understood. */

@@ -1,21 +1,27 @@
 import { excerpt } from './passages.js';
 import { escape, plural, shorten } from './writer.js';
 
-export const emailSource = (email, writer) =>
-  `${writer.link(email)} (${shorten(email.sender)}, ${writer.date(email.at)})`;
+const emailSource = (email, writer) => `${writer.link(email)} (${shorten(email.sender)}, ${writer.date(email.at)})`;
 
-export function emailQuote({ record, change }, focus, writer, length) {
+function emailQuote({ record, change }, focus, writer, length) {
   const words = excerpt(record.passages, { ...focus, value: change?.now }, length);
   return words ? writer.quote(record, words, length) : '';
 }
 
-export const changeLine = ({ kind, was, earlier }, writer) =>
+const changeLine = ({ kind, was, earlier }, writer) =>
   `The ${kind === 'sum' ? 'amount' : 'date'} changed: it was ${escape(was)} in ${writer.link(earlier)} (${writer.date(earlier.at)}).`;
 
 export function emailLine(source, focus, writer, length) {
   const from = emailSource(source.record, writer);
   const quote = length > 0 && emailQuote(source, focus, writer, length);
   return [quote ? `${from}: ${quote}` : from, quote && source.change && changeLine(source.change, writer)]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function leadingEmail(source, focus, writer) {
+  const quote = emailQuote(source, focus, writer, 2.5 * writer.room.quoteLength);
+  return [quote, `From ${emailSource(source.record, writer)}.`, source.change && changeLine(source.change, writer)]
     .filter(Boolean)
     .join(' ');
 }

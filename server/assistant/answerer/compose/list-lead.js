@@ -37,6 +37,13 @@ export function headline(count, question, context) {
     .join(' ');
 }
 
+/** What contractors are ranked by: "overdue tickets", "tickets that were reopened since May 6". */
+export function ticketsCounted(question, onlyOpen, { calendar }) {
+  const { isPast, words } = statesAsked(question, calendar);
+  if (!words) return onlyOpen ? 'open tickets' : 'tickets';
+  return words.includes(' ') ? `tickets that ${isPast ? 'were' : 'are'} ${words}` : `${words} tickets`;
+}
+
 /** A second sentence, where the count alone could mislead. */
 export function qualification(census, { question, tickets, scope }) {
   const { count, open } = census;

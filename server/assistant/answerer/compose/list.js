@@ -2,7 +2,7 @@ import { isOpen } from '../../../../domain/statuses.js';
 import { takeCensus } from '../find/census.js';
 import { CONDITIONS } from '../find/conditions.js';
 import { firstBy } from '../find/ranking.js';
-import { headline, qualification } from './list-lead.js';
+import { headline, qualification, ticketsCounted } from './list-lead.js';
 import { draftsLine, MOST_NAMED, numbersOf, ticketLines } from './ticket-lines.js';
 import { joinWithAnd, paragraphs, section } from './writer.js';
 
@@ -13,7 +13,7 @@ const ORDERS = {
 };
 const MOST_UNDER_A_COUNT = 8;
 
-function contractorNote(tickets, pressing, lead) {
+function contractorNote(tickets, pressing, { lead, counted }) {
   const counts = new Map();
   for (const { assigneeId } of tickets) counts.set(assigneeId, (counts.get(assigneeId) ?? 0) + 1);
   const ranking = [...counts].sort((a, b) => b[1] - a[1]);
@@ -27,7 +27,7 @@ function contractorNote(tickets, pressing, lead) {
     });
     const names = joinWithAnd(leaders.map(([id]) => writer.name(id)));
     return paragraphs(
-      `**${names} ${leaders.length > 1 ? 'have' : 'has'} the most, with ${most}.** ${lead}`,
+      `**${names} ${leaders.length > 1 ? 'have' : 'has'} the most ${counted}, with ${most}.** ${lead}`,
       section(null, lines),
     );
   };
@@ -53,7 +53,8 @@ export function listNote(finding, context) {
 
   const isBareCount = question.wantsCount && !question.byContractor && total > MOST_UNDER_A_COUNT;
   const named = (onlyOpen || isBareCount ? census.mostPressingOpen : census.mostPressing)(isBareCount ? 3 : MOST_NAMED);
-  if (question.byContractor && total > 0) return contractorNote(listed(), named, lead);
+  if (question.byContractor && total > 0)
+    return contractorNote(listed(), named, { lead, counted: ticketsCounted(question, onlyOpen, context) });
   const drafts = question.conditions.length > 0 ? 0 : scope.filter(({ status }) => status === 'draft').length;
   return (writer) => {
     const lines = ticketLines(named, writer);

@@ -1,5 +1,5 @@
 // Answers about particular records: tickets asked for by number, and the best match for a question.
-import { changeLine, emailLine, emailLines, emailQuote, emailSource, freshness } from './email-lines.js';
+import { emailLine, emailLines, freshness, leadingEmail } from './email-lines.js';
 import { peopleLabel, periodLabel } from './labels.js';
 import { bestPassage } from './passages.js';
 import { ticketAccount } from './ticket-account.js';
@@ -30,13 +30,6 @@ export function ticketsNote({ question, tickets, matches }) {
         ? found.map((ticket) => ticketAccount(ticket, question, focus, writer))
         : listed(found, writer),
     );
-}
-
-function leadingEmail(source, focus, writer) {
-  const quote = emailQuote(source, focus, writer, 2.5 * writer.room.quoteLength);
-  return [quote, `From ${emailSource(source.record, writer)}.`, source.change && changeLine(source.change, writer)]
-    .filter(Boolean)
-    .join(' ');
 }
 
 function supportingLine(source, question, focus, writer) {

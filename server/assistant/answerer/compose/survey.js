@@ -1,5 +1,5 @@
 import { needsAttention, takeCensus } from '../find/census.js';
-import { emailLines, freshness } from './email-lines.js';
+import { emailLines, freshness, leadingEmail } from './email-lines.js';
 import { peopleLabel, periodLabel, subjectLabel } from './labels.js';
 import { concernsIn, draftsLine, MOST_NAMED, numbersOf, ticketLine, ticketLines } from './ticket-lines.js';
 import { capitalise, isOrAre, paragraphs, plural, section } from './writer.js';
@@ -48,12 +48,15 @@ export function surveyNote({ question, tickets, related, emails, matches }, cont
   const pressing = census.mostPressingOpen(MOST_NAMED);
   const period = question.period?.from <= calendar.today && periodLabel(question.period, calendar);
   const label = [peopleLabel(question, context), subjectLabel(question), period].filter(Boolean).join(', ');
-  const lead = tickets.length === 0 && emails.length > 0 ? 'this is what the emails say' : standingOf(census);
+  const latest = tickets.length === 0 && emails.find(({ isFringe }) => !isFringe);
+  const others = emails.filter((source) => source !== latest);
   return (writer) =>
     paragraphs(
-      `**${capitalise(label)}: ${lead}.**${outlook(census)}`,
+      latest
+        ? `**${capitalise(label)}:** ${leadingEmail(latest, { matches }, writer)}`
+        : `**${capitalise(label)}: ${standingOf(census)}.**${outlook(census)}`,
       openSections(pressing, census.open, writer),
-      section('From the emails', emailLines(emails, { matches }, writer)),
+      section(latest ? 'Other emails' : 'From the emails', emailLines(others, { matches }, writer)),
       section(
         'May be related',
         related.slice(0, writer.room.extras).map((ticket) => ticketLine(ticket, writer)),

@@ -4,7 +4,7 @@ import { bestPassage, excerpt } from './passages.js';
 import { holderOf, latestNote, noteLine, stateOf } from './ticket-lines.js';
 import { capitalise, paragraphs, section, shorten } from './writer.js';
 
-/** A ticket's story: what was asked for, then its notes in order. `key` is kept whatever is left out. */
+/** A ticket's story: what was asked for, then its notes in order. `key` was quoted already, so it only keeps its place. */
 function story(ticket, key, focus, writer) {
   const { steps, quoteLength } = writer.room;
   const told = [
@@ -14,8 +14,9 @@ function story(ticket, key, focus, writer) {
     ]),
   ]
     .sort((a, b) => a.at - b.at)
-    .filter((step) => step !== key)
-    .slice(-steps);
+    .filter((step, index, all) => step !== key || index < all.length - 1)
+    .slice(-steps)
+    .map((step) => (step === key ? { ...step, text: null } : step));
   const description = ticket.passages.find((passage) => passage.isDescription && passage !== key);
   const raised =
     description &&

@@ -34,7 +34,7 @@ export function concernsIn({ overdue, unseen, count }) {
 export const draftsLine = (count) => count > 0 && `Not counted: ${plural(count, 'draft')} that nobody has sent.`;
 
 function statusOf({ status, isSeen, isUnseen }) {
-  if (isUnseen) return status === 'sent' ? 'not yet seen' : `${STATES[status]}, not yet seen`;
+  if (isUnseen) return `${status === 'sent' ? 'sent' : STATES[status]} but not yet seen`;
   return status === 'sent' && isSeen ? 'seen but not started' : STATES[status];
 }
 
@@ -76,7 +76,7 @@ export function latestNote({ notes, moves }) {
 
 /** A reason, a completion note or a comment, with who wrote it and when. */
 export function noteLine(ticket, note, writer, length) {
-  const deed = note.isDescription ? 'raised it' : (DEEDS[note.action] ?? 'said');
+  const deed = note.isDescription ? 'raised it' : (DEEDS[note.action] ?? (note.text ? 'said' : 'wrote the note above'));
   const to = note.action === 'reassign' ? ` to ${writer.name(note.assigneeId)}` : '';
   const words = note.text ? `: ${writer.quote(ticket, note.text.trim(), length)}` : '.';
   return `${writer.name(note.by)} ${deed}${to} on ${writer.date(note.at)}${words}`;

@@ -38,5 +38,10 @@ export function survey(strengths, project, fringe = []) {
   const correspondence = emails.filter((email) => !email.isBulk);
   const chosen = firstBy(correspondence, byRelevance, 2 * MOST_EMAILS);
   const [fringeEmails, related] = ['email', 'ticket'].map((type) => fringe.filter((record) => record.type === type));
-  return { tickets, related, emails: latestEmails([...chosen, ...fringeEmails], project) };
+  const sources = latestEmails([...chosen, ...fringeEmails], project);
+  return {
+    tickets,
+    related,
+    emails: sources.map((source) => ({ ...source, isFringe: fringe.includes(source.record) })),
+  };
 }

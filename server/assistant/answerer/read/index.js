@@ -7,6 +7,7 @@ import { resolveFollowUp } from './follow-up.js';
 import { takeManner } from './manner.js';
 import { takePeople } from './people.js';
 import { takePeriod } from './period.js';
+import { takeProjectName } from './project-name.js';
 import { Remainder } from './remainder.js';
 import { correctSpelling } from './spelling.js';
 import { readSubject } from './subject.js';
@@ -16,6 +17,7 @@ export function readQuestion(typed, { project, calendar, previous }) {
   const plain = fold(typed.slice(0, LIMITS.question)).replace(/\s+/g, ' ').trim();
   const text = withoutAside(withFigures(correctSpelling(plain, project)), { project, calendar });
   const remainder = new Remainder(text);
+  takeProjectName(remainder, project);
   const numbers = takeTicketNumbers(remainder, project);
   const personIds = takePeople(remainder, project);
   const manner = takeManner(remainder);

@@ -11,7 +11,7 @@ const ROLE_WORDS =
 const isTradeName = (token) => TRADE_PHRASES.matchAt([token], 0)?.meanings.some(({ isName }) => isName);
 
 /** The longest run of the name's words in the question, as { start, end, from }. */
-function longestRun(tokens, name) {
+export function longestRun(tokens, name) {
   let best = null;
   tokens.forEach((_, start) =>
     name.forEach((__, from) => {
@@ -75,9 +75,6 @@ export function takePeople(remainder, project) {
       ({ start, end }) => start <= mention.start && end >= mention.end && end - start > mention.end - mention.start,
     );
   const named = mentions.filter((mention) => !isOutdone(mention));
-  for (const { start, end } of named) {
-    const words = tokens.slice(start, end).map(({ raw }) => raw);
-    remainder.take(new RegExp(`(?<!\\p{L})${words.join('[^\\p{L}\\d]*')}(?!\\p{L})`, 'u'), 'they');
-  }
+  for (const { start, end } of named) remainder.takeTokens(tokens.slice(start, end), 'they');
   return named.map(({ person }) => person.id);
 }

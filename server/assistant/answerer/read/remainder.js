@@ -11,6 +11,11 @@ export class Remainder {
     return match;
   }
 
+  takeTokens(tokens, mark) {
+    const words = tokens.map(({ raw }) => raw.replace(/[+.]/g, '\\$&'));
+    this.take(new RegExp(`(?<!\\p{L})${words.join('[^\\p{L}\\d]*')}(?!\\p{L})`, 'u'), mark);
+  }
+
   cut(start, length, mark = '|') {
     this.text = this.text.slice(0, start) + mark.slice(0, length).padEnd(length) + this.text.slice(start + length);
   }

@@ -10,9 +10,11 @@ export class Project {
   tickets = new Shelf();
   emails = new Shelf();
   people = new Map();
+  name = '';
   #ticketIdByNumber = new Map();
 
-  update({ tickets = [], emails = [], removedEmailIds = [], people = [] }) {
+  update({ tickets = [], emails = [], removedEmailIds = [], people = [], name = this.name }) {
+    this.name = name;
     for (const person of people) this.people.set(person.id, person);
     for (const ticket of tickets) this.#putTicket(new TicketRecord(ticket));
     for (const email of emails) this.#putEmail(new EmailRecord(email));

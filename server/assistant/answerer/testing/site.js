@@ -51,9 +51,9 @@ export const email = (id, subject, body, { daysAgo = 3, sender = 'Town Hall <wor
 });
 
 /** `ask` gives an answer with `cited`, its sources' ids in order. `chat` asks in turn, and gives the last answer. */
-export function site({ tickets = [], emails = [], people = PEOPLE }) {
+export function site({ tickets = [], emails = [], people = PEOPLE, name }) {
   const answerer = createAnswerer();
-  answerer.update({ tickets, emails, people });
+  answerer.update({ tickets, emails, people, name });
   function ask(question, options) {
     const answer = answerer.answer(question, { now: NOW, timeZone: 'UTC', ...options });
     return { ...answer, cited: [...answer.sourceTicketIds, ...answer.sourceEmailIds].sort() };
