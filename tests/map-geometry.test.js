@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { PIN_SHAPE } from '@/components/map/mapLook';
 import { groupingZoom, groupPins } from '@/components/map/pinGroups';
 import { dragSheet, sheetAt, stretchOf } from '@/components/plan/sheetGeometry';
 import { cameraFitting, cornersOf, pixelOf, pointAt } from '@/utils/mercator';
@@ -13,7 +12,7 @@ const site = fc.record({ lat: between(-70, 70), lng: between(-179, 179) });
 const pixel = fc.record({ x: between(0, PHONE.width), y: between(0, PHONE.height) });
 const check = (...parts) => fc.assert(fc.property(...parts), { seed: 7, numRuns: 60 });
 
-test('every ticket in view is under exactly one pin, and no two pins touch', () => {
+test('every ticket in view is under exactly one pin, and pins stand a thumb apart', () => {
   check(site, between(14, 21), fc.array(pixel, { maxLength: 400, size: 'max' }), (centre, zoom, pixels) => {
     const view = { ...centre, zoom, ...PHONE };
     const tickets = [...pixels, ...pixels.slice(0, 5)].map((at, id) => ({ id, status: 'sent', ...pointAt(at, view) }));
@@ -24,16 +23,21 @@ test('every ticket in view is under exactly one pin, and no two pins touch', () 
     expect(reached.sort((a, b) => a - b)).toEqual(tickets.map(({ id }) => id));
     const tips = pins.map(({ ticket }) => pixelOf(ticket, view));
     const gaps = tips.flatMap((a, index) => tips.slice(index + 1).map((b) => Math.hypot(a.x - b.x, a.y - b.y)));
-    expect(Math.min(...gaps)).toBeGreaterThan(PIN_SHAPE.width - 2);
+    expect(Math.min(...gaps)).toBeGreaterThan(46);
   });
 });
 
 test('a group is marked when any open ticket in it is urgent or unsent', () => {
   const at = { lat: 39.5, lng: -98.35, status: 'sent' };
   const groupOf = (other) => groupPins([at, { ...at, ...other }], 18)({ ...at, zoom: 18, ...PHONE })[0].group;
-  expect(groupOf({ priority: 'urgent' })).toMatchObject({ count: 2, status: 'sent', pressing: true, pending: false });
+  expect(groupOf({ priority: 'urgent' })).toMatchObject({
+    count: 2,
+    statuses: ['sent'],
+    pressing: true,
+    pending: false,
+  });
   expect(groupOf({ priority: 'urgent', status: 'accepted', sync: 'pending' })).toMatchObject({
-    status: null,
+    statuses: ['sent', 'accepted'],
     pressing: false,
     pending: true,
   });

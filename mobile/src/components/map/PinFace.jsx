@@ -24,8 +24,21 @@ function Mark({ icon: Icon, ground, side }) {
   );
 }
 
-/** A drop with an icon over a short text, and a mark on each shoulder for urgency and unsent changes. */
-export default function PinFace({ fill, color, icon: Icon, text, pressing, sync }) {
+function Band({ band }) {
+  return (
+    <View className="my-0.5 h-2.5 w-[26px] flex-row gap-px overflow-hidden rounded-full">
+      {band.split(',').map((color) => (
+        <View key={color} className="flex-1" style={{ backgroundColor: color }} />
+      ))}
+    </View>
+  );
+}
+
+/**
+ * A drop with an icon, or a `band` of colours with commas between, over a short text. Its shoulders are marked for
+ * urgency and unsent changes.
+ */
+export default function PinFace({ fill, color, icon: Icon, band, text, pressing, sync }) {
   return (
     <View aria-hidden className="flex-1">
       <View>
@@ -34,7 +47,7 @@ export default function PinFace({ fill, color, icon: Icon, text, pressing, sync 
         </Svg>
       </View>
       <View className="absolute inset-x-0 top-[7px] h-[38px] items-center justify-center">
-        <Icon size={text ? 14 : 22} color={color} strokeWidth={2.5} />
+        {band ? <Band band={band} /> : <Icon size={text ? 14 : 22} color={color} strokeWidth={2.5} />}
         {Boolean(text) && (
           <Text
             allowFontScaling={false}

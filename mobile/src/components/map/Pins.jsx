@@ -1,4 +1,3 @@
-import Layers from 'lucide-react-native/icons/layers';
 import { memo, useCallback, useMemo, useRef } from 'react';
 import { STATUS_LABELS } from '@domain/statuses';
 import { ticketLabel } from '@domain/ticket-label';
@@ -29,17 +28,17 @@ const ticketLook = (ticket) => ({
   sync: ticket.sync,
 });
 
-// A group is hollow, and has a status's colour only if all of its tickets share it.
-const groupLook = ({ count, status, pressing, pending }) => ({
+// A group is hollow, with a band in the colours of its tickets.
+const groupLook = ({ count, statuses, pressing, pending }) => ({
   label: listed(
     `${counted(count, 'ticket')} here`,
-    status && `all ${STATUS_LABELS[status].toLowerCase()}`,
+    ...statuses.map((status) => STATUS_LABELS[status].toLowerCase()),
     pressing && 'some urgent',
     pending && 'some pending sync',
   ),
   fill: colors.white,
-  color: status ? statusColors[status].strong : colors.ink,
-  icon: Layers,
+  color: colors.ink,
+  band: statuses.map((status) => statusColors[status].strong).join(),
   text: `×${count}`,
   pressing,
   sync: pending ? 'pending' : null,

@@ -1,15 +1,20 @@
 import Supercluster from 'supercluster';
-import { isOpen } from '@domain/statuses';
+import { isOpen, STATUSES } from '@domain/statuses';
 import { pointAt, WORLD_PIXELS } from '@/utils/mercator';
-import { PIN_SHAPE } from './mapLook';
 
 // Pins just outside the view are drawn too, so that a short pan shows no gap.
 const BEYOND_VIEW_PX = 80;
 
+// Pins that are nearer than a gloved thumb is wide become one.
+const THUMB_PX = 48;
+
+// A group keeps its statuses as bits, since supercluster copies properties shallowly.
+const bitOf = (status) => 1 << STATUSES.indexOf(status);
+
 export const isPressing = (ticket) => ticket.priority === 'urgent' && isOpen(ticket);
 
-/** Half steps keep the groups still through a small pinch. */
-export const groupingZoom = (zoom) => Math.floor(zoom * 2) / 2;
+/** Quarter steps keep the groups still through a small pinch. */
+export const groupingZoom = (zoom) => Math.floor(zoom * 4) / 4;
 
 /** Groups the tickets whose pins would touch at this zoom. Only that one level is built. */
 export function groupPins(tickets, zoom) {
@@ -17,17 +22,17 @@ export function groupPins(tickets, zoom) {
   const index = new Supercluster({
     minZoom: level,
     maxZoom: level,
-    radius: PIN_SHAPE.width,
+    radius: THUMB_PX,
     extent: WORLD_PIXELS * 2 ** (zoom - level),
     // A group stands on its first ticket, not on its centre, which could lie under a neighbour's pin.
     map: (ticket) => ({
       first: ticket,
-      status: ticket.status,
+      statusBits: bitOf(ticket.status),
       pressing: isPressing(ticket),
       pending: Boolean(ticket.sync),
     }),
-    reduce(group, { status, pressing, pending }) {
-      if (group.status !== status) group.status = null;
+    reduce(group, { statusBits, pressing, pending }) {
+      group.statusBits |= statusBits;
       group.pressing ||= pressing;
       group.pending ||= pending;
     },
@@ -40,9 +45,10 @@ export function groupPins(tickets, zoom) {
 
   function pinOf({ properties }) {
     if (!properties.cluster) return { ticket: properties };
-    const { first, status, pressing, pending, point_count: count, cluster_id: id } = properties;
+    const { first, statusBits, pressing, pending, point_count: count, cluster_id: id } = properties;
     const members = () => index.getLeaves(id, Infinity).map((leaf) => leaf.properties);
-    return { ticket: first, group: { count, status, pressing, pending, members } };
+    const statuses = STATUSES.filter((status) => statusBits & bitOf(status));
+    return { ticket: first, group: { count, statuses, pressing, pending, members } };
   }
 
   /** The pins to draw in a view, each as { ticket, group? }. */
