@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { readSettings, SettingsError } from './settings.js';
 import { startServer } from './start.js';
-import { freePort } from './testing/postgres.js';
+import { freePort } from './testing/ports.js';
 import { serverForTest } from './testing/server.js';
 
 test.each([

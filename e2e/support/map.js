@@ -52,7 +52,7 @@ export async function writeTicket(page, title, contractor) {
 
 /** The project's tickets on the server, once there are `count` of them. */
 export async function storedTickets(site, count) {
-  const list = async () => (await site.manager.call('GET', `${site.path}/tickets`)).items;
+  const list = () => site.manager.list(`${site.path}/tickets`);
   await expect.poll(list).toHaveLength(count);
   return (await list()).sort((a, b) => a.number - b.number);
 }

@@ -1,8 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-const CLI = join(import.meta.dirname, '../../server/cli.js');
+export const CLI = join(import.meta.dirname, '../../server/cli.js');
 
 /** The real `jobsite` command as a child process. `restart` kills it and starts it again on the same port and data. */
 export async function launchServer(env, mode = 'local') {
@@ -33,4 +35,11 @@ export async function launchServer(env, mode = 'local') {
 
   await start();
   return server;
+}
+
+/** The same, without rate limits and in a new data folder. `close` stops it and deletes that. */
+export async function launchThrowaway(env, mode) {
+  const dataDir = await mkdtemp(join(tmpdir(), 'jobsite-'));
+  const server = await launchServer({ DATA_DIR: dataDir, RATE_LIMITS: 'off', ...env }, mode);
+  return Object.assign(server, { dataDir, close: () => server.stop().then(() => rm(dataDir, { recursive: true })) });
 }

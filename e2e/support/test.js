@@ -1,10 +1,7 @@
 // Playwright's `test`, with a real server for each worker and a phone for each person.
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { signIn } from './phone.js';
-import { launchServer } from './server.js';
+import { launchThrowaway } from './server.js';
 import { createSite } from './site.js';
 
 export { expect };
@@ -15,11 +12,9 @@ export const test = base.extend({
 
   server: [
     async ({ serverSettings, serverMode }, use) => {
-      const DATA_DIR = mkdtempSync(join(tmpdir(), 'jobsite-'));
-      const server = await launchServer({ DATA_DIR, RATE_LIMITS: 'off', ...serverSettings }, serverMode);
+      const server = await launchThrowaway(serverSettings, serverMode);
       await use(server);
-      await server.stop();
-      rmSync(DATA_DIR, { recursive: true });
+      await server.close();
     },
     { scope: 'worker' },
   ],

@@ -2,7 +2,7 @@ import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { readSettings } from '../settings.js';
 import { createCrew } from '../testing/crew.js';
 import { eventually } from '../testing/person.js';
-import { freePort } from '../testing/postgres.js';
+import { freePort } from '../testing/ports.js';
 import { serverForTest } from '../testing/server.js';
 import { QUICK_MAIL, startSmtp } from '../testing/smtp.js';
 

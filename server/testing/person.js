@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import { expect, onTestFinished, vi } from 'vitest';
+import { apiClient, openSession } from './client.js';
 
 const PATIENCE = { timeout: 20_000, interval: 10 };
 
 /** Retries `check` until it stops throwing, and gives its result. */
-export const eventually = (check) => vi.waitFor(check, PATIENCE);
+export const eventually = (check, timeout = PATIENCE.timeout) => vi.waitFor(check, { ...PATIENCE, timeout });
 
 /** `expect`, for a value that is still on its way. */
 export const expectSoon = (read) => expect.poll(read, PATIENCE);
@@ -24,51 +25,15 @@ function recorded(socket) {
   return socket;
 }
 
-/** One person's view of a server. Without a token, it is nobody's. */
+/** One person's apiClient, with their tickets' moves and their socket. */
 export class Person {
   constructor(server, { token, user } = {}) {
-    Object.assign(this, { server, token, id: user?.id, email: user?.email });
+    Object.assign(this, { server, token, id: user?.id, email: user?.email }, apiClient(server, token));
   }
 
   /** The same person, on another server. */
   on(server) {
     return new Person(server, { token: this.token, user: this });
-  }
-
-  /** Gives any reply, as { status, headers, body }. */
-  async send(method, path, body, headers) {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const reply = await fetch(this.server.url + path, {
-      method,
-      redirect: 'manual',
-      body: isJson ? JSON.stringify(body) : body,
-      headers: {
-        ...(this.token && { authorization: `Bearer ${this.token}` }),
-        ...(isJson && { 'content-type': 'application/json' }),
-        ...headers,
-      },
-    });
-    const bytes = Buffer.from(await reply.arrayBuffer());
-    const gaveJson = reply.headers.get('content-type')?.includes('json');
-    return { status: reply.status, headers: reply.headers, body: gaveJson ? JSON.parse(bytes) : bytes };
-  }
-
-  /** Gives the body, or throws on a refusal. */
-  async call(method, path, body, headers) {
-    const reply = await this.send(method, path, body, headers);
-    if (reply.status >= 300) throw new Error(`${method} ${path}: ${reply.status} ${reply.body.message}`);
-    return reply.body;
-  }
-
-  async list(path) {
-    const items = [];
-    let after = '';
-    do {
-      const page = await this.call('GET', after ? `${path}${path.includes('?') ? '&' : '?'}after=${after}` : path);
-      items.push(...page.items);
-      after = page.next;
-    } while (after);
-    return items;
   }
 
   read(ticket) {
@@ -105,5 +70,5 @@ export const newAddress = (role = 'person') => `${role}+${randomUUID().slice(0, 
 
 /** Signs in to a server in `local` mode. */
 export async function signIn(server, email = newAddress()) {
-  return new Person(server, await new Person(server).call('POST', '/auth/verify', { email, code: '000000' }));
+  return new Person(server, await openSession(server, email));
 }

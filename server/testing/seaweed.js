@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { CreateBucketCommand, ListObjectsV2Command, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
 import { vi } from 'vitest';
 import { findProgram } from '../../scripts/programs.js';
-import { freePort } from './postgres.js';
+import { freePort } from './ports.js';
 
 const [ACCESS_KEY, SECRET_KEY] = ['test-access-key', 'test-secret-key'];
 

@@ -10,7 +10,7 @@ import { createDatabase } from './postgres.js';
 export const postgresUrl = inject('postgresUrl');
 
 /** A real server on a free port, with a new data folder and database. `settings` override those read from `env`. */
-export async function startTestServer({ mode = 'local', env, settings: overrides } = {}, server = {}) {
+async function startTestServer({ mode = 'local', env, settings: overrides } = {}, server = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'jobsite-test-'));
   const DATABASE_URL = env?.DATABASE_URL ?? (postgresUrl && (await createDatabase(postgresUrl)));
   const variables = { PORT: '0', HOST: '127.0.0.1', DATA_DIR: dataDir, SAMPLE: 'off', DATABASE_URL, ...env };

@@ -3,18 +3,12 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { filesFolder } from '../files/open-store.js';
 import { PLAN_BOUNDS } from '../sample/site.js';
+import { formOf } from './client.js';
 
 /** One scene, red at top left when upright, in several encodings. */
 export const fixture = (name) => readFileSync(join(import.meta.dirname, '../photos/fixtures', name));
 
 export const PHOTO = fixture('orientation-1.jpg');
-
-export function formOf(fields, bytes) {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.append(name, value);
-  if (bytes) form.append('file', new Blob([bytes], { type: 'image/jpeg' }), 'upload.jpg');
-  return form;
-}
 
 /** The arguments of a person's `call` or `send`. */
 export const photoRequest = (ticket, { bytes = PHOTO, ...fields } = {}) => [

@@ -1,9 +1,10 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { queryKeys } from '@/services/queryKeys';
+import { queryKeys } from '@/services/cache/queryKeys';
 import { createSite } from '../../e2e/support/site.js';
+import { eventually } from '../../server/testing/person.js';
 import { openBadLink } from './testing/bad-link.js';
 import { openDevice } from './testing/device.js';
-import { eventually, useServerProcess } from './testing/real-server.js';
+import { useServerProcess } from './testing/real-server.js';
 
 vi.mock('expo-sqlite', () => import('../../mobile/testing/expo-sqlite.js'));
 

@@ -4,10 +4,11 @@ import fc from 'fast-check';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { MOVES } from '../../domain/moves.js';
 import { createSite } from '../../e2e/support/site.js';
+import { eventually } from '../../server/testing/person.js';
 import { FAULTS, openBadLink } from './testing/bad-link.js';
 import { createCrewAtWork } from './testing/crew-at-work.js';
 import { openDevice } from './testing/device.js';
-import { eventually, readAll, useServerProcess } from './testing/real-server.js';
+import { useServerProcess } from './testing/real-server.js';
 
 vi.mock('expo-sqlite', () => import('../../mobile/testing/expo-sqlite.js'));
 
@@ -44,7 +45,7 @@ async function expectAlertedOnce(person, device, ledger, role) {
     actions.flatMap((action) => (MOVES[action]?.alert?.to === role ? `${id} ${MOVES[action].alert.kind}` : [])),
   );
   const told = (alerts) => alerts.map(({ ticketId, kind }) => `${ticketId} ${kind}`).sort();
-  expect(told(await readAll(person, '/alerts'))).toEqual(due.sort());
+  expect(told(await person.list('/alerts'))).toEqual(due.sort());
   await eventually(() => expect(told(device.banners)).toEqual(due));
   return due.length;
 }
@@ -98,7 +99,7 @@ test(
     await serverIsBack;
     await drainTo(0);
 
-    const tickets = await readAll(site.manager, `${site.path}/tickets`);
+    const tickets = await site.manager.list(`${site.path}/tickets`);
     expect(idsOf(tickets)).toEqual([...crew.ledger.keys()].sort());
     expect(tickets.map(({ number }) => number)).toEqual(tickets.map((_, index) => index + 1));
     for (const [id, entry] of crew.ledger) await expectStoredAsAccepted(site, id, entry);

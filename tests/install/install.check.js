@@ -9,10 +9,11 @@ import { chromium } from '@playwright/test';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { findProgram } from '../../scripts/programs.js';
 import { ROOT } from '../../scripts/run.js';
+import { formOf } from '../../server/testing/client.js';
 import { createCrew } from '../../server/testing/crew.js';
 import { folderForTest } from '../../server/testing/folder.js';
 import { signIn } from '../../server/testing/person.js';
-import { addProof, formOf, PHOTO } from '../../server/testing/uploads.js';
+import { addProof, PHOTO } from '../../server/testing/uploads.js';
 
 // A user's shell has none of what the test runner sets.
 const { NODE_ENV, NODE_PATH, BASE_URL, ...inherited } = process.env;

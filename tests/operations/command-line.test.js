@@ -5,9 +5,10 @@ import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { isInside } from '../../domain/geometry.js';
 import { STATUSES } from '../../domain/statuses.js';
+import { CLI } from '../../e2e/support/server.js';
 import { folderForTest } from '../../server/testing/folder.js';
 import { signIn } from '../../server/testing/person.js';
-import { CLI, jobsite, launchForTest } from './command.js';
+import { jobsite, launchForTest } from './command.js';
 import { contentsSeenBy } from './contents.js';
 
 describe('the jobsite command', () => {

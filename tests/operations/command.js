@@ -1,9 +1,6 @@
 import { execFile } from 'node:child_process';
-import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
-import { launchServer } from '../../e2e/support/server.js';
-
-export const CLI = join(import.meta.dirname, '../../server/cli.js');
+import { CLI, launchServer } from '../../e2e/support/server.js';
 
 /** Runs the command to its end. Gives { code, stdout, stderr }. */
 export const jobsite = (args, env) =>

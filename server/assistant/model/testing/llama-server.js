@@ -1,20 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { eventually } from '../../../testing/person.js';
+import { freePort } from '../../../testing/ports.js';
 import { tinyModel } from './tiny-model.js';
-
-async function freePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address();
-  await once(listener.close(), 'close');
-  return port;
-}
 
 /** Runs the tiny model until the test ends, and gives its address. */
 export async function startLlamaServer(program, { context = 16_384, apiKey, leaning = '' }) {
