@@ -13,6 +13,8 @@ export const ALERT_KINDS = Object.keys(DEEDS);
 
 export const alertEventName = (kind) => `ticket:${kind}`;
 
+export const NO_RECEIPT = Object.freeze({ emailedAt: null, deliveredAt: null, seenAt: null });
+
 /** An alert that no device has received by then goes by e-mail. */
 export const MAIL_AFTER_MS = 15_000;
 

@@ -2,7 +2,10 @@
 const EARTH_RADIUS_M = 6_371_000;
 const AT_THE_SPOT_M = 5;
 
-const radians = (degrees) => (degrees * Math.PI) / 180;
+/** Maps end short of the poles. */
+export const MAX_LATITUDE = 85;
+
+export const radians = (degrees) => (degrees * Math.PI) / 180;
 
 /** Haversine distance in metres. */
 export function distanceBetween(from, to) {

@@ -1,5 +1,6 @@
-import { isAssignee, isAssignor } from './roles.js';
-import { isOpen, OPEN_STATUSES, STATUS_LABELS } from './statuses.js';
+import { NO_RECEIPT } from './alerts.js';
+import { wrongActor, wrongStatus } from './refusals.js';
+import { isOpen, LIVE_STATUSES } from './statuses.js';
 
 /**
  * Every status move. The server enforces this table; the app draws its buttons and its offline preview from it.
@@ -52,7 +53,7 @@ export const MOVES = {
   },
   cancel: {
     label: 'Cancel',
-    from: ['draft', ...OPEN_STATUSES],
+    from: LIVE_STATUSES,
     to: 'cancelled',
     actor: 'assignor',
     alert: { kind: 'cancelled', to: 'assignee' },
@@ -62,11 +63,6 @@ export const MOVES = {
 export const ACTIONS = Object.keys(MOVES);
 
 export const STALE_TICKET_MESSAGE = 'This ticket changed; review and retry';
-
-const ACTORS = {
-  assignor: { is: isAssignor, who: 'the person who created this ticket, or a manager,' },
-  assignee: { is: isAssignee, who: 'the contractor who has this ticket' },
-};
 
 const NEEDS = {
   assignee: { field: 'assigneeId', isMet: (input) => input.assigneeId, message: 'Choose a contractor.' },
@@ -78,13 +74,9 @@ const startsFrom = (ticket, action) =>
   MOVES[action].from.includes(ticket.status) || (action === 'reassign' && ticket.assigneeRemoved && isOpen(ticket));
 
 /** Why this member cannot make this move now, as { cause: 'actor' | 'status', message }, or null. */
-export function refuseMove(ticket, member, action) {
-  const actor = ACTORS[MOVES[action].actor];
-  if (!actor.is(ticket, member)) return { cause: 'actor', message: `Only ${actor.who} can ${action} it.` };
-  if (startsFrom(ticket, action)) return null;
-  const status = STATUS_LABELS[ticket.status].toLowerCase();
-  return { cause: 'status', message: `You can't ${action} a ticket that is ${status}.` };
-}
+export const refuseMove = (ticket, member, action) =>
+  wrongActor(ticket, member, MOVES[action].actor, `${action} it`) ??
+  (startsFrom(ticket, action) ? null : wrongStatus(ticket, action));
 
 /** What the move still lacks in { assigneeId, note, hasProof }, as { field, message }, or null. */
 export function missingInput(action, input) {
@@ -104,6 +96,8 @@ export function moveChanges(ticket, action, { assigneeId, at }) {
     ...(move.needs === 'assignee' && { assigneeId: assigneeId ?? ticket.assigneeId, sentAt: at }),
     ...(move.newRound && { round: ticket.round + 1, completedAt: null }),
     ...(action === 'complete' && { completedAt: at }),
+    ...((move.needs === 'assignee' || !isOpen({ status: move.to })) && { assigneeRemoved: false }),
+    ...(alertFor(ticket, action)?.to === 'assignee' && { receipt: NO_RECEIPT }),
   };
 }
 

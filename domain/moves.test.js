@@ -37,6 +37,16 @@ describe('who may move a ticket', () => {
   });
 });
 
+test.each([
+  ['reassign', false],
+  ['cancel', false],
+  ['accept', false],
+  ['reopen', true],
+])('after %s, whether the ticket still reads "Assignee removed" is %s', (action, assigneeRemoved) => {
+  const ticket = { ...draft, status: 'completed', assigneeRemoved: true };
+  expect({ ...ticket, ...moveChanges(ticket, action, { at: 'now' }) }).toMatchObject({ assigneeRemoved });
+});
+
 test('a blank reason is no reason', () => {
   expect(missingInput('reopen', { note: ' \n' })).toMatchObject({ field: 'note' });
   expect(missingInput('reopen', { note: 'Still ponding' })).toBeNull();

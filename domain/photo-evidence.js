@@ -3,7 +3,7 @@ import { distanceBetween } from './geometry.js';
 import { MOVES } from './moves.js';
 
 /** Room to stand back from the work, plus a phone's GPS error between buildings. */
-export const FAR_FROM_PIN_M = 50;
+const FAR_FROM_PIN_M = 50;
 
 /** The phone's clock and the server's need not agree to the second. */
 const CLOCK_SLACK_MS = 60_000;

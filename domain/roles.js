@@ -1,5 +1,5 @@
 // A `member` is { userId, role }: one person as one project knows them.
-import { UNFINISHED_STATUSES } from './statuses.js';
+import { isStillToDo } from './statuses.js';
 
 export const ROLE_LABELS = { manager: 'Manager', field: 'Field worker', contractor: 'Contractor' };
 
@@ -9,6 +9,11 @@ export const ROLES = Object.keys(ROLE_LABELS);
 export const canManage = ({ role }) => role === 'manager';
 
 export const canCreateTickets = ({ role }) => role === 'manager' || role === 'field';
+
+export const canTakeTickets = ({ role }) => role === 'contractor';
+
+/** For a project as the API lists it, with the reader's `role`. */
+export const canPinIn = (project) => canCreateTickets(project) && !project.archived;
 
 export const isOwner = (project, { userId }) => project.ownerId === userId;
 
@@ -21,5 +26,4 @@ export const isPrivate = (ticket) => !ticket.sentAt;
 
 export const canSeeTicket = (ticket, member) => !isPrivate(ticket) || isAssignor(ticket, member);
 
-export const canEditTicket = (ticket, member) =>
-  isAssignor(ticket, member) && (ticket.status === 'draft' || UNFINISHED_STATUSES.includes(ticket.status));
+export const canEditTicket = (ticket, member) => isAssignor(ticket, member) && isStillToDo(ticket);

@@ -1,10 +1,11 @@
 import { APP_PATH } from '../domain/links.js';
 import { makeSampleIfNew, sampleSignIns } from './sample/offer.js';
+import { STAND_IN_CODE } from './sign-in/stand-in.js';
 import { startServer } from './start.js';
 
 function greeting({ mode, smtpUrl, publicUrl }, url) {
   const lines = [`Jobsite is running at ${url}/${APP_PATH}/`];
-  if (mode === 'local') return [...lines, 'Any e-mail address signs in with the code 000000.'];
+  if (mode === 'local') return [...lines, `Any e-mail address signs in with the code ${STAND_IN_CODE}.`];
   if (publicUrl) lines.push(`People reach it at ${publicUrl}`);
   if (!smtpUrl) lines.push('SMTP_URL is not set, so sign-in codes and other mails are printed here.');
   return lines;

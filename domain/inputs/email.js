@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { LIMITS } from '../limits.js';
+import { LIMITS, MB } from '../limits.js';
 import { text } from './fields.js';
 import { instant } from './time.js';
 
@@ -10,10 +10,10 @@ export const EMAIL_LIMITS = {
   // A body is cut to LIMITS.emailBody, and refused only when it is far beyond any email.
   pastedBody: 1_000_000,
   // Mail services allow 35 MB of attachments, which grow by a third in the file.
-  fileBytes: 50 * 1024 * 1024,
+  fileBytes: 50 * MB,
 };
 
-export const FILE_TOO_LARGE = `An email file can be at most ${EMAIL_LIMITS.fileBytes / 1024 / 1024} MB.`;
+export const FILE_TOO_LARGE = `An email file can be at most ${EMAIL_LIMITS.fileBytes / MB} MB.`;
 
 export const BODY_CUT = `Only the first ${LIMITS.emailBody.toLocaleString('en-US')} characters were kept.`;
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { distanceBetween } from '../geometry.js';
+import { distanceBetween, MAX_LATITUDE } from '../geometry.js';
 import { LIMITS } from '../limits.js';
 import { numberBetween, text } from './fields.js';
 import { numberPart } from './form-part.js';
@@ -7,9 +7,6 @@ import { numberPart } from './form-part.js';
 export const DEFAULT_PLAN_OPACITY = 0.8;
 
 const SIDE_METRES = { min: 1, max: 50_000 };
-
-// Maps end short of the poles.
-const MAX_LATITUDE = 85;
 
 function cornerLatitude(corner) {
   const name = `The ${corner} latitude`;

@@ -1,5 +1,6 @@
 import plugin from 'fastify-plugin';
 import { HOUR } from '../database/times.js';
+import { repeatWhileRunning } from '../http/background.js';
 import { createFiles } from './files.js';
 import { openStore } from './open-store.js';
 
@@ -11,6 +12,5 @@ export const fileStore = plugin(async (app) => {
 
   // On SQLite this is the only server, so no upload is under way as it starts.
   if (!app.pool) await files.abandon();
-  const timer = setInterval(files.sweep, HOUR).unref();
-  app.addHook('onClose', async () => clearInterval(timer));
+  repeatWhileRunning(app, HOUR, files.sweep);
 });

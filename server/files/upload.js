@@ -1,8 +1,8 @@
 import multipart from '@fastify/multipart';
+import { MB } from '../../domain/limits.js';
 import { parseInput } from '../http/errors.js';
 import { refuse } from '../http/refusals.js';
 
-const MB = 1024 * 1024;
 const FORM_LIMITS = { files: 1, fields: 20, fieldSize: 4096 };
 const TOO_LARGE = 'FST_REQ_FILE_TOO_LARGE';
 const ROOM_FOR_FIELDS = MB / 8;

@@ -7,7 +7,7 @@ import { oneLine } from '../mail/text.js';
 import { findProject } from '../projects/queries.js';
 import { addMember } from './members.js';
 
-export const INVITATIONS_PER_DAY = 300;
+const INVITATIONS_PER_DAY = 300;
 
 export async function invite(tx, invitation, { rateLimits }) {
   const inviter = tx.member;

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createQueryClient } from '@/services/queryClient';
-import { queryKeys } from '@/services/queryKeys';
-import { openStoredCache, removeStoredCache } from '@/services/sync/storedCache';
-import { createTicketCache } from '@/services/sync/ticketCache';
-import { EMPTY_LIST, mergeRows, rowsOf } from '@/services/sync/ticketList';
+import { createQueryClient } from '@/services/cache/queryClient';
+import { queryKeys } from '@/services/cache/queryKeys';
+import { openStoredCache, removeStoredCache } from '@/services/cache/storedCache';
+import { createTicketCache } from '@/services/cache/ticketCache';
+import { EMPTY_LIST, mergeRows, rowsOf } from '@/services/cache/ticketList';
 import { isOpen, STATUSES } from '../../domain/statuses.js';
 import { memoryStorage } from './testing/memory.js';
 

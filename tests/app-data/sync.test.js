@@ -1,9 +1,10 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { queryKeys } from '@/services/queryKeys';
+import { queryKeys } from '@/services/cache/queryKeys';
 import { createSite, picture, SITE_CENTRE } from '../../e2e/support/site.js';
+import { eventually } from '../../server/testing/person.js';
 import { openBadLink } from './testing/bad-link.js';
 import { openDevice } from './testing/device.js';
-import { eventually, useServerProcess } from './testing/real-server.js';
+import { useServerProcess } from './testing/real-server.js';
 
 vi.mock('expo-sqlite', () => import('../../mobile/testing/expo-sqlite.js'));
 
@@ -18,6 +19,18 @@ async function caughtUp(site, person, options) {
 }
 
 const isStored = (device, text) => [...device.storage.rows.values()].some((row) => row.includes(text));
+
+test("a plan's thumbnail that was seen once is still there after a restart with no signal", async () => {
+  const site = await createSite(server.url);
+  const device = await caughtUp(site, site.manager);
+  await eventually(() => expect(isStored(device, 'overlayUrl')).toBe(true));
+  const [{ thumbnailUrl }] = device.cached(queryKeys.plans(site.project.id));
+  await device.data.images.uriOf(thumbnailUrl);
+
+  device.online.set(false);
+  await device.restart();
+  expect([...device.images.keys()]).toContain(thumbnailUrl);
+});
 
 test('own tickets with their photos, the plan and the people are on the device before it loses signal', async () => {
   const site = await createSite(server.url);

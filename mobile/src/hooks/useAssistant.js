@@ -1,11 +1,11 @@
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { LONGEST_MODEL_SECONDS } from '@domain/answers';
 import { api } from '@/services/api';
+import { pagedQuery } from '@/services/cache/pagedQuery';
+import { queryKeys } from '@/services/cache/queryKeys';
 import { describeError } from '@/services/errors';
 import { keyed } from '@/services/http/client';
 import { newId } from '@/services/newId';
-import { pagedQuery } from '@/services/pagedQuery';
-import { queryKeys } from '@/services/queryKeys';
 import { useServerWrite } from './useServerWrite';
 
 const MESSAGES_PER_PAGE = 20;

@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
-import { describeError } from '@/services/errors';
-import { showError } from '@/utils/toast';
+import { showFailure } from '@/services/showFailure';
 
 /** `[run, isRunning]` for a button's write: a second tap while it runs does nothing, and a failure is shown. */
 export function useOneAtATime(write) {
@@ -14,7 +13,7 @@ export function useOneAtATime(write) {
     try {
       await write(...args);
     } catch (error) {
-      showError(describeError(error).message);
+      showFailure(error);
     } finally {
       lock.current = false;
       setIsRunning(false);

@@ -2,7 +2,7 @@ const UNREACHABLE = "Can't reach the server. Check your connection.";
 const NOT_THE_SERVER = "The server isn't answering. If this Wi-Fi has a login page, open it first.";
 
 /** Nothing was asked of the server, or what answered was something else. */
-export class ConnectionError extends Error {}
+class ConnectionError extends Error {}
 
 export const connectTo = (purpose) => new ConnectionError(`Connect to ${purpose}`);
 

@@ -1,14 +1,14 @@
+import { createQueryClient } from './cache/queryClient';
+import { openStoredCache } from './cache/storedCache';
+import { createTicketCache } from './cache/ticketCache';
 import { openOutbox } from './outbox/outbox';
 import { createTransport } from './outbox/transport';
 import { createWrites } from './outbox/writes';
 import { openAlertInbox } from './push/alertInbox';
 import { createSocketPushChannel } from './push/socketPushChannel';
-import { createQueryClient } from './queryClient';
 import { createLiveLink } from './sync/liveLink';
-import { createSocket } from './socket';
-import { openStoredCache } from './sync/storedCache';
+import { createSocket } from './sync/socket';
 import { createSync } from './sync/sync';
-import { createTicketCache } from './sync/ticketCache';
 
 /** One person's cache, outbox and alerts, read from disk and idle until `start()`. All that is native is in `parts`. */
 export async function openPersonalData(parts) {

@@ -21,7 +21,7 @@ export function formatDay(iso, now = new Date()) {
   );
 }
 
-export const formatTime = (iso) => format(parseISO(iso), 'p');
+const formatTime = (iso) => format(parseISO(iso), 'p');
 
 /** "today, 3:05 PM" */
 export const formatMoment = (iso, now) => `${formatDay(iso, now)}, ${formatTime(iso)}`;

@@ -1,12 +1,12 @@
 // Google Maps and Leaflet share one projection. A camera is { lat, lng, zoom }; a view adds its { width, height }.
-export const WORLD_PIXELS = 256;
+import { MAX_LATITUDE, radians } from '@domain/geometry';
 
-const LAST_LATITUDE = 85;
+export const WORLD_PIXELS = 256;
 
 /** A point on the flat world, from { x: 0, y: 0 } in the north-west to { x: 1, y: 1 }. */
 export function flatten({ lat, lng }) {
-  const radians = (Math.max(-LAST_LATITUDE, Math.min(LAST_LATITUDE, lat)) * Math.PI) / 180;
-  return { x: lng / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI) };
+  const angle = radians(Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)));
+  return { x: lng / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(angle)) / (2 * Math.PI) };
 }
 
 export const unflatten = ({ x, y }) => ({

@@ -1,7 +1,5 @@
 import { byUrgency } from '@domain/priorities';
-import { isOpen } from '@domain/statuses';
-
-export const isLive = (ticket) => isOpen(ticket) || ticket.status === 'draft';
+import { isLive } from '@domain/statuses';
 
 /** Unsent tickets first, then live ones by urgency, with the newest first among equals. */
 export const inReadingOrder = (a, b) =>

@@ -1,10 +1,6 @@
 // Views of a ticket's photos and events.
 import { MOVES } from '@domain/moves';
-
-export const issuePhotosOf = ({ photos }) => photos.filter(({ kind }) => kind === 'issue');
-
-export const proofOf = (ticket, round = ticket.round) =>
-  ticket.photos.filter((photo) => photo.kind === 'completion' && photo.round === round);
+import { proofOf } from '@domain/photo-rules';
 
 /** The move that gave the ticket its present status. */
 export const lastMoveOf = ({ events }) => events.findLast(({ action }) => action !== 'edit');

@@ -1,3 +1,4 @@
+import { senderLine } from '../../../domain/email-text.js';
 import { senderOf, subjectOf } from './headers.js';
 import { htmlText } from './html-text.js';
 import { invitationText } from './invitation.js';
@@ -25,9 +26,9 @@ const tidy = (text) =>
 
 const isForward = ({ mimeType, filename }) => /^message\/(rfc822|global)$/.test(mimeType) || /\.eml$/i.test(filename);
 
-function forwardedText({ subject, sender, senderName, sentAt, body }) {
-  const from = senderName ? `${senderName} <${sender}>` : sender;
-  const headers = { From: from, Date: sentAt && new Date(sentAt).toUTCString(), Subject: subject };
+function forwardedText(email) {
+  const { subject, sentAt, body } = email;
+  const headers = { From: senderLine(email), Date: sentAt && new Date(sentAt).toUTCString(), Subject: subject };
   const lines = Object.entries(headers).flatMap(([name, value]) => (value ? `${name}: ${value}` : []));
   return ['---------- Forwarded message ----------', ...lines, '', body].join('\n');
 }

@@ -6,7 +6,7 @@ import List from '@/components/controls/List';
 import QueryState from '@/components/controls/QueryState';
 import Screen from '@/components/controls/Screen';
 import TextButton from '@/components/controls/TextButton';
-import { useAlerts } from '@/contexts/AlertsContext';
+import { useAlerts } from '@/hooks/alerts/useAlerts';
 import { useMinute } from '@/hooks/useMinute';
 import { useTopOnNews } from '@/hooks/useTopOnNews';
 

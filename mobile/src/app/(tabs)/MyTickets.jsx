@@ -8,8 +8,8 @@ import List from '@/components/controls/List';
 import QueryState from '@/components/controls/QueryState';
 import Screen from '@/components/controls/Screen';
 import TicketCard from '@/components/ticket/TicketCard';
-import { useMyTickets } from '@/hooks/useMyTickets';
-import { useProjects } from '@/hooks/useProjects';
+import { useProjects } from '@/hooks/project/useProjects';
+import { useMyTickets } from '@/hooks/ticket/useMyTickets';
 
 const EMPTY = {
   current: { title: 'Nothing assigned', text: 'Tickets that you send or receive show here.' },

@@ -9,7 +9,7 @@ import QueryState from '@/components/controls/QueryState';
 import Screen from '@/components/controls/Screen';
 import ProjectCard from '@/components/project/ProjectCard';
 import NamePrompt from '@/components/settings/NamePrompt';
-import { useProjects } from '@/hooks/useProjects';
+import { useProjects } from '@/hooks/project/useProjects';
 
 const archivedLast = (a, b) => a.archived - b.archived || a.name.localeCompare(b.name);
 

@@ -7,10 +7,10 @@ import MapIcon from 'lucide-react-native/icons/map';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { canCreateTickets } from '@domain/roles';
+import { canPinIn } from '@domain/roles';
 import ProjectChooser from '@/components/project/ProjectChooser';
-import { useAlerts } from '@/contexts/AlertsContext';
-import { useProjects } from '@/hooks/useProjects';
+import { useAlerts } from '@/hooks/alerts/useAlerts';
+import { useProjects } from '@/hooks/project/useProjects';
 import { colors } from '@/styles/colors';
 import { openSiteMap } from '@/utils/navigation';
 import { STACK_OPTIONS } from '../stackOptions';
@@ -56,7 +56,7 @@ export default function TabsNavigator({ navigation }) {
   const { unread } = useAlerts();
   const { data: projects = [] } = useProjects();
   const [isChoosing, setChoosing] = useState(false);
-  const pinnable = projects.filter((project) => canCreateTickets(project) && !project.archived);
+  const pinnable = projects.filter(canPinIn);
 
   function addTicketTo({ id }) {
     setChoosing(false);

@@ -11,10 +11,10 @@ import SubmitButton from '@/components/controls/SubmitButton';
 import AlignEditor from '@/components/plan/AlignEditor';
 import { alignInput, cornerTexts } from '@/components/plan/alignForm';
 import { sheetOver } from '@/components/plan/sheetGeometry';
-import { useChosenSheet } from '@/hooks/useChosenSheet';
-import { useImageUri } from '@/hooks/useImageUri';
-import { useActivePlan, usePlans } from '@/hooks/usePlans';
-import { usePlanWrites } from '@/hooks/usePlanWrites';
+import { useImageUri } from '@/hooks/photo/useImageUri';
+import { useChosenSheet } from '@/hooks/plan/useChosenSheet';
+import { useActivePlan, usePlans } from '@/hooks/plan/usePlans';
+import { usePlanWrites } from '@/hooks/plan/usePlanWrites';
 import { showSuccess } from '@/utils/toast';
 
 const TITLE = 'Align Plan';

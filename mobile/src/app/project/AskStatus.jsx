@@ -5,10 +5,10 @@ import Welcome from '@/components/assistant/Welcome';
 import IconButton from '@/components/controls/IconButton';
 import QueryState from '@/components/controls/QueryState';
 import Screen from '@/components/controls/Screen';
+import { useProjectField } from '@/hooks/project/useProjects';
 import { useAssistant } from '@/hooks/useAssistant';
 import { useKeptForm } from '@/hooks/useKeptForm';
 import { useOnline } from '@/hooks/useOnline';
-import { useProjectField } from '@/hooks/useProjects';
 
 export default function AskStatus({ navigation, route }) {
   const { projectId } = route.params;

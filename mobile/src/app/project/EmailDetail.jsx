@@ -7,9 +7,8 @@ import IconButton from '@/components/controls/IconButton';
 import QueryState from '@/components/controls/QueryState';
 import Screen from '@/components/controls/Screen';
 import EmailText from '@/components/email/EmailText';
-import { useEmail, useEmailWrites } from '@/hooks/useEmails';
-import { useProject } from '@/hooks/useProjects';
-import { describeError } from '@/services/errors';
+import { useEmail, useEmailWrites } from '@/hooks/email/useEmails';
+import { useProject } from '@/hooks/project/useProjects';
 import { showSuccess } from '@/utils/toast';
 
 const GONE = <EmptyState icon={MailX} title="This email was deleted" text="Ask Status no longer uses it." />;
@@ -46,7 +45,7 @@ export default function EmailDetail({ navigation, route }) {
         text="It leaves the project for every manager, and so do the answers that used it."
         confirmLabel="Delete"
         busy={remove.isPending}
-        error={remove.error && describeError(remove.error).message}
+        error={remove.error}
         onConfirm={() => remove.mutate(emailId, { onSuccess: leave })}
         onClose={() => setIsConfirming(false)}
       />

@@ -1,7 +1,7 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { isOwner, ROLE_LABELS, ROLES } from '@domain/roles';
+import { canTakeTickets, isOwner, ROLE_LABELS, ROLES } from '@domain/roles';
 import Avatar from '@/components/controls/Avatar';
 import Badge from '@/components/controls/Badge';
 import Button from '@/components/controls/Button';
@@ -13,9 +13,9 @@ import Screen from '@/components/controls/Screen';
 import InviteSheet from '@/components/member/InviteSheet';
 import MemberSheet from '@/components/member/MemberSheet';
 import SetUpButton from '@/components/project/SetUpButton';
-import { useMembers } from '@/hooks/useMembers';
-import { useProject } from '@/hooks/useProjects';
-import { useSetUpStep } from '@/hooks/useSetUpStep';
+import { useMembers } from '@/hooks/project/useMembers';
+import { useProject } from '@/hooks/project/useProjects';
+import { useSetUpStep } from '@/hooks/project/useSetUpStep';
 import { colors } from '@/styles/colors';
 
 function MemberRow({ membership, project, onChoose }) {
@@ -48,7 +48,7 @@ export default function Members({ route }) {
   // A project that has just gone reaches this screen a moment before ManagersOnly replaces it.
   if (!project) return null;
 
-  const lacksContractor = query.data?.every(({ role }) => role !== 'contractor');
+  const lacksContractor = query.data && !query.data.some(canTakeTickets);
   const leadsOn = Boolean(query.data && !lacksContractor && step && step !== 'contractor');
 
   const footer = (

@@ -2,13 +2,13 @@ import { BODY_CUT, emailInput } from '@domain/inputs/email';
 import { LIMITS } from '@domain/limits';
 import Field from '@/components/controls/Field';
 import Form from '@/components/controls/Form';
+import KeepTyping from '@/components/controls/KeepTyping';
 import Screen from '@/components/controls/Screen';
 import SubmitButton from '@/components/controls/SubmitButton';
 import SentDateField from '@/components/email/SentDateField';
-import KeepTyping from '@/components/ticket/KeepTyping';
-import { useEmailWrites } from '@/hooks/useEmails';
+import { useEmailWrites } from '@/hooks/email/useEmails';
+import { useProjectField } from '@/hooks/project/useProjects';
 import { useKeptForm } from '@/hooks/useKeptForm';
-import { useProjectField } from '@/hooks/useProjects';
 import { showSuccess } from '@/utils/toast';
 
 const EMPTY = { subject: '', sender: '', body: '', sentAt: null };

@@ -12,10 +12,10 @@ import Screen from '@/components/controls/Screen';
 import EmailRow from '@/components/email/EmailRow';
 import ImportSheet from '@/components/email/ImportSheet';
 import SearchBox from '@/components/email/SearchBox';
-import { useEmailImport } from '@/hooks/useEmailImport';
-import { useEmails } from '@/hooks/useEmails';
+import { useEmailImport } from '@/hooks/email/useEmailImport';
+import { useEmails } from '@/hooks/email/useEmails';
+import { useProject } from '@/hooks/project/useProjects';
 import { useOnline } from '@/hooks/useOnline';
-import { useProject } from '@/hooks/useProjects';
 import { pickEmailFiles } from '@/services/emails/pickFiles';
 import { showError } from '@/utils/toast';
 

@@ -7,8 +7,8 @@ import Notice from '@/components/controls/Notice';
 import Screen from '@/components/controls/Screen';
 import SubmitButton from '@/components/controls/SubmitButton';
 import OwnerActions from '@/components/project/OwnerActions';
-import { useMember, useProject } from '@/hooks/useProjects';
-import { useProjectWrites } from '@/hooks/useProjectWrites';
+import { useMember, useProject } from '@/hooks/project/useProjects';
+import { useProjectWrites } from '@/hooks/project/useProjectWrites';
 import { openSiteMap } from '@/utils/navigation';
 
 export default function ProjectForm({ navigation, route }) {

@@ -1,6 +1,7 @@
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { LIMITS, MB } from '@domain/limits';
 import Button from '@/components/controls/Button';
 import ConfirmSheet from '@/components/controls/ConfirmSheet';
 import EmptyState from '@/components/controls/EmptyState';
@@ -10,14 +11,13 @@ import Screen from '@/components/controls/Screen';
 import TextButton from '@/components/controls/TextButton';
 import PlanCard from '@/components/plan/PlanCard';
 import SetUpButton from '@/components/project/SetUpButton';
-import { useChosenSheet } from '@/hooks/useChosenSheet';
-import { usePlans } from '@/hooks/usePlans';
-import { usePlanWrites } from '@/hooks/usePlanWrites';
-import { useProject } from '@/hooks/useProjects';
-import { useSetUpStep } from '@/hooks/useSetUpStep';
-import { describeError } from '@/services/errors';
+import { useChosenSheet } from '@/hooks/plan/useChosenSheet';
+import { usePlans } from '@/hooks/plan/usePlans';
+import { usePlanWrites } from '@/hooks/plan/usePlanWrites';
+import { useProject } from '@/hooks/project/useProjects';
+import { useSetUpStep } from '@/hooks/project/useSetUpStep';
+import { showFailure } from '@/services/showFailure';
 import { openSiteMap } from '@/utils/navigation';
-import { showError } from '@/utils/toast';
 
 export default function SitePlans({ navigation, route }) {
   const { projectId } = route.params;
@@ -66,9 +66,7 @@ export default function SitePlans({ navigation, route }) {
                 readOnly={project?.archived}
                 isActivating={activate.isPending && activate.variables.id === plan.id}
                 onAlign={() => align(plan.id)}
-                onActivate={() =>
-                  activate.mutate(plan, { onError: (error) => showError(describeError(error).message) })
-                }
+                onActivate={() => activate.mutate(plan, { onError: showFailure })}
                 onDelete={() => setDoomed(plan)}
               />
             ))
@@ -76,7 +74,7 @@ export default function SitePlans({ navigation, route }) {
             <EmptyState
               icon={Layers}
               title="No site plan uploaded"
-              text={`Add a sheet as a PNG or JPG of up to 20\u00a0MB, with north at the top. Then line it up with the map.`}
+              text={`Add a sheet as a PNG or JPG of up to ${LIMITS.planBytes / MB}\u00a0MB, with north at the top. Then line it up with the map.`}
             >
               <TextButton label="Do this later" onPress={() => openSiteMap(navigation, { projectId })} />
             </EmptyState>
@@ -89,7 +87,7 @@ export default function SitePlans({ navigation, route }) {
         text={`“${doomed?.name}” is removed for everyone. Tickets stay where they were pinned.`}
         confirmLabel="Delete plan"
         busy={remove.isPending}
-        error={remove.error && describeError(remove.error).message}
+        error={remove.error}
         onConfirm={() => remove.mutate(doomed, { onSuccess: closeDeletion })}
         onClose={closeDeletion}
       />

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { View } from 'react-native';
+import { issuePhotosOf, proofOf } from '@domain/photo-rules';
 import { ticketLabel } from '@domain/ticket-label';
 import EmptyState from '@/components/controls/EmptyState';
 import Screen from '@/components/controls/Screen';
 import PhotoComparison from '@/components/photo/PhotoComparison';
 import MoveControl from '@/components/ticket/MoveControl';
 import WithTicket from '@/components/ticket/WithTicket';
-import { issuePhotosOf, proofOf } from '@/utils/ticketHistory';
 
 function Comparison({ ticket, steps, photoId }) {
   const navigation = useNavigation();

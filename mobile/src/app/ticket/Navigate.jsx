@@ -3,6 +3,7 @@ import Car from 'lucide-react-native/icons/car';
 import Scan from 'lucide-react-native/icons/scan';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { issuePhotosOf } from '@domain/photo-rules';
 import { isAssignee } from '@domain/roles';
 import { ticketLabel } from '@domain/ticket-label';
 import Button from '@/components/controls/Button';
@@ -14,9 +15,8 @@ import Guidance from '@/components/navigate/Guidance';
 import PhotoTile from '@/components/photo/PhotoTile';
 import MoveControl from '@/components/ticket/MoveControl';
 import WithTicket from '@/components/ticket/WithTicket';
-import { useWayToPin } from '@/hooks/useWayToPin';
-import { openDrivingDirections } from '@/services/drivingDirections';
-import { issuePhotosOf } from '@/utils/ticketHistory';
+import { useWayToPin } from '@/hooks/map/useWayToPin';
+import { openDrivingDirections } from '@/services/location/drivingDirections';
 import { showError } from '@/utils/toast';
 
 /** From farther away, fitting both ends would shrink the plan to a dot. */

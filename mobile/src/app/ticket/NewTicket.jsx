@@ -3,9 +3,9 @@ import EmptyState from '@/components/controls/EmptyState';
 import QueryState from '@/components/controls/QueryState';
 import Screen from '@/components/controls/Screen';
 import ResumingForm from '@/components/ticket-form/ResumingForm';
-import { useContractorChoices } from '@/hooks/useContractorChoices';
-import { useTicketSource } from '@/hooks/useTicketSource';
-import { useUnfinishedTicket } from '@/hooks/useUnfinishedTicket';
+import { useContractorChoices } from '@/hooks/ticket-form/useContractorChoices';
+import { useTicketSource } from '@/hooks/ticket-form/useTicketSource';
+import { useUnfinishedTicket } from '@/hooks/ticket-form/useUnfinishedTicket';
 
 // From a link, the numbers come as text.
 function pointIn(params) {

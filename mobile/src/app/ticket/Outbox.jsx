@@ -8,14 +8,12 @@ import Notice from '@/components/controls/Notice';
 import Screen from '@/components/controls/Screen';
 import { discardWarning } from '@/components/outbox/itemWords';
 import QueuedTicket from '@/components/outbox/QueuedTicket';
+import { useOutbox } from '@/hooks/outbox/useOutbox';
 import { useOnline } from '@/hooks/useOnline';
-import { useOutbox } from '@/hooks/useOutbox';
 import { groupByTicket } from '@/services/outbox/order';
-import { showError } from '@/utils/toast';
+import { showFailure } from '@/services/showFailure';
 
 const needsAnswer = (items) => items.some(({ state }) => state === 'refused');
-
-const report = (error) => showError(error.message);
 
 export default function Outbox({ navigation }) {
   const { items, retry, discard, retryNow } = useOutbox();
@@ -28,7 +26,7 @@ export default function Outbox({ navigation }) {
   const actions = {
     onOpen: ({ ticketId }) => navigation.navigate('TicketDetail', { ticketId }),
     onEdit: ({ id, projectId }) => navigation.navigate('NewTicket', { projectId, outboxId: id }),
-    onRetry: ({ id }) => retry(id).catch(report),
+    onRetry: ({ id }) => retry(id).catch(showFailure),
     onDiscard: setDoomed,
   };
 
@@ -55,7 +53,7 @@ export default function Outbox({ navigation }) {
           title="Discard this?"
           text={discardWarning(doomed)}
           confirmLabel="Discard it"
-          onConfirm={() => discard(doomed.id).then(stopAsking, report)}
+          onConfirm={() => discard(doomed.id).then(stopAsking, showFailure)}
           onClose={stopAsking}
         />
       )}

@@ -6,9 +6,9 @@ import { AccessibilityInfo, Pressable, Text, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { alertHeadline } from '@domain/alerts';
 import IconButton from '@/components/controls/IconButton';
-import { useAlertLinks, useAlerts } from '@/contexts/AlertsContext';
-import { useBannerPlace } from '@/hooks/useBannerPlace';
-import { useChime } from '@/hooks/useChime';
+import { useAlertLinks, useAlerts } from '@/hooks/alerts/useAlerts';
+import { useBannerPlace } from '@/hooks/alerts/useBannerPlace';
+import { useChime } from '@/hooks/alerts/useChime';
 import { colors } from '@/styles/colors';
 import { openTab } from '@/utils/navigation';
 

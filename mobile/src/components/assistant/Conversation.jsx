@@ -4,7 +4,7 @@ import { ActivityIndicator, ScrollView, Text, View } from 'react-native';
 import Button from '@/components/controls/Button';
 import Chip from '@/components/controls/Chip';
 import Notice from '@/components/controls/Notice';
-import { useProjectTickets } from '@/hooks/useTickets';
+import { useProjectTickets } from '@/hooks/ticket/useTickets';
 import { colors } from '@/styles/colors';
 import { openSiteMap } from '@/utils/navigation';
 import AnswerCard from './AnswerCard';

@@ -1,7 +1,7 @@
 import { Formik } from 'formik';
 import { useRef } from 'react';
+import { messagesByField } from '@domain/inputs/fields';
 import { describeError } from '@/services/errors';
-import { validateWith } from '@/utils/forms';
 
 /**
  * A Formik form that is checked by the server's own schema. `onSubmit` gets the cleaned values. If it rejects, the
@@ -24,5 +24,7 @@ export default function Form({ schema, onSubmit, ...formik }) {
 
   const submitOnce = (...args) => (underWay.current ??= submit(...args).finally(() => (underWay.current = null)));
 
-  return <Formik validate={validateWith(schema)} onSubmit={submitOnce} {...formik} />;
+  const validate = (values) => messagesByField(schema.safeParse(values).error?.issues ?? []);
+
+  return <Formik validate={validate} onSubmit={submitOnce} {...formik} />;
 }

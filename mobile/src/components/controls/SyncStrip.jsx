@@ -5,9 +5,9 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState } from 'react';
 import { Pressable, Text, View } from 'react-native';
+import { useOutbox } from '@/hooks/outbox/useOutbox';
+import { useIsServerSilent } from '@/hooks/project/useProjects';
 import { useOnline } from '@/hooks/useOnline';
-import { useOutbox } from '@/hooks/useOutbox';
-import { useIsServerSilent } from '@/hooks/useProjects';
 import { colors } from '@/styles/colors';
 
 // On a good link a write is gone before this, and the screen does not jump for it.

@@ -1,6 +1,6 @@
 import { useField } from 'formik';
+import DateInput from '@/components/controls/DateInput';
 import Labelled from '@/components/controls/Labelled';
-import DateInput from '@/components/ticket-form/DateInput';
 
 export default function SentDateField() {
   const [{ value }, { touched, error }, { setValue }] = useField('sentAt');

@@ -2,9 +2,9 @@ import { canManage } from '@domain/roles';
 import Notice from '@/components/controls/Notice';
 import Sheet from '@/components/controls/Sheet';
 import ProjectChooser from '@/components/project/ProjectChooser';
-import { useEmailImport } from '@/hooks/useEmailImport';
-import { useProjects } from '@/hooks/useProjects';
-import { useSharedFiles } from '@/hooks/useSharedFiles';
+import { useEmailImport } from '@/hooks/email/useEmailImport';
+import { useSharedFiles } from '@/hooks/email/useSharedFiles';
+import { useProjects } from '@/hooks/project/useProjects';
 import { counted } from '@/utils/counted';
 import ImportSheet from './ImportSheet';
 

@@ -1,12 +1,12 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useIncomingShare } from 'expo-sharing';
-import { useProjects } from '@/hooks/useProjects';
+import { useProjects } from '@/hooks/project/useProjects';
 import { upload } from '@/services/api';
 import SharedEmails from './SharedEmails';
 
 jest.mock('expo-sharing', () => ({ useIncomingShare: jest.fn() }));
-jest.mock('@/hooks/useProjects', () => ({ useProjects: jest.fn() }));
+jest.mock('@/hooks/project/useProjects', () => ({ useProjects: jest.fn() }));
 jest.mock('@/services/api', () => ({ upload: jest.fn() }));
 jest.mock('@/services/connectivity', () => ({ requireConnection: jest.fn() }));
 

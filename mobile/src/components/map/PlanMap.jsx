@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { useImageUri } from '@/hooks/useImageUri';
-import { useActivePlan, usePlans } from '@/hooks/usePlans';
+import { useImageUri } from '@/hooks/photo/useImageUri';
+import { useActivePlan, usePlans } from '@/hooks/plan/usePlans';
 import { cornersOf } from '@/utils/mercator';
 import FittedMap from './FittedMap';
 import { PIN_SHAPE } from './mapLook';

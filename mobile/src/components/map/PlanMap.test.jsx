@@ -7,8 +7,8 @@ import PlanMap from './PlanMap';
 
 const mockPlan = { id: 'plan', swLat: 39.499, swLng: -98.352, neLat: 39.501, neLng: -98.348, overlayUrl: '/overlay' };
 
-jest.mock('@/hooks/usePlans', () => ({ usePlans: () => ({ data: [mockPlan] }), useActivePlan: () => mockPlan }));
-jest.mock('@/hooks/useImageUri', () => ({ useImageUri: () => 'file:///plan.png' }));
+jest.mock('@/hooks/plan/usePlans', () => ({ usePlans: () => ({ data: [mockPlan] }), useActivePlan: () => mockPlan }));
+jest.mock('@/hooks/photo/useImageUri', () => ({ useImageUri: () => 'file:///plan.png' }));
 
 const SIZE = { width: 390, height: 600 };
 const TICKET = { id: 'a', number: 7, title: 'Curb', status: 'sent', priority: 'urgent', lat: 39.5, lng: -98.351 };

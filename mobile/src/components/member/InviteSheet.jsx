@@ -3,7 +3,7 @@ import Field from '@/components/controls/Field';
 import Form from '@/components/controls/Form';
 import Sheet from '@/components/controls/Sheet';
 import SubmitButton from '@/components/controls/SubmitButton';
-import { useMemberWrites } from '@/hooks/useMembers';
+import { useMemberWrites } from '@/hooks/project/useMembers';
 import { hasMouse } from '@/utils/hasMouse';
 import { showSuccess } from '@/utils/toast';
 import RoleChoice from './RoleChoice';

@@ -6,8 +6,7 @@ import Form from '@/components/controls/Form';
 import Sheet from '@/components/controls/Sheet';
 import SubmitButton from '@/components/controls/SubmitButton';
 import { useSession } from '@/contexts/SessionContext';
-import { useMemberWrites } from '@/hooks/useMembers';
-import { describeError } from '@/services/errors';
+import { useMemberWrites } from '@/hooks/project/useMembers';
 import RoleChoice from './RoleChoice';
 
 const LEAVING = {
@@ -52,7 +51,7 @@ export default function MemberSheet({ membership, onClose }) {
         visible={isRemoving}
         {...(isMe ? LEAVING : removing(displayName))}
         busy={remove.isPending}
-        error={remove.error && describeError(remove.error).message}
+        error={remove.error}
         onConfirm={() => remove.mutate(id, { onSuccess: onClose })}
         onClose={() => setRemoving(false)}
       />

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { ActivityIndicator, Text, View } from 'react-native';
 import Notice from '@/components/controls/Notice';
-import { useHeading } from '@/hooks/usePosition';
+import { useHeading } from '@/hooks/map/usePosition';
 import { colors } from '@/styles/colors';
 import { compassPoint, formatDistance } from '@/utils/distances';
 import BearingArrow from './BearingArrow';

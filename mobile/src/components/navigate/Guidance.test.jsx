@@ -1,12 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
 import { Vibration } from 'react-native';
 import { G } from 'react-native-svg';
-import { useWayToPin } from '@/hooks/useWayToPin';
+import { useWayToPin } from '@/hooks/map/useWayToPin';
 import Guidance from './Guidance';
 
 const mockPhone = { permission: 'granted', position: null, heading: null };
 
-jest.mock('@/hooks/usePosition', () => ({ usePosition: () => mockPhone, useHeading: () => mockPhone.heading }));
+jest.mock('@/hooks/map/usePosition', () => ({ usePosition: () => mockPhone, useHeading: () => mockPhone.heading }));
 
 function Guided() {
   return <Guidance {...useWayToPin({ lat: 0, lng: 0 })} />;

@@ -5,7 +5,8 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { Text, View } from 'react-native';
 import Button from '@/components/controls/Button';
 import Photo from '@/components/photo/Photo';
-import { useNameOf } from '@/hooks/usePeople';
+import { useNameOf } from '@/hooks/project/usePeople';
+import { isMendable } from '@/services/outbox/refusedItems';
 import { colors } from '@/styles/colors';
 import { describeChanges } from '@/utils/ticketChanges';
 import { nameOfItem, progressOfItem } from './itemWords';
@@ -24,7 +25,6 @@ function Changes({ projectId, conflict: { before, after } }) {
 export default function QueuedItem({ item, online, canRetry, onEdit, onRetry, onDiscard }) {
   const { op, payload, state } = item;
   const isRefused = state === 'refused';
-  const isMendable = op === 'create' || op === 'edit';
   const Icon = ICONS[state];
   const typed = payload.note ?? payload.text;
   return (
@@ -47,11 +47,11 @@ export default function QueuedItem({ item, online, canRetry, onEdit, onRetry, on
       {item.conflict && <Changes {...item} />}
       {isRefused && (
         <View className="flex-row flex-wrap gap-2">
-          {canRetry && isMendable && <Button className="grow" label="Edit" onPress={() => onEdit(item)} />}
+          {canRetry && isMendable(item) && <Button className="grow" label="Edit" onPress={() => onEdit(item)} />}
           {canRetry && (
             <Button
               className="grow"
-              variant={isMendable ? 'secondary' : 'primary'}
+              variant={isMendable(item) ? 'secondary' : 'primary'}
               label="Retry"
               onPress={() => onRetry(item)}
             />

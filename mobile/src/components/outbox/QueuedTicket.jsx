@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, Text, View } from 'react-native';
 import { ticketLabel } from '@domain/ticket-label';
-import { isStillAllowed } from '@/hooks/useRefusal';
-import { useTicketAccess } from '@/hooks/useTicketAccess';
+import { useTicketAccess } from '@/hooks/ticket/useTicketAccess';
+import { isStillAllowed } from '@/services/outbox/refusedItems';
 import { colors } from '@/styles/colors';
 import QueuedItem from './QueuedItem';
 

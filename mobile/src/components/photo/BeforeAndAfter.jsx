@@ -1,5 +1,5 @@
 import { Text, View } from 'react-native';
-import { issuePhotosOf, proofOf } from '@/utils/ticketHistory';
+import { issuePhotosOf, proofOf } from '@domain/photo-rules';
 import PhotoFacts from './PhotoFacts';
 import PhotoTile from './PhotoTile';
 

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { View } from 'react-native';
-import { useImageUri } from '@/hooks/useImageUri';
+import { useImageUri } from '@/hooks/photo/useImageUri';
 import { colors } from '@/styles/colors';
 
 /**

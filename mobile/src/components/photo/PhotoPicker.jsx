@@ -4,7 +4,7 @@ import { ActivityIndicator, Text, View } from 'react-native';
 import Button from '@/components/controls/Button';
 import Notice from '@/components/controls/Notice';
 import TextButton from '@/components/controls/TextButton';
-import { usePhotoPicking } from '@/hooks/usePhotoPicking';
+import { usePhotoPicking } from '@/hooks/photo/usePhotoPicking';
 import { colors } from '@/styles/colors';
 import { counted } from '@/utils/counted';
 import Photo from './Photo';

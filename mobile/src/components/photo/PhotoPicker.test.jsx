@@ -20,8 +20,8 @@ jest.mock('expo-camera', () => ({
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ bytes: async () => new Uint8Array() })) }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-jest.mock('@/hooks/useImageUri', () => ({ useImageUri: () => null }));
-jest.mock('@/hooks/usePosition', () => ({ usePosition: () => ({ position: { lat: 39.5, lng: -98.35 } }) }));
+jest.mock('@/hooks/photo/useImageUri', () => ({ useImageUri: () => null }));
+jest.mock('@/hooks/map/usePosition', () => ({ usePosition: () => ({ position: { lat: 39.5, lng: -98.35 } }) }));
 jest.mock('@/services/files/keptFiles', () => ({ keepFile: jest.fn(), dropFile: jest.fn() }));
 jest.mock('@/services/newId', () => ({ newId: () => require('node:crypto').randomUUID() }));
 jest.mock('@/services/photos/shrinkPhoto', () => ({ shrinkPhoto: async ({ uri }) => `small-${uri}` }));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, Text, View } from 'react-native';
-import { useOutbox } from '@/hooks/useOutbox';
+import { useOutbox } from '@/hooks/outbox/useOutbox';
 import Photo from './Photo';
 
 const WAITING = { waiting: 'Waiting', blocked: 'Kept', refused: 'Not sent' };

@@ -6,7 +6,7 @@ import { useRef, useState } from 'react';
 import { Modal, Pressable, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '@/components/controls/IconButton';
-import { usePosition } from '@/hooks/usePosition';
+import { usePosition } from '@/hooks/map/usePosition';
 import { raiseResolution } from '@/services/photos/cameraResolution';
 import { shoot } from '@/services/photos/photoSources';
 import Photo from './Photo';

@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { LIMITS } from '@domain/limits';
 import Chip from '@/components/controls/Chip';
 import Field from '@/components/controls/Field';
-import { usePosition } from '@/hooks/usePosition';
+import { usePosition } from '@/hooks/map/usePosition';
 import { cornersOf } from '@/utils/mercator';
 import { boundsIn, cornerTexts } from './alignForm';
 import AlignMap from './AlignMap';

@@ -5,7 +5,7 @@ import { formatCoordinates } from '@domain/coordinates';
 import IconButton from '@/components/controls/IconButton';
 import Labelled from '@/components/controls/Labelled';
 import CoordinatesBox from '@/components/map/CoordinatesBox';
-import { usePosition } from '@/hooks/usePosition';
+import { usePosition } from '@/hooks/map/usePosition';
 import { showError } from '@/utils/toast';
 
 /** One corner of the sheet: typed, pasted, or taken from where the user stands. */

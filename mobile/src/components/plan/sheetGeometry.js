@@ -1,4 +1,5 @@
 // Places a sheet's bounds on the flat map, where a drawing to scale keeps its shape. `aspect` is width over height.
+import { radians } from '@domain/geometry';
 import { cornersOf, flatten, unflatten } from '@/utils/mercator';
 
 const EQUATOR_M = 40_075_000;
@@ -24,7 +25,7 @@ function boundsAround({ x, y }, width, aspect) {
 
 /** A sheet the size of a small site, centred on a point. */
 export function sheetAt(point, aspect) {
-  const width = FIRST_WIDTH_M / (EQUATOR_M * Math.cos((point.lat * Math.PI) / 180));
+  const width = FIRST_WIDTH_M / (EQUATOR_M * Math.cos(radians(point.lat)));
   return boundsAround(flatten(point), width, aspect);
 }
 

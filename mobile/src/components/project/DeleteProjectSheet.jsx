@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { confirmsDeletion } from '@domain/inputs/project';
 import ConfirmSheet from '@/components/controls/ConfirmSheet';
 import TextBox from '@/components/controls/TextBox';
-import { useProjectWrites } from '@/hooks/useProjectWrites';
-import { describeError } from '@/services/errors';
+import { useProjectWrites } from '@/hooks/project/useProjectWrites';
 
 export default function DeleteProjectSheet({ project, onDeleted, onClose }) {
   const { remove } = useProjectWrites(project.id);
@@ -16,7 +15,7 @@ export default function DeleteProjectSheet({ project, onDeleted, onClose }) {
       confirmLabel="Delete for good"
       disabled={!confirmsDeletion(project, typedName)}
       busy={remove.isPending}
-      error={remove.error && describeError(remove.error).message}
+      error={remove.error}
       // The server's event can unmount this sheet before its reply comes, so the promise leads on, not a callback.
       onConfirm={() => remove.mutateAsync(typedName).then(onDeleted, () => {})}
       onClose={onClose}

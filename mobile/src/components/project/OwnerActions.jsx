@@ -5,10 +5,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '@/components/controls/Button';
 import Heading from '@/components/controls/Heading';
-import { useProjectWrites } from '@/hooks/useProjectWrites';
-import { describeError } from '@/services/errors';
+import { useProjectWrites } from '@/hooks/project/useProjectWrites';
+import { showFailure } from '@/services/showFailure';
 import { openProjects } from '@/utils/navigation';
-import { showError, showSuccess } from '@/utils/toast';
+import { showSuccess } from '@/utils/toast';
 import DeleteProjectSheet from './DeleteProjectSheet';
 
 export default function OwnerActions({ project }) {
@@ -16,8 +16,7 @@ export default function OwnerActions({ project }) {
   const { change } = useProjectWrites(project.id);
   const [isDeleting, setDeleting] = useState(false);
 
-  const toggleArchived = () =>
-    change.mutate({ archived: !project.archived }, { onError: (error) => showError(describeError(error).message) });
+  const toggleArchived = () => change.mutate({ archived: !project.archived }, { onError: showFailure });
 
   function leave() {
     showSuccess('Project deleted');

@@ -5,8 +5,7 @@ import Group from '@/components/controls/Group';
 import SwitchRow from '@/components/controls/SwitchRow';
 import { useSession } from '@/contexts/SessionContext';
 import { useServerWrite } from '@/hooks/useServerWrite';
-import { describeError } from '@/services/errors';
-import { showError } from '@/utils/toast';
+import { showFailure } from '@/services/showFailure';
 
 const PREFERENCES = {
   sound: { icon: Volume2, title: 'Sound' },
@@ -18,8 +17,7 @@ export default function NotificationGroup() {
   const { user, updateProfile } = useSession();
   const change = useServerWrite((notifications) => updateProfile({ notifications }));
   const shown = { ...user.notifications, ...(change.isPending && change.variables) };
-  const save = (name, value) =>
-    change.mutate({ ...shown, [name]: value }, { onError: (error) => showError(describeError(error).message) });
+  const save = (name, value) => change.mutate({ ...shown, [name]: value }, { onError: showFailure });
 
   return (
     <Group title="Notifications">

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ConfirmSheet from '@/components/controls/ConfirmSheet';
 import Notice from '@/components/controls/Notice';
 import { useSession } from '@/contexts/SessionContext';
-import { useOutbox } from '@/hooks/useOutbox';
+import { useOutbox } from '@/hooks/outbox/useOutbox';
 import { counted } from '@/utils/counted';
 import { forgetLink } from '@/utils/forgetLink';
 

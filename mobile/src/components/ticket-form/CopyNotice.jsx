@@ -1,7 +1,7 @@
 import { STATUS_LABELS } from '@domain/statuses';
 import { ticketLabel } from '@domain/ticket-label';
 import Notice from '@/components/controls/Notice';
-import { useNameOf } from '@/hooks/usePeople';
+import { useNameOf } from '@/hooks/project/usePeople';
 
 /** What sending a copy does to its original. `replaces` is the original, while a contractor still holds it. */
 export default function CopyNotice({ original, replaces }) {

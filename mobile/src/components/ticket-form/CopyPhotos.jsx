@@ -1,9 +1,10 @@
 import { useFormikContext } from 'formik';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { LIMITS } from '@domain/limits';
+import { issuePhotosOf } from '@domain/photo-rules';
 import Notice from '@/components/controls/Notice';
-import { usePhotoCopying } from '@/hooks/usePhotoCopying';
-import { useTicket } from '@/hooks/useTickets';
+import { usePhotoCopying } from '@/hooks/photo/usePhotoCopying';
+import { useTicket } from '@/hooks/ticket/useTickets';
 import { counted } from '@/utils/counted';
 
 /** Brings the original's photos of the problem into its copy, since the next contractor needs them as much. */
@@ -17,7 +18,7 @@ export default function CopyPhotos({ originalId, onBusyChange }) {
     setFieldValue('photos', [...values.photos, ...copies].slice(0, LIMITS.issuePhotos)),
   );
   const copy = useEffectEvent(async () => {
-    const photos = original.photos.filter(({ kind }) => kind === 'issue');
+    const photos = issuePhotosOf(original);
     onBusyChange(true);
     const copies = await copyPhotos(photos);
     add(copies);

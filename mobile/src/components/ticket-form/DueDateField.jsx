@@ -1,10 +1,10 @@
 import { useField } from 'formik';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
+import DateInput from '@/components/controls/DateInput';
 import IconButton from '@/components/controls/IconButton';
 import Labelled from '@/components/controls/Labelled';
 import { calendarDate } from '@/utils/dates';
-import DateInput from './DateInput';
 
 export default function DueDateField() {
   const [{ value }, { touched, error }, { setValue }] = useField('dueDate');

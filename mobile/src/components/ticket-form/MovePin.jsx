@@ -12,7 +12,7 @@ import Crosshair from '@/components/map/Crosshair';
 import { SPOT_ZOOM } from '@/components/map/mapLook';
 import MapToolbar from '@/components/map/MapToolbar';
 import PlanMap from '@/components/map/PlanMap';
-import { usePinAim } from '@/hooks/usePinAim';
+import { usePinAim } from '@/hooks/map/usePinAim';
 
 const pinInput = ticketFields.pick({ lat: true, lng: true });
 

@@ -6,7 +6,7 @@ import { STATUS_LABELS } from '@domain/statuses';
 import { ticketLabel } from '@domain/ticket-label';
 import Notice from '@/components/controls/Notice';
 import Row from '@/components/controls/Row';
-import { useProjectTickets } from '@/hooks/useTickets';
+import { useProjectTickets } from '@/hooks/ticket/useTickets';
 import { counted } from '@/utils/counted';
 import { formatDistance } from '@/utils/distances';
 

@@ -6,7 +6,7 @@ import { Pressable, Text, View } from 'react-native';
 import { formatCoordinates } from '@domain/coordinates';
 import Labelled from '@/components/controls/Labelled';
 import PlanMap from '@/components/map/PlanMap';
-import { usePosition } from '@/hooks/usePosition';
+import { usePosition } from '@/hooks/map/usePosition';
 import { colors } from '@/styles/colors';
 import MovePin from './MovePin';
 import NearbyTickets from './NearbyTickets';

@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import { LIMITS } from '@domain/limits';
+import { issuePhotosOf } from '@domain/photo-rules';
 import Field from '@/components/controls/Field';
 import Notice from '@/components/controls/Notice';
 import ContractorField from './ContractorField';
@@ -29,7 +30,7 @@ export default function TicketFields({ source, planId, choices, canSend, onBusyC
         hint={countNear(values.title, LIMITS.title.max)}
       />
       {!original && contractor}
-      <PhotosField attached={ticket?.photos.filter(({ kind }) => kind === 'issue') ?? []} onBusyChange={onBusyChange} />
+      <PhotosField attached={ticket ? issuePhotosOf(ticket) : []} onBusyChange={onBusyChange} />
       <PriorityField />
       <DueDateField />
       <Field

@@ -2,8 +2,9 @@
 import * as z from 'zod';
 import { ticketFields } from '@domain/inputs/ticket';
 import { missingInput } from '@domain/moves';
+import { TICKET_DEFAULTS } from '@domain/new-ticket';
 
-const BLANK = { title: '', description: '', priority: 'normal', dueDate: null, assigneeId: null, lat: null, lng: null };
+const BLANK = { title: '', ...TICKET_DEFAULTS, lat: null, lng: null };
 
 const fieldsOf = (source) =>
   Object.fromEntries(Object.entries(BLANK).map(([name, blank]) => [name, source[name] ?? blank]));

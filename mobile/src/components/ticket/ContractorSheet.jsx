@@ -8,7 +8,7 @@ import Notice from '@/components/controls/Notice';
 import QueryState from '@/components/controls/QueryState';
 import Row from '@/components/controls/Row';
 import Sheet from '@/components/controls/Sheet';
-import { useContractors } from '@/hooks/usePeople';
+import { useContractors } from '@/hooks/project/usePeople';
 import { colors } from '@/styles/colors';
 
 function Choices({ ticket, contractors, busy, onChoose }) {

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { Text } from 'react-native';
 import Field from '@/components/controls/Field';
 import Form from '@/components/controls/Form';
+import KeepTyping from '@/components/controls/KeepTyping';
 import Sheet from '@/components/controls/Sheet';
 import SubmitButton from '@/components/controls/SubmitButton';
 import { useKeptForm } from '@/hooks/useKeptForm';
 import { newId } from '@/services/newId';
-import KeepTyping from './KeepTyping';
 
 function NoteForm({ kept, sentIds = [], schema, field, submit, onSubmit }) {
   // The app may have been killed between queuing the text and clearing the form.

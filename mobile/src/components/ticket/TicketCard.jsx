@@ -3,12 +3,13 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo } from 'react';
 import { Pressable, Text, View } from 'react-native';
-import { isOverdue, UNFINISHED_STATUSES } from '@domain/statuses';
+import { thumbnailPath } from '@domain/links';
+import { isOverdue, isStillToDo } from '@domain/statuses';
 import { ticketLabel } from '@domain/ticket-label';
 import Badge from '@/components/controls/Badge';
 import Photo from '@/components/photo/Photo';
 import { useSession } from '@/contexts/SessionContext';
-import { useNameOf } from '@/hooks/usePeople';
+import { useNameOf } from '@/hooks/project/usePeople';
 import { colors } from '@/styles/colors';
 import { counted } from '@/utils/counted';
 import { calendarDate, formatDay } from '@/utils/dates';
@@ -18,7 +19,7 @@ const ALARM = { color: colors.danger, ground: colors['danger-pale'] };
 const CALM = { color: colors.body, ground: colors.page };
 
 function DueBadge({ ticket }) {
-  if (!ticket.dueDate || !['draft', ...UNFINISHED_STATUSES].includes(ticket.status)) return null;
+  if (!ticket.dueDate || !isStillToDo(ticket)) return null;
   const late = isOverdue(ticket, calendarDate());
   const label = `${late ? 'Overdue since' : 'Due'} ${formatDay(ticket.dueDate)}`;
   return <Badge icon={CalendarClock} label={label} {...(late ? ALARM : CALM)} />;
@@ -48,10 +49,7 @@ function TicketCard({ ticket, projectName, onPress }) {
           </Text>
         </View>
         {Boolean(ticket.coverPhotoId) && (
-          <Photo
-            photo={{ thumbnailUrl: `/photos/${ticket.coverPhotoId}/thumbnail` }}
-            className="h-16 w-16 rounded-xl"
-          />
+          <Photo photo={{ thumbnailUrl: thumbnailPath(ticket.coverPhotoId) }} className="h-16 w-16 rounded-xl" />
         )}
       </View>
       <StateBadges ticket={ticket}>

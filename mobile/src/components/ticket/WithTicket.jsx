@@ -4,7 +4,7 @@ import Button from '@/components/controls/Button';
 import EmptyState from '@/components/controls/EmptyState';
 import QueryState from '@/components/controls/QueryState';
 import Screen from '@/components/controls/Screen';
-import { useTicketAccess } from '@/hooks/useTicketAccess';
+import { useTicketAccess } from '@/hooks/ticket/useTicketAccess';
 import { openTab } from '@/utils/navigation';
 
 /** Draws `view` with useTicketAccess's `access` and the other props, or a screen that says why it can't. */

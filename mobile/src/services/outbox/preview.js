@@ -1,31 +1,21 @@
 // Tickets as they will be once the queue has gone through. The server may hold an item before its reply is here,
 // so nothing is applied to a copy that has it already.
 import { moveChanges, MOVES } from '@domain/moves';
+import { newDraft } from '@domain/new-ticket';
 import { groupByTicket, isParked, isVersioned } from './order';
 
-function newTicket({ ticketId, projectId, payload: { send, ...fields }, at }, userId) {
-  return {
-    ...{ description: '', priority: 'normal', dueDate: null, planId: null, assigneeId: null },
-    ...fields,
-    ...{ id: ticketId, projectId, number: null, creatorId: userId, status: send ? 'sent' : 'draft' },
-    ...{ createdAt: at, updatedAt: at, sentAt: send ? at : null, completedAt: null, version: 1, round: 1, seq: 0 },
-    ...{ assigneeRemoved: false, receipt: null, coverPhotoId: null, photoCount: 0, commentCount: 0 },
-  };
+function newTicket({ ticketId: id, projectId, payload, at }, creatorId) {
+  const draft = newDraft(payload, { id, projectId, creatorId, at });
+  return { ...draft, ...(payload.send && moveChanges(draft, 'send', { at })), version: draft.version, seq: 0 };
 }
 
 function applied(ticket, { op, payload, at }) {
   if (op === 'edit') return { ...ticket, ...payload, version: ticket.version + 1, updatedAt: at };
-  const isForSomeoneNew = MOVES[payload.action].needs === 'assignee';
-  return {
-    ...ticket,
-    ...moveChanges(ticket, payload.action, { assigneeId: payload.assigneeId, at }),
-    ...(isForSomeoneNew && { assigneeRemoved: false }),
-    ...(MOVES[payload.action].alert?.to === 'assignee' && { receipt: null }),
-  };
+  return { ...ticket, ...moveChanges(ticket, payload.action, { assigneeId: payload.assigneeId, at }) };
 }
 
 /** The ticket after its queued changes, and those of them that still stand. */
-function project(row, items, userId) {
+function afterQueue(row, items, userId) {
   const creation = items.find((item) => item.op === 'create');
   let ticket = row ?? (creation && newTicket(creation, userId));
   if (!ticket) return {};
@@ -56,16 +46,16 @@ export function previewList(rows, items, userId) {
   const groups = groupByTicket(items);
   const known = rows.map((row) => {
     const group = groups.get(row.id);
-    return groups.delete(row.id) ? project(row, group, userId).ticket : row;
+    return groups.delete(row.id) ? afterQueue(row, group, userId).ticket : row;
   });
-  return known.concat([...groups.values()].flatMap((group) => project(undefined, group, userId).ticket ?? []));
+  return known.concat([...groups.values()].flatMap((group) => afterQueue(undefined, group, userId).ticket ?? []));
 }
 
 const NO_DETAILS = { version: 0, photos: [], events: [], comments: [] };
 
 /** One ticket in full, from its list row, its details (which may be older, or missing) and its queued `items`. */
 export function previewTicket(row, details, items, userId) {
-  const { ticket, standing = [] } = items.length > 0 ? project(row, items, userId) : { ticket: row };
+  const { ticket, standing = [] } = items.length > 0 ? afterQueue(row, items, userId) : { ticket: row };
   if (!ticket) return undefined;
   const { version, photos, events, comments } = details ?? NO_DETAILS;
   const pending = (item, record) => ({ ...record, ticketId: ticket.id, pending: true, outboxId: item.id });

@@ -1,9 +1,8 @@
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
-import { LIMITS } from '@domain/limits';
+import { LIMITS, MB } from '@domain/limits';
 import { createSignal } from '../signal';
 
 const TYPES = ['image/png', 'image/jpeg'];
-const MB = 1024 * 1024;
 
 const WRONG_KIND = 'A plan must be a PNG or JPG image. For a PDF, export the sheet as an image and choose that.';
 const DAMAGED = 'This image cannot be read. Export the sheet again as PNG or JPG.';

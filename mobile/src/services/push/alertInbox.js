@@ -1,4 +1,4 @@
-import { queryKeys } from '../queryKeys';
+import { queryKeys } from '../cache/queryKeys';
 import { createSignal } from '../signal';
 
 const LISTED = 200;

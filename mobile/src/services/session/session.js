@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { log } from '@/utils/logger';
 import { api, expiredToken, pointAt } from '../api';
+import { removeStoredCache } from '../cache/storedCache';
 import { requireConnection } from '../connectivity';
 import { connectTo, describeError } from '../errors';
 import { removeImages } from '../files/images';
 import { createSignal } from '../signal';
 import { storedValue } from '../storedValues';
-import { removeStoredCache } from '../sync/storedCache';
 import { builtInServer } from './builtInServer';
 import { readSecret, removeSecret, writeSecret } from './secret';
 

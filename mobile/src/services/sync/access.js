@@ -1,6 +1,7 @@
+import { thumbnailPath } from '@domain/links';
 import { canSeeTicket } from '@domain/roles';
-import { queryKeys } from '../queryKeys';
-import { EMPTY_LIST, mergeRows, rowsOf } from './ticketList';
+import { queryKeys } from '../cache/queryKeys';
+import { EMPTY_LIST, mergeRows, rowsOf } from '../cache/ticketList';
 
 const FOR_EVERY_MEMBER = ['people', 'plans'];
 
@@ -22,9 +23,9 @@ export function createAccess({ queryClient, tickets, images, userId, onFault }) 
   function sweepImages() {
     const plans = queryClient.getQueriesData({ predicate: ({ queryKey }) => queryKey[2] === 'plans' });
     const urls = [
-      ...plans.flatMap(([, list]) => list ?? []).flatMap((plan) => [plan.imageUrl, plan.overlayUrl]),
+      ...plans.flatMap(([, list]) => list ?? []).flatMap((plan) => [plan.imageUrl, plan.overlayUrl, plan.thumbnailUrl]),
       ...tickets.allDetails().flatMap(({ photos }) => photos.flatMap((photo) => [photo.url, photo.thumbnailUrl])),
-      ...tickets.allRows().flatMap(({ coverPhotoId }) => (coverPhotoId ? `/photos/${coverPhotoId}/thumbnail` : [])),
+      ...tickets.allRows().flatMap(({ coverPhotoId }) => (coverPhotoId ? thumbnailPath(coverPhotoId) : [])),
     ];
     return images.keepOnly(urls).catch(onFault);
   }

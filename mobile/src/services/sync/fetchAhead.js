@@ -1,4 +1,4 @@
-import { queryKeys } from '../queryKeys';
+import { queryKeys } from '../cache/queryKeys';
 import { isOwnWork, needsWholePhotos, ownWorkOf } from './ownWork';
 
 /** Keeps open tickets current, and brings a person's own work and the plans to the device before they lose signal. */

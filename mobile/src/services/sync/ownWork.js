@@ -1,12 +1,10 @@
-import { isAwaitingReview, isOpen } from '@domain/statuses';
+import { isAwaitingReview, isLive, isOpen } from '@domain/statuses';
 
 const MOST_ASSIGNED = 300;
 const MOST_CREATED = 100;
 
 export const isOwnWork = (ticket, userId) =>
-  ticket.assigneeId === userId
-    ? isOpen(ticket)
-    : ticket.creatorId === userId && (isOpen(ticket) || ticket.status === 'draft');
+  ticket.assigneeId === userId ? isOpen(ticket) : ticket.creatorId === userId && isLive(ticket);
 
 /** Whether the next step is this person's, so that they will want its photos at full size. */
 export const needsWholePhotos = (ticket, userId) => ticket.assigneeId === userId || isAwaitingReview(ticket);

@@ -1,7 +1,7 @@
 import { canCatchUp } from '@domain/feed';
+import { queryKeys } from '../cache/queryKeys';
+import { EMPTY_LIST } from '../cache/ticketList';
 import { notTheServer } from '../errors';
-import { queryKeys } from '../queryKeys';
-import { EMPTY_LIST } from './ticketList';
 
 const TICKETS_A_REQUEST = 500;
 

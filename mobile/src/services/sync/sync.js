@@ -1,5 +1,5 @@
+import { queryKeys } from '../cache/queryKeys';
 import { isPassing } from '../errors';
-import { queryKeys } from '../queryKeys';
 import { createAccess } from './access';
 import { createFetchAhead } from './fetchAhead';
 import { createQueries } from './queries';

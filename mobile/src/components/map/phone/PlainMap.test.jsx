@@ -9,8 +9,8 @@ import PlanMap from '../PlanMap';
 const mockPlan = { id: 'plan', swLat: 39.499, swLng: -98.352, neLat: 39.501, neLng: -98.348, overlayUrl: '/overlay' };
 
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => true }));
-jest.mock('@/hooks/usePlans', () => ({ usePlans: () => ({ data: [mockPlan] }), useActivePlan: () => mockPlan }));
-jest.mock('@/hooks/useImageUri', () => ({ useImageUri: () => 'file:///plan.png' }));
+jest.mock('@/hooks/plan/usePlans', () => ({ usePlans: () => ({ data: [mockPlan] }), useActivePlan: () => mockPlan }));
+jest.mock('@/hooks/photo/useImageUri', () => ({ useImageUri: () => 'file:///plan.png' }));
 
 // The plan is fitted 8 px inside the view, so it is 374 px across, and this pin is a quarter of the way over.
 const PLAN_PX = 374;
