@@ -28,7 +28,7 @@ async function* changesSince(db, projectId, seq) {
 }
 
 /** The built-in answerers. Each catches up from the change feed before it answers, so any server gives the same answer. */
-export function createAnswerers(db) {
+export function createAnswerers({ db, log }) {
   const thread = createThread(new URL('worker.js', import.meta.url), {
     idleMs: IDLE_MS,
     timeoutMs: MINUTE,
@@ -36,33 +36,57 @@ export function createAnswerers(db) {
   });
   const turns = new Map();
   const whenThereIsRoom = pLimit(PROJECTS_AT_ONCE);
+  const closing = new AbortController();
 
-  async function catchUpAndAnswer(projectId, request) {
+  async function catchUp(projectId) {
+    closing.signal.throwIfAborted();
     const { copy, position: reached } = await thread.run('open', { projectId });
     // Read before the changes: one that commits meanwhile is then read twice, and never missed.
     const position = await feedPosition(db, projectId);
     if (position > reached) {
+      // Each batch is read while the thread indexes the one before.
+      let indexing;
       for await (const changes of changesSince(db, projectId, reached)) {
-        await thread.run('update', { projectId, copy, changes });
+        await indexing;
+        closing.signal.throwIfAborted();
+        indexing = thread.run('update', { projectId, copy, changes });
       }
+      await indexing;
     }
-    const people = await peopleOf(db, projectId);
-    const name = await projectName(db, projectId);
-    const found = await thread.run('answer', { projectId, copy, position, people, name, ...request });
-    return { position, people, ...found };
+    return { projectId, copy, position, people: await peopleOf(db, projectId), name: await projectName(db, projectId) };
   }
 
-  /** One question at a time for a project, so that two catch-ups cannot put an older copy over a newer. */
-  function answer(projectId, request) {
-    const run = () => whenThereIsRoom(catchUpAndAnswer, projectId, request);
+  /** One turn at a time for a project, so that two catch-ups cannot put an older copy over a newer. */
+  function takeTurn(projectId, work) {
+    const run = () => whenThereIsRoom(async () => work(await catchUp(projectId)));
     const turn = (turns.get(projectId) ?? Promise.resolve()).then(run, run);
     turns.set(projectId, turn);
     return turn.finally(() => turns.get(projectId) === turn && turns.delete(projectId));
+  }
+
+  const answer = (projectId, request) =>
+    takeTurn(projectId, async (state) => {
+      const found = await thread.run('answer', { ...state, ...request });
+      return { position: state.position, people: state.people, ...found };
+    });
+
+  /** Catches up ahead of a question, in the background. If that fails, the question tries again. */
+  function prepare(projectId) {
+    if (turns.has(projectId)) return;
+    takeTurn(projectId, (state) => thread.run('settle', state)).catch((error) => {
+      if (!closing.signal.aborted) log.error(error);
+    });
   }
 
   async function forget(projectId) {
     if (await thread.isRunning()) await thread.run('forget', { projectId });
   }
 
-  return { answer, forget, close: thread.close };
+  async function close() {
+    closing.abort();
+    await Promise.allSettled(turns.values());
+    await thread.close();
+  }
+
+  return { answer, prepare, forget, close };
 }

@@ -9,7 +9,7 @@ import { historyOf, recordExchange } from './history.js';
 import { messageShape } from './shapes.js';
 
 export async function assistantRoutes(app) {
-  const answerers = createAnswerers(app.db);
+  const answerers = createAnswerers(app);
   const closing = new AbortController();
   const assistant = { db: app.db, log: app.log, model: app.settings.assistant, answerers, closing: closing.signal };
   app.onProjectDeleted(answerers.forget);
@@ -40,6 +40,10 @@ export async function assistantRoutes(app) {
         response: { 200: listOf(messageShape) },
       },
     },
-    (request) => historyOf(app.db, request.member, request.query),
+    (request) => {
+      // Ask Status opens with this list, so the index is built while the question is typed.
+      answerers.prepare(request.member.projectId);
+      return historyOf(app.db, request.member, request.query);
+    },
   );
 }

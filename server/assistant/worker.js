@@ -23,12 +23,17 @@ export function update({ changes, ...which }) {
   opened(which).answerer.update(changes);
 }
 
-/** `position` is how far the updates before this call reached. */
-export function answer({ position, people, name, question, options, emailsToRank, ...which }) {
+/** Ends a catch-up. `position` is how far the updates before this call reached. */
+export function settle({ position, people, name, ...which }) {
   const project = opened(which);
   const names = JSON.stringify([name, people]);
   if (names !== project.names) project.answerer.update({ name, people });
   Object.assign(project, { position, names });
+}
+
+export function answer({ question, options, emailsToRank, ...state }) {
+  settle(state);
+  const project = opened(state);
   return {
     answer: project.answerer.answer(question, options),
     bestEmailIds: emailsToRank ? project.answerer.rankEmails(question).slice(0, emailsToRank) : [],
