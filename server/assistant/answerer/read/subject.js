@@ -4,6 +4,7 @@ import { findReferences, referenceTerms } from '../language/references.js';
 import { lookUp } from '../language/wordnet.js';
 import { isFiller, tokenize } from '../language/words.js';
 import { sensesOfRewordings, termsFor, TRADE_PHRASES } from '../vocabulary/index.js';
+import { addDescribed } from '../vocabulary/descriptions.js';
 import { isFault, referenceTerm, termAt } from './terms.js';
 
 const MOST_TERMS = 14;
@@ -91,5 +92,6 @@ export function readSubject(text, project) {
     start = term?.end ?? start + 1;
   }
   terms.forEach((term, index) => term.followsDirectly && addRewordings(terms[index - 1], term));
+  addDescribed(terms);
   return terms;
 }

@@ -1,6 +1,7 @@
 import { findReferences, impliedLevels, referenceTerms } from '../language/references.js';
 import { isFiller, tokenize } from '../language/words.js';
 import { EVERYDAY_PHRASES, lineageOf, TRADE_PHRASES } from '../vocabulary/index.js';
+import { DESCRIBED_PHRASES } from '../vocabulary/descriptions.js';
 import { TopicEvidence } from './topic-evidence.js';
 
 // How much a part of a record counts when it holds a word of the question, and as a sign of the record's trade.
@@ -70,7 +71,11 @@ export function analyse(parts) {
       add(token.stem, borrowed.has(token) ? match * BORROWED : match);
       if (!isFiller(token)) words.add(token.word);
     }
-    for (const { meanings } of [...phrases, ...EVERYDAY_PHRASES.matchAll(tokens)]) {
+    for (const { meanings } of [
+      ...phrases,
+      ...EVERYDAY_PHRASES.matchAll(tokens),
+      ...DESCRIBED_PHRASES.matchAll(tokens),
+    ]) {
       for (const meaning of meanings) {
         if (meaning.isWeak) doubtful.push({ ...meaning, match });
         else for (const term of [meaning.sense, meaning.family]) if (term) add(term, match);
