@@ -65,3 +65,17 @@ test('what was read offline is reported later, but not an alert that came after 
   expect((await receiptOf(cancelled)).seenAt).toBeNull();
   expect(device.banners.at(-1)).toMatchObject({ kind: 'cancelled' });
 });
+
+test('an alert that arrives as the app closes is shown at its next start, and only then', async () => {
+  const site = await createSite(server.url, { plan: false });
+  const device = await openDevice(site.contractor, { serverUrl: server.url });
+  device.online.set(false);
+  await site.sendTicket({ title: 'Ponding' });
+  const [alert] = await site.contractor.list('/alerts');
+
+  device.data.alerts.receive(alert);
+  await device.restart();
+  device.online.set(true);
+  await eventually(async () => expect((await site.contractor.list('/alerts'))[0].deliveredAt).toBeTruthy());
+  expect(device.banners.map(({ id }) => id)).toEqual([alert.id]);
+});

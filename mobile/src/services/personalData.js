@@ -62,6 +62,7 @@ export async function openPersonalData(parts) {
       link.stop();
       sync.stop();
       outbox.close();
+      alerts.close();
       storedCache.close();
       images.close();
       queryClient.cancelQueries();

@@ -18,7 +18,7 @@ export async function openAlertInbox({ queryClient, client, memory, confirm, ref
   const arrivals = createSignal([]);
   /** When each alert was read here, by id, for as long as the server does not know. */
   const readHere = createSignal(stored?.readHere ?? {});
-  let held = [];
+  let [held, isClosed] = [[], false];
 
   const listed = () => queryClient.getQueryData(queryKeys.alerts) ?? [];
   const remember = () =>
@@ -32,7 +32,7 @@ export async function openAlertInbox({ queryClient, client, memory, confirm, ref
   /** Nobody sees a banner in an app that is out of sight, and the server mails only what is not confirmed. */
   function present(alerts) {
     held = withAlerts(held, alerts);
-    if (!isInFront()) return;
+    if (isClosed || !isInFront()) return;
     const due = held.splice(0);
     const fresh = due.filter((alert) => isUnread(alert) && !shown.has(alert.id));
     if (fresh.length > 0) {
@@ -99,5 +99,8 @@ export async function openAlertInbox({ queryClient, client, memory, confirm, ref
     dismissArrivals: () => keepArrivals(() => false),
     markTicketSeen: (ticketId) => markSeen({ ticketId }),
     markAllSeen: () => markSeen({}),
+    close() {
+      isClosed = true;
+    },
   };
 }
