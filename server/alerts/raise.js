@@ -1,8 +1,8 @@
+import { NO_RECEIPT } from '../../domain/alerts.js';
 import { canManage } from '../../domain/roles.js';
 import { newId } from '../database/ids.js';
 import { findMember, membersOf } from '../members/queries.js';
 import { insertAlert } from './queries.js';
-import { NO_RECEIPT } from './receipts.js';
 
 /** Managers stand in for a creator who was removed. Nobody does for an assignee. */
 async function recipients(tx, ticket, to) {

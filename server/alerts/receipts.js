@@ -4,8 +4,6 @@ import { findTicket } from '../tickets/queries.js';
 import { changeTicket } from '../tickets/store.js';
 import { findUndelivered, kindsOfLaterAlerts, stampAlert, unseenAlerts } from './queries.js';
 
-export const NO_RECEIPT = Object.freeze({ emailedAt: null, deliveredAt: null, seenAt: null });
-
 const PER_WRITE = 100;
 
 const isForAssignee = ({ kind }) =>

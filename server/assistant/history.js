@@ -1,6 +1,6 @@
 import { newId } from '../database/ids.js';
+import { rewriteReplays } from '../database/replays.js';
 import { emailIdsDeletedSince } from '../emails/queries.js';
-import { rewriteReplays } from '../emails/replays.js';
 import { answersUsing, insertMessages, pageOfMessages, updateMessage } from './queries.js';
 
 const NO_SOURCES = { sourceTicketIds: [], sourceEmailIds: [], citations: [], usedEmailIds: [], memo: null };

@@ -38,8 +38,3 @@ export const answersUsing = async (db, projectId, emailId) =>
 
 export const projectName = async (db, projectId) =>
   (await db.selectFrom('projects').select('name').where('id', '=', projectId).executeTakeFirst())?.name;
-
-export async function latestTickets(db, projectId, limit) {
-  const query = db.selectFrom('tickets').select('document').where('projectId', '=', projectId);
-  return (await query.orderBy('seq', 'desc').limit(limit).execute()).map(({ document }) => JSON.parse(document));
-}

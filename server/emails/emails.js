@@ -2,11 +2,11 @@ import { excerpt } from '../../domain/email-text.js';
 import { UNKNOWN_HOUR } from '../../domain/inputs/email.js';
 import { withdrawAnswersUsing } from '../assistant/history.js';
 import { newId } from '../database/ids.js';
+import { rewriteReplays } from '../database/replays.js';
 import { refuse } from '../http/refusals.js';
 import { announceProject } from '../projects/announce.js';
 import { fold, prepareEmail } from './prepare.js';
 import { deleteEmailRow, findEmail, findTwin, insertEmail, newestEmails } from './queries.js';
-import { rewriteReplays } from './replays.js';
 
 const PREVIEW_LENGTH = 140;
 

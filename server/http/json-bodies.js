@@ -1,6 +1,7 @@
+import { MB } from '../../domain/limits.js';
 import { refuse } from './refusals.js';
 
-export const BODY_BYTES = 1024 * 1024;
+export const BODY_BYTES = MB;
 
 const DEEPEST_NESTING = 16;
 

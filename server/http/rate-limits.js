@@ -3,7 +3,7 @@ import { MINUTE } from '../database/times.js';
 import { refuse } from './refusals.js';
 
 /** More than a phone can send while it empties its outbox and fetches a project's thumbnails. */
-export const REQUESTS_PER_MINUTE = 6000;
+const REQUESTS_PER_MINUTE = 6000;
 
 const NO_HEADERS = { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false };
 

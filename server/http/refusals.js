@@ -25,6 +25,8 @@ export const refuse = {
   archived: () => new Refusal(400, 'archived', 'This project is archived, so it cannot be changed.'),
   noSession: () => new Refusal(401, 'no_session', 'Sign in to continue.'),
   forbidden: (message = 'Your role in this project does not allow that.') => new Refusal(403, 'forbidden', message),
+  /** One of domain/'s refusals. */
+  byRule: ({ cause, message }) => (cause === 'actor' ? refuse.forbidden(message) : refuse.notNow(message)),
   notLocal: () =>
     new Refusal(403, 'local_only', '`jobsite local` answers only this computer. Use `jobsite serve` for others.'),
   notFound: (thing) => new Refusal(404, 'not_found', `That ${thing} does not exist, or you have no access to it.`),

@@ -13,7 +13,7 @@ async function recordPhoto(tx, ticketId, fields, holdFiles) {
   if (sentBefore) return sentBefore;
 
   const refusal = refusePhoto({ ...ticket, photos }, tx.member, fields);
-  if (refusal) throw (refusal.cause === 'actor' ? refuse.forbidden : refuse.notNow)(refusal.message);
+  if (refusal) throw refuse.byRule(refusal);
 
   const keys = await holdFiles(tx);
   const photo = {

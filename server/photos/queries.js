@@ -1,15 +1,7 @@
+import { insertIfNew } from '../database/ids.js';
 import { preparedRow } from '../database/prepared.js';
 
-/** False when the id is taken. */
-export const insertPhoto = async (db, photo) =>
-  Boolean(
-    await db
-      .insertInto('photos')
-      .values(photo)
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('id')
-      .executeTakeFirst(),
-  );
+export const insertPhoto = (db, photo) => insertIfNew(db, 'photos', photo);
 
 const selectWithTicket = preparedRow((db, $) =>
   db

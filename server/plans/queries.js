@@ -1,4 +1,5 @@
 import { readPage } from '../database/paging.js';
+import { preparedRow } from '../database/prepared.js';
 
 const plansOf = (db, projectId) => db.selectFrom('plans').selectAll().where('projectId', '=', projectId);
 
@@ -21,3 +22,7 @@ export const insertPlan = (db, plan) => db.insertInto('plans').values(plan).exec
 export const updatePlan = (db, plan) => db.updateTable('plans').set(plan).where('id', '=', plan.id).execute();
 
 export const deletePlanRecord = (db, id) => db.deleteFrom('plans').where('id', '=', id).execute();
+
+export const findPlanOwner = preparedRow((db, $) =>
+  db.selectFrom('plans').select('projectId').where('id', '=', $.planId),
+);

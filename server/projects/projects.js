@@ -4,8 +4,9 @@ import { forgetAnswers } from '../database/idempotency.js';
 import { newId } from '../database/ids.js';
 import { refuse } from '../http/refusals.js';
 import { membersOf, saveMembership } from '../members/queries.js';
+import { findPlanOwner } from '../plans/queries.js';
 import { announceProject } from './announce.js';
-import { deleteProjectRecords, findPlanOwner, findProject, insertProject, updateProject } from './queries.js';
+import { deleteProjectRecords, findProject, insertProject, updateProject } from './queries.js';
 
 export async function createProject(tx, user, { name, description }) {
   const [projectId, userId] = [newId(), user.id];

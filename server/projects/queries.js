@@ -50,7 +50,3 @@ export const updateProject = (db, id, changes) =>
   db.updateTable('projects').set(changes).where('id', '=', id).execute();
 
 export const deleteProjectRecords = (db, id) => db.deleteFrom('projects').where('id', '=', id).execute();
-
-export const findPlanOwner = preparedRow((db, $) =>
-  db.selectFrom('plans').select('projectId').where('id', '=', $.planId),
-);

@@ -1,20 +1,13 @@
-import { canEditTicket, isAssignor } from '../../domain/roles.js';
-import { STATUS_LABELS } from '../../domain/statuses.js';
+import { refuseEdit } from '../../domain/refusals.js';
 import { refuse } from '../http/refusals.js';
 import { recordEvent } from './events.js';
 import { checkContractor, planToRecord } from './references.js';
 import { changeTicket, loadTicketAtVersion } from './store.js';
 
-function checkMayEdit(ticket, member) {
-  if (canEditTicket(ticket, member)) return;
-  throw isAssignor(ticket, member)
-    ? refuse.notNow(`You can't edit a ticket that is ${STATUS_LABELS[ticket.status].toLowerCase()}.`)
-    : refuse.forbidden('Only the person who created this ticket, or a manager, can edit it.');
-}
-
 export async function editTicket(tx, id, { version, ...fields }) {
   const before = await loadTicketAtVersion(tx, id, version);
-  checkMayEdit(before, tx.member);
+  const refusal = refuseEdit(before, tx.member);
+  if (refusal) throw refuse.byRule(refusal);
   if (fields.description === null) fields.description = '';
   if (fields.planId && fields.planId !== before.planId) fields.planId = await planToRecord(tx, fields.planId);
 

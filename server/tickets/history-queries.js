@@ -1,4 +1,6 @@
 // What a ticket gathers over its life: events, comments and photos.
+import { photoPath, thumbnailPath } from '../../domain/links.js';
+import { insertIfNew } from '../database/ids.js';
 import { prepared, slotsFor } from '../database/prepared.js';
 
 const EVENT = ['id', 'ticketId', 'actorId', 'action', 'fromStatus', 'toStatus', 'assigneeId', 'round', 'note', 'at'];
@@ -37,22 +39,13 @@ export const commentsOf = (db, ticketIds) => rowsOf(db, 'comments', COMMENT, tic
 export const findComment = (db, id) =>
   db.selectFrom('comments').select(COMMENT).where('id', '=', id).executeTakeFirst();
 
-/** False when the id is taken. */
-export const insertComment = async (db, comment) =>
-  Boolean(
-    await db
-      .insertInto('comments')
-      .values(comment)
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('id')
-      .executeTakeFirst(),
-  );
+export const insertComment = (db, comment) => insertIfNew(db, 'comments', comment);
 
 /** A row of `photos` as the API gives it. */
 export const presentPhoto = (row) => ({
   ...Object.fromEntries(PHOTO.map((field) => [field, row[field] ?? null])),
-  url: `/photos/${row.id}`,
-  thumbnailUrl: `/photos/${row.id}/thumbnail`,
+  url: photoPath(row.id),
+  thumbnailUrl: thumbnailPath(row.id),
 });
 
 export const photosOf = async (db, ticketIds) =>

@@ -1,7 +1,5 @@
 import { alertFor, isProof, missingInput, moveChanges, MOVES, refuseMove } from '../../domain/moves.js';
-import { isOpen } from '../../domain/statuses.js';
 import { raiseAlerts } from '../alerts/raise.js';
-import { NO_RECEIPT } from '../alerts/receipts.js';
 import { refuse } from '../http/refusals.js';
 import { recordEvent } from './events.js';
 import { photosOf } from './history-queries.js';
@@ -13,7 +11,7 @@ const holdsProof = async (tx, ticket) => (await photosOf(tx.db, [ticket.id])).so
 /** The fields that the move changes. Throws if it may not be made. */
 export async function resolveMove(tx, ticket, { action, note, assigneeId: chosen }) {
   const refusal = refuseMove(ticket, tx.member, action);
-  if (refusal) throw refusal.cause === 'actor' ? refuse.forbidden(refusal.message) : refuse.notNow(refusal.message);
+  if (refusal) throw refuse.byRule(refusal);
 
   const { needs } = MOVES[action];
   // A draft may name its contractor already. Reassigning is always a choice.
@@ -23,10 +21,7 @@ export async function resolveMove(tx, ticket, { action, note, assigneeId: chosen
   if (missing) throw refuse.badField(missing.field, missing.message);
   if (needs === 'assignee') await checkContractor(tx, assigneeId);
 
-  const changes = moveChanges(ticket, action, { assigneeId, at: tx.now });
-  if (needs === 'assignee' || !isOpen(changes)) changes.assigneeRemoved = false;
-  if (alertFor(ticket, action)?.to === 'assignee') changes.receipt = NO_RECEIPT;
-  return changes;
+  return moveChanges(ticket, action, { assigneeId, at: tx.now });
 }
 
 export async function recordMove(tx, before, ticket, { action, note }) {

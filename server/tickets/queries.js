@@ -40,6 +40,9 @@ export const privateTickets = (db, projectId) => readAll(documentsIn(db, project
 export const ticketsChangedSince = (db, projectId, seq, limit) =>
   readAll(documentsIn(db, projectId).where('seq', '>', seq).orderBy('seq').limit(limit));
 
+export const latestTickets = (db, projectId, limit) =>
+  readAll(documentsIn(db, projectId).orderBy('seq', 'desc').limit(limit));
+
 /** A page in the order of `column`, as { count, last, documents }, the last being their JSON with commas between. */
 const visiblePage = (column) =>
   preparedRow((db, $) => {

@@ -1,11 +1,13 @@
 // Checks on what a ticket points to.
+import { canTakeTickets } from '../../domain/roles.js';
 import { refuse } from '../http/refusals.js';
 import { findMember } from '../members/queries.js';
-import { findPlanOwner } from '../projects/queries.js';
+import { findPlanOwner } from '../plans/queries.js';
 
 export async function checkContractor(tx, userId) {
   const member = await findMember(tx.db, { projectId: tx.project.id, userId });
-  if (member?.role !== 'contractor') throw refuse.badField('assigneeId', "Choose one of this project's contractors.");
+  if (!member || !canTakeTickets(member))
+    throw refuse.badField('assigneeId', "Choose one of this project's contractors.");
 }
 
 /** A plan that was deleted while the ticket waited in an outbox is no reason to refuse the ticket. */

@@ -5,8 +5,7 @@ import { isOverdue, STATUS_LABELS } from '../../../domain/statuses.js';
 import { ticketLabel } from '../../../domain/ticket-label.js';
 import { findEmails } from '../../emails/queries.js';
 import { withHistory } from '../../tickets/history.js';
-import { findTicket } from '../../tickets/queries.js';
-import { latestTickets } from '../queries.js';
+import { findTicket, latestTickets } from '../../tickets/queries.js';
 
 const MOST_TICKETS = 300;
 const NOTES_PER_TICKET = 3;
