@@ -1,22 +1,23 @@
 // A question about one particular thing: the record that answers it, and the few that bear on it.
+import { closestTo } from './closest.js';
 import { likeness, recordsLike } from './likeness.js';
 import { rank } from './ranking.js';
 import { lastWord } from './revisions.js';
 
 // The share of the subject that a record must cover.
-const ENOUGH = { ifTelling: 0.32, otherwise: 0.58, despiteALack: 0.66, inAnAdvert: 0.9, toBeSure: 0.55 };
+const ENOUGH = { ifTelling: 0.4, otherwise: 0.58, despiteALack: 0.66, inAnAdvert: 0.9, toBeSure: 0.55 };
 // The weight of the terms that it must firmly hold: about one uncommon thing, or two.
 const TELLING = { usually: 0.7, despiteALack: 1.25 };
 // How alike another record must be, and how near in score, to be given too. A plain fact needs little company.
 const COMPANY = {
-  forFact: { likeness: 0.3, score: 0.7, twin: 0.45 },
-  usually: { likeness: 0.2, score: 0.55, twin: 0.29 },
+  forFact: { likeness: 0.3, score: 0.7, twin: 0.6 },
+  usually: { likeness: 0.2, score: 0.55, twin: 0.42 },
 };
 const TIE = 0.96;
 const MOST_SOURCES = 3;
 
-function isAnswer({ record, coverage, firmTerms, tellingWeight, lacksThing, lacksValue, sharesFault }) {
-  if (firmTerms.length === 0 || (record.isBulk && coverage < ENOUGH.inAnAdvert)) return false;
+function isAnswer({ record, coverage, firmTerms, tellingWeight, lacksThing, lacksTrade, lacksValue, sharesFault }) {
+  if (lacksTrade || firmTerms.length === 0 || (record.isBulk && coverage < ENOUGH.inAnAdvert)) return false;
   // A word in common is chance when it is a plain one, or the question names another thing that the record lacks.
   const isTelling = tellingWeight >= (lacksThing && !sharesFault ? TELLING.despiteALack : TELLING.usually);
   return (
@@ -55,9 +56,14 @@ function latestSources(records, { valueKinds, asksFact }, ranked, project) {
 export function bestMatches(question, matches, hintMatches, project) {
   const ranked = rank(matches, hintMatches, question);
   const best = ranked.find(isAnswer);
+  const isSure = best?.coverage >= ENOUGH.toBeSure && !best.lacksValue;
+  const closest = !isSure && !question.asksFact && closestTo(ranked, best?.record, matches, project);
+  if (closest) {
+    const firmTerms = ranked.find(({ record }) => record === closest)?.firmTerms ?? [];
+    return { sources: [{ record: closest }], isSure, firmTerms };
+  }
   if (!best) return null;
   const least = question.asksFact ? COMPANY.forFact : COMPANY.usually;
-  const isSure = best.coverage >= ENOUGH.toBeSure && !best.lacksValue;
   const bearsOnIt = (other) =>
     (isSure && other.score >= TIE * best.score && isAnswer(other)) ||
     (other.score >= least.score * best.score && likeness(best.record, other.record, project) >= least.likeness);

@@ -1,44 +1,78 @@
-// Records at the edge of a topic: they show faint signs of it, or speak of the same problem as one that belongs.
+// Records at the edge of a topic: they show faint signs of it, or go with the records that belong.
 import { isOpen } from '../../../../domain/statuses.js';
-import { recordsLike } from './likeness.js';
-import { firstBy } from './ranking.js';
-import { WORTH_TELLING } from './topics.js';
+import { assigneeTerm } from '../records/project.js';
+import { Kinship } from './kinship.js';
+import { likeness, recordsLike } from './likeness.js';
+import { oddsOf } from './odds.js';
+import { coverageOf, firstBy } from './ranking.js';
 
+const WORTHS = {
+  coverage: 2.2,
+  inTopic: 2.6,
+  likeOne: 6.1,
+  likeAll: 5.1,
+  sameContractor: 8.3,
+  isClosed: -1.1,
+  members: -1.4,
+  isTicket: 0.7,
+  inText: 0.9,
+  leansToSubject: 1.8,
+  subjectLeansToIt: 1.8,
+  always: -2.8,
+};
+// The odds that a record needs: as one of a few extras, or to be told regardless.
+const ENOUGH = { amongFew: -0.4, regardless: 0.4 };
+const SHARE_OF_ANSWER = 0.5;
+const MOST = 5;
 const MOST_TRACED = 12;
-const LIKENESS_WORTH = 1.8;
-const ENOUGH = 0.6;
-const ENOUGH_BESIDE_ONE = 0.75;
-const SHARE_OF_ANSWER = 0.7;
-const MOST = 3;
+const SHORTLIST = 30;
 
-const signsOf = ({ term, strengths, fits }) => (term.topics.length > 0 ? strengths : fits);
 const isLive = (record) => (record.type === 'ticket' ? isOpen(record) : !record.isBulk);
+const total = (numbers) => numbers.reduce((a, b) => a + b, 0);
+
+/** Each record that might be at the edge, with its signs. */
+export function signsAround(members, matches, project) {
+  const traced = firstBy(members.keys(), (a, b) => isLive(b) - isLive(a) || b.at - a.at, MOST_TRACED);
+  const [coverage, kinship] = [coverageOf(matches), new Kinship(matches, project)];
+  const outside = [...coverage.keys()].filter((record) => !members.has(record));
+  const ticketsOf = ({ assigneeId }) => project.tickets.holding(assigneeTerm(assigneeId));
+  // A contractor who holds the whole job says nothing about a ticket's trade.
+  const usualShare = traced.filter(({ assigneeId }) => assigneeId).length / (project.tickets.size + 1);
+  const candidates = new Set([
+    ...firstBy(outside, (a, b) => coverage.get(b) - coverage.get(a), SHORTLIST),
+    ...traced
+      .flatMap((member) => project.shelves.flatMap((shelf) => recordsLike(member, shelf, project)))
+      .map(({ record }) => record),
+    ...traced.flatMap((member) => (ticketsOf(member).size <= SHORTLIST ? [...ticketsOf(member).keys()] : [])),
+  ]);
+  return [...candidates]
+    .filter((record) => !members.has(record) && !record.isBulk)
+    .map((record) => {
+      const likenesses = traced.map((member) => likeness(member, record, project));
+      const colleagues = traced.filter(({ assigneeId }) => assigneeId && assigneeId === record.assigneeId);
+      const signs = {
+        coverage: coverage.get(record) ?? 0,
+        inTopic: Math.min(1, Math.max(...matches.map(({ strengths }) => strengths.get(record) ?? 0))),
+        likeOne: Math.max(0, ...likenesses),
+        likeAll: total(likenesses) / Math.sqrt(traced.length || 1),
+        sameContractor: Math.max(0, colleagues.length / (ticketsOf(record).size + 1) - usualShare),
+        isClosed: !isLive(record),
+        members: Math.log(1 + members.size),
+        isTicket: record.type === 'ticket',
+        inText: kinship.tokens.some(({ stem }) => project.weightIn(record, stem) > 0),
+        ...kinship.byTrade(record),
+      };
+      return { record, signs };
+    });
+}
 
 /** The likeliest of them, few enough that they never crowd out the topic's own records. */
 export function fringeOf(members, matches, project) {
-  const likenesses = new Map();
-  for (const member of firstBy(members.keys(), (a, b) => isLive(b) - isLive(a) || b.at - a.at, MOST_TRACED)) {
-    for (const { record, likeness } of project.shelves.flatMap((shelf) => recordsLike(member, shelf, project))) {
-      likenesses.set(record, Math.max(likeness, likenesses.get(record) ?? 0));
-    }
-  }
-  const isEither = matches.some(({ term }) => term.isAlternative);
-  const scoreOf = (record) => {
-    const signs = matches.map((match) => Math.min(1, signsOf(match).get(record) ?? 0));
-    if (!isEither && matches.length > 1 && signs.includes(0) && !likenesses.has(record)) return 0;
-    const sign = isEither ? Math.max(...signs) : signs.reduce((a, b) => a + b) / signs.length;
-    return sign + LIKENESS_WORTH * (likenesses.get(record) ?? 0);
-  };
-  const scores = new Map();
-  for (const candidates of [likenesses, ...matches.filter(({ term }) => term.topics.length > 0).map(signsOf)]) {
-    for (const record of candidates.keys()) {
-      const score = !members.has(record) && isLive(record) && scoreOf(record);
-      if (score >= (members.size > 1 ? ENOUGH : ENOUGH_BESIDE_ONE)) scores.set(record, score);
-    }
-  }
-  const theirs = [...scores.keys()].filter((record) =>
-    matches.some(({ strengths }) => strengths.get(record) === WORTH_TELLING),
-  ).length;
-  const room = Math.min(MOST, Math.max(theirs, Math.round(SHARE_OF_ANSWER * members.size)));
-  return firstBy(scores.keys(), (a, b) => scores.get(b) - scores.get(a), room);
+  const room = Math.round(SHARE_OF_ANSWER * members.size);
+  const needed = (place) => (place < room ? ENOUGH.amongFew : ENOUGH.regardless);
+  return signsAround(members, matches, project)
+    .map(({ record, signs }) => ({ record, odds: oddsOf(signs, WORTHS) }))
+    .sort((a, b) => b.odds - a.odds)
+    .filter(({ odds }, place) => place < MOST && odds >= needed(place))
+    .map(({ record }) => record);
 }

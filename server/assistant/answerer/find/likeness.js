@@ -3,7 +3,9 @@ import { isVeryCommon } from '../language/english.js';
 import { isFiller, isNumber, isVague, stem } from '../language/words.js';
 
 const MOST_WORDS = 80;
-const WIDESPREAD = 40;
+
+/** A term that more records hold than this says little of any one. */
+export const WIDESPREAD = 40;
 
 function weighWords(record, project) {
   const words = record.words

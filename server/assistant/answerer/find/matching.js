@@ -1,6 +1,6 @@
 // How well each record answers to each term of a subject, from 0 to 1.
 import { stemsOf } from '../language/words.js';
-import { BELONGS, topicTerm } from '../records/analyse.js';
+import { BELONGS, plainTopicTerm, topicTerm } from '../records/analyse.js';
 import { assigneeTerm, senderTerm } from '../records/project.js';
 import { topicStrengths } from './topics.js';
 
@@ -46,6 +46,13 @@ function addParts(fits, { parts, stems, trades }, project) {
 /** Being in the term's trade is a hint, and a better one when few records are. */
 const sameTrade = (trade, project) => [topicTerm(trade), project.count(topicTerm(trade)) <= FEW_RECORDS ? 0.48 : 0.3];
 
+/** Names a trade that no record of this project speaks of. */
+const isForeign = ({ topics, isLoose, isAspect, isThing }, project) =>
+  isThing &&
+  !isLoose &&
+  topics.length > 0 &&
+  !topics.some((topic) => project.count((isAspect ? topicTerm : plainTopicTerm)(topic)));
+
 /** `fits` maps records to how well they fit the term. For a topic, `strengths` says how far each is in it. */
 export function matchTerm(term, project) {
   const [fits, strengths] = [new Map(), new Map()];
@@ -74,6 +81,7 @@ export function matchTerm(term, project) {
     fits,
     strengths,
     firmCount,
+    isForeign: isForeign(term, project),
     weight: term.importance * (term.isFault ? 0.85 : 1) * (0.35 + 0.65 * rarity),
   };
 }

@@ -101,6 +101,7 @@ export function rank(matches, hintMatches, { valueKinds, namesEmails, asksWhatWa
         tellingWeight,
         lacksValue,
         sharesFault: firm.length > 1 && firm.some(({ term }) => term.isFault),
+        lacksTrade: matches.some((match) => match.isForeign && !firm.includes(match)),
         lacksThing: lacksThing(record, matches),
         score,
       };

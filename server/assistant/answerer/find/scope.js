@@ -29,20 +29,31 @@ function isSetting({ term, firmCount }, next) {
   );
 }
 
-/** The subject without one loose word, if a topic or a place is what remains. */
-export function coreOf(matches) {
-  const isLoose = (match, index) => {
-    const { isReference, isFault, isChatter, followsDirectly } = match.term;
-    return (
-      !isReference &&
-      !isFault &&
-      ((isChatter && !followsDirectly) ||
-        (followsDirectly && match.term.isLoose && isTopic(match)) ||
-        isSetting(match, matches[index + 1]))
-    );
-  };
-  const core = matches.filter((match, index) => !isLoose(match, index));
-  return core.length > 0 && core.length === matches.length - 1 && core.every(isBroad) ? core : matches;
+const isOfNoTrade = ({ topics, trades, isReference, isFault }) =>
+  topics.length + trades.length === 0 && !isReference && !isFault;
+
+/** Who is asking, or what leads up to the subject: the "police chief" of "tell the police chief about security". */
+function isTalk({ term }, index, matches) {
+  const start = matches.findIndex((match, at) => at > 0 && match.term.followsPreposition);
+  return isOfNoTrade(term) && (term.isPerson || index < start);
+}
+
+function isLoose(match, index, matches) {
+  const { isReference, isFault, isChatter, followsDirectly } = match.term;
+  return (
+    !isReference &&
+    !isFault &&
+    ((isChatter && !followsDirectly) ||
+      (followsDirectly && match.term.isLoose && isTopic(match)) ||
+      isSetting(match, matches[index + 1]))
+  );
+}
+
+/** The subject without its talk and one loose word, if a topic or a place is what remains. `held` records have it all. */
+export function coreOf(matches, held) {
+  const meant = held > 0 ? matches : matches.filter((...match) => !isTalk(...match));
+  const isCore = (some) => some.length > 0 && some.length >= meant.length - 1 && some.every(isBroad);
+  return [meant, meant.filter((...match) => !isLoose(...match))].find(isCore) ?? matches;
 }
 
 /** "Buyers or homeowners" is one term, which either word satisfies. */

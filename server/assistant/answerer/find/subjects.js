@@ -54,14 +54,18 @@ function asSurvey(question, matches, records, { project, calendar }) {
   const members = new Map([...records].filter(([record]) => isDuring(record.at) && (!theirs || theirs.has(record))));
   if (question.namesEmails) for (const record of members.keys()) if (isTicket(record)) members.delete(record);
   const describesFault = matches.length > 1 && matches.some(({ term }) => term.isFault);
+  const asksOfOne = !asksStanding && !matches.some(isTopic) && question.terms.at(-1).isThing === false;
   const hasFringe =
     !describesFault &&
+    !asksOfOne &&
     !question.namesEmails &&
     !period &&
     !theirs &&
     !matches.some(({ term }) => term.isReference || (term.isName && !term.topics.length));
   const finding = survey(members, project, hasFringe ? fringeOf(members, matches, project) : []);
-  const isEnough = members.size > (isWide ? 0 : 1) && finding.tickets.length + finding.emails.length > 0;
+  const isEnough =
+    members.size > (isWide || (asksStanding && !describesFault) ? 0 : 1) &&
+    finding.tickets.length + finding.emails.length > 0;
   return isEnough ? { kind: 'survey', matches, ...finding } : null;
 }
 
@@ -97,11 +101,16 @@ function asTopicAlone(question, matches, answer, context) {
   return finding && { ...finding, question: { ...question, terms: subject.map(({ term }) => term) } };
 }
 
+/** "Is the dock tilting?" says something of its topic, and so means one problem and not all of them. */
+const asksOfOneThing = ({ asksYesOrNo }, matches) =>
+  asksYesOrNo && matches.some((match) => !isBroad(match) && (!match.term.isThing || match.term.isFault));
+
 export function findOnSubject(asked, context) {
   const all = asked.terms.map((term) => matchTerm(term, context.project));
   const telling = all.filter(({ term }) => !term.isVague);
   const literal = recordsOn(telling);
-  const matches = literal.size > 1 || asked.asksFact ? telling : coreOf(telling);
+  const matches =
+    literal.size > 1 || asked.asksFact || asksOfOneThing(asked, telling) ? telling : coreOf(telling, literal.size);
   const records = matches === telling ? literal : recordsOn(matches);
   const dropped = telling.filter((match) => !matches.includes(match)).map(({ term }) => term);
   const question = { ...asked, terms: asked.terms.filter((term) => !dropped.includes(term)) };
@@ -111,5 +120,6 @@ export function findOnSubject(asked, context) {
     asSurvey(question, matches, records, context);
   if (wide) return { ...wide, question };
   const answer = asAnswer(asked, all, context);
+  if (answer && asksOfOneThing(asked, telling)) return answer;
   return asTopicAlone(asked, telling, answer, context) ?? answer ?? { kind: 'nothing' };
 }

@@ -4,7 +4,7 @@ import { assigneeTerm } from '../records/project.js';
 import { lineageOf, TRADE_PHRASES } from '../vocabulary/index.js';
 
 const UNCONFIRMED = 0.6;
-export const WORTH_TELLING = 0.79;
+const WORTH_TELLING = 0.79;
 const AT_THE_EDGE = 0.75;
 const SIDELINE_SHARE = 0.3;
 const SPECIALIST_SHARE = 0.5;

@@ -69,7 +69,8 @@ function meaningOf({ part, offset }) {
     part: PARTS[letter],
     offset: Number(target),
   }));
-  return { part, wordClass: fields[1], words: words.map((word) => word.replace(/\(.*/, '')), links };
+  const [definition] = line.slice(line.indexOf(' | ')).split('"');
+  return { part, definition, wordClass: fields[1], words: words.map((word) => word.replace(/\(.*/, '')), links };
 }
 
 const linked = (meanings, kinds) =>
@@ -84,13 +85,26 @@ const wordsOf = (meanings) =>
     .filter((word) => /^[a-z]{3,}(_[a-z]+)?$/.test(word))
     .map((word) => word.replace('_', ' '));
 
-/** Whether a word mostly names a thing; its synonyms, its sorts (a heifer is a cow) and other words near it. */
-export function lookUp(word) {
+/** A word's senses in any of its forms, the most used first. */
+function sensesOfWord(word) {
   const lemmas = [...new Set(ENDINGS.map(([ending, base]) => word.replace(ending, base)))];
   const canBe = (lemma, { part }) => lemma === word || part === 'verb' || (part === 'noun' && word.endsWith('s'));
-  const senses = withFile('index.sense', (file) =>
+  return withFile('index.sense', (file) =>
     lemmas.flatMap((lemma) => sensesOf(lemma, file).filter((sense) => canBe(lemma, sense))),
   ).sort((a, b) => b.uses - a.uses);
+}
+
+/** What the dictionary says of a word's usual senses, with their other names. */
+export const definitionOf = (word) =>
+  sensesOfWord(word)
+    .slice(0, MOST_SENSES)
+    .map(meaningOf)
+    .map(({ words, definition }) => `${words.join(' ')} ${definition}`)
+    .join(' ');
+
+/** Whether a word mostly names a thing; its synonyms, its sorts (a heifer is a cow) and other words near it. */
+export function lookUp(word) {
+  const senses = sensesOfWord(word);
   const usual = senses
     .filter(({ uses }) => 4 * uses >= senses[0].uses)
     .slice(0, MOST_SENSES)

@@ -71,3 +71,9 @@ export const isFiller = (token) => FILLER.has(token.word);
 /** Helps to choose between records, but is no subject on its own. */
 export const isVague = ({ word, stem }) =>
   VAGUE_STEMS.has(stem) && (!DERIVED.test(word) || VAGUE_WORDS.has(word.replace(/s$/, '')));
+
+/** The tokens of a text that could be a subject. */
+export const tellingTokens = (text) =>
+  tokenize(text).filter(
+    (token) => token.word.length > 1 && !isFiller(token) && !isVague(token) && !isNumber(token.word),
+  );

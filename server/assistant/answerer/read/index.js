@@ -1,7 +1,7 @@
 // Stage one: from a person's words to what they ask for.
 import { LIMITS } from '../../../../domain/limits.js';
 import { fold } from '../language/words.js';
-import { withoutAside } from './asides.js';
+import { withoutAsides } from './asides.js';
 import { takeConditions } from './conditions.js';
 import { resolveFollowUp } from './follow-up.js';
 import { takeManner } from './manner.js';
@@ -15,7 +15,7 @@ import { takeBareNumbers, takeTicketNumbers, withFigures } from './ticket-number
 
 export function readQuestion(typed, { project, calendar, previous }) {
   const plain = fold(typed.slice(0, LIMITS.question)).replace(/\s+/g, ' ').trim();
-  const text = withoutAside(withFigures(correctSpelling(plain, project)), { project, calendar });
+  const text = withoutAsides(withFigures(correctSpelling(plain, project)), { project, calendar });
   const remainder = new Remainder(text);
   takeProjectName(remainder, project);
   const numbers = takeTicketNumbers(remainder, project);

@@ -72,6 +72,10 @@ const FACTS = [
       'readings?|results?',
     ),
   ],
+  [
+    ['sum', 'number'],
+    /^what (?:is |was |are )?(?:the|our|their) (?:\w+ )?(?:share|offer|bid|penalty|fine|balance|deductible|rate|premium|credit|value)\b/i,
+  ],
   [[], /\b(?:whos?|whose|whom|why)\b|^(?:what|which) (?:was|were|did|caused|kind|type|color|colour|brand|model)\b/i],
 ];
 
@@ -79,6 +83,9 @@ const STANDING = anyOf(
   'status|updates?|rundown|summary|summari[sz]e|overview|recap|progress|situation|latest|news|stand(?:s|ing)?',
   '^how (?:is|are|about|goes)|^hows?(?= the)|brief me|looks? like|looks?(?=\\W*$)|going(?! to)|coming(?: along)?|looking|doing|happen(?:ing|ed)|where (?:are )?we|up with|tell me about|catch me up|fill me in',
 );
+
+const YES_OR_NO =
+  /^\W*(?:is|are|was|were|has|have|did|does|do|can|could|will|would) (?!there|any\b|you|(?:we|i) (?:have|got))/i;
 
 export function takeManner(remainder) {
   let hasIdiom = false;
@@ -102,6 +109,7 @@ export function takeManner(remainder) {
       /(^|[,.?:-] )\W*(?:(?:so|and|ok|okay|please|remind me|tell me|(?:can|could) you(?: tell me)?|i (?:want|need) to know),? )*(which|what(?! (?:is |are )?the\b)|list|show|give|(are|is) there|any(thing)?|do we have)\b/i.test(
         text,
       ),
+    asksYesOrNo: !asksStanding && YES_OR_NO.test(text),
     namesProject: /\b(project|job|site|things|everything|we|going|new)\b/i.test(text),
     wantsAll: /\b(all|total|ever|every|altogether)\b/i.test(text),
     wantsEver: /\b(ever|at (some|any) point|at least once)\b/i.test(text),

@@ -34,6 +34,11 @@ export class Project {
     return this.tickets.holding(term).size + this.emails.holding(term).size;
   }
 
+  /** Near 1 for a term that one record holds, and near 0 for one that all do. */
+  rarity(term) {
+    return Math.log((this.size + 10) / Math.max(1, this.count(term))) / Math.log(this.size + 10);
+  }
+
   weightIn(record, term) {
     return (record.type === 'ticket' ? this.tickets : this.emails).holding(term).get(record) ?? 0;
   }

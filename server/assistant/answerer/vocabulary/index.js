@@ -1,5 +1,5 @@
 // The format of the files is described in docs/assistant.md.
-import { stem, tokenize } from '../language/words.js';
+import { stem, stemsOf, tokenize } from '../language/words.js';
 import { filesIn, readGroups, readLines, readWords, splitOn } from './files.js';
 import { PhraseBook } from './phrase-book.js';
 
@@ -10,6 +10,9 @@ export const TRADE_PHRASES = new PhraseBook();
 export const EVERYDAY_PHRASES = new PhraseBook();
 
 export const VOCABULARY_WORDS = new Set([...readWords('filler.txt'), ...readWords('vague.txt')]);
+
+/** Stem → sense → topic, for each trade phrase that has the stem in it. */
+export const TOPICS_USING = new Map();
 
 const swapsOf = new Map();
 const sensesByWord = new Map();
@@ -25,6 +28,9 @@ function addGroup(book, phrases, meaning) {
   for (const phrase of phrases) {
     book.add(phrase, { ...meaning, sense: `=${senseCount}`, isWeak: phrase.startsWith('~') });
     if (meaning.topic && /^\w+ /.test(phrase)) append(sensesByWord, stem(phrase.split(' ')[0]), [`=${senseCount}`]);
+    for (const key of meaning.topic ? stemsOf(phrase) : []) {
+      TOPICS_USING.set(key, (TOPICS_USING.get(key) ?? new Map()).set(senseCount, meaning.topic));
+    }
     for (const word of phrase.match(/[a-z]+/g) ?? []) VOCABULARY_WORDS.add(word);
   }
 }
