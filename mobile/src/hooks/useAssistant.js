@@ -9,7 +9,9 @@ import { newId } from '@/services/newId';
 import { useServerWrite } from './useServerWrite';
 
 const MESSAGES_PER_PAGE = 20;
-const PATIENCE_MS = (LONGEST_MODEL_SECONDS + 15) * 1000;
+// A question may wait for a big project's index to be built, and then for the model.
+const LONGEST_INDEXING_SECONDS = 120;
+const PATIENCE_MS = (LONGEST_INDEXING_SECONDS + LONGEST_MODEL_SECONDS) * 1000;
 
 /** Oldest first. The server lists newest first, so each answer comes just before its question. */
 function toExchanges({ pages }) {
