@@ -6,6 +6,9 @@ import { IN_MEMORY } from '../settings.js';
 
 const KEPT_STATEMENTS = 500;
 
+// A checkpoint runs inside the commit that fills the log, ahead of its alert. The default, 1,000, delays 1 send in 50.
+const LOG_PAGES = 10_000;
+
 export const sqliteFile = (dataDir) => join(dataDir, 'jobsite.sqlite');
 
 /** Kysely prepares a statement each time it runs one, which takes longer than running it. */
@@ -25,6 +28,7 @@ export function connect({ dataDir }) {
   database.pragma('journal_mode = WAL');
   // WAL's default, NORMAL, can lose the last commits to a power cut.
   database.pragma('synchronous = FULL');
+  database.pragma(`wal_autocheckpoint = ${LOG_PAGES}`);
   database.pragma('foreign_keys = ON');
   // Savepoints would otherwise spill their journal to a temporary file.
   database.pragma('temp_store = MEMORY');
