@@ -5,12 +5,12 @@ import { rank } from './ranking.js';
 import { lastWord } from './revisions.js';
 
 // The share of the subject that a record must cover.
-const ENOUGH = { ifTelling: 0.4, otherwise: 0.58, despiteALack: 0.66, inAnAdvert: 0.9, toBeSure: 0.55 };
+const ENOUGH = { ifTelling: 0.4, otherwise: 0.58, inAnAdvert: 0.9, toBeSure: 0.55 };
 // The weight of the terms that it must firmly hold: about one uncommon thing, or two.
 const TELLING = { usually: 0.7, despiteALack: 1.25 };
 // How alike another record must be, and how near in score, to be given too. A plain fact needs little company.
 const COMPANY = {
-  forFact: { likeness: 0.3, score: 0.7, twin: 0.6 },
+  forFact: { likeness: 0.5, score: 0.7, twin: 0.6 },
   usually: { likeness: 0.2, score: 0.55, twin: 0.42 },
 };
 const TIE = 0.96;
@@ -20,9 +20,7 @@ function isAnswer({ record, coverage, firmTerms, tellingWeight, lacksThing, lack
   if (lacksTrade || firmTerms.length === 0 || (record.isBulk && coverage < ENOUGH.inAnAdvert)) return false;
   // A word in common is chance when it is a plain one, or the question names another thing that the record lacks.
   const isTelling = tellingWeight >= (lacksThing && !sharesFault ? TELLING.despiteALack : TELLING.usually);
-  return (
-    coverage >= (isTelling && !lacksValue ? ENOUGH.ifTelling : lacksThing ? ENOUGH.despiteALack : ENOUGH.otherwise)
-  );
+  return coverage >= (isTelling && !lacksValue ? ENOUGH.ifTelling : ENOUGH.otherwise);
 }
 
 const coverageIn = (ranked, record) => ranked.find((entry) => entry.record === record)?.coverage ?? 0;

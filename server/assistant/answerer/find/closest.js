@@ -5,20 +5,20 @@ import { oddsOf } from './odds.js';
 import { isBroad } from './scope.js';
 
 const WORTHS = {
-  asksOfFault: 1.6,
+  asksOfFault: 1.3,
   asksOfAction: 0.4,
   hasPredicate: 1,
   score: 3.3,
-  coverage: 3.9,
-  telling: 1.4,
-  isTicket: 2.7,
-  isClosed: -0.6,
+  coverage: 4,
+  telling: 1.5,
+  isTicket: 2.6,
+  isClosed: -0.5,
   leansToSubject: 1.1,
-  subjectLeansToIt: 1.8,
+  subjectLeansToIt: 2.1,
   definedAlike: 1.4,
-  definesTitle: 0.8,
-  definedByTitle: 1.6,
-  always: -9,
+  definesTitle: 0.7,
+  definedByTitle: 1.7,
+  always: -9.1,
 };
 const ENOUGH = { alone: 0.3, overFavourite: 0.7 };
 
@@ -52,7 +52,7 @@ export function signsOfMeaning(ranked, matches, project) {
 
 /** Nothing, when it is likelier that the project has nothing on it, or that the `favourite` by shared words is meant. */
 export function closestTo(ranked, favourite, matches, project) {
-  // A trade or a place has no other name: if the records lack it, they lack it.
+  // No faint sign makes up for a whole trade or place that the records lack.
   if (matches.some(({ isForeign }) => isForeign) || matches.every(isBroad)) return undefined;
   const odds = new Map(
     signsOfMeaning(ranked, matches, project).map(({ record, signs }) => [record, oddsOf(signs, WORTHS)]),

@@ -7,18 +7,17 @@ import { oddsOf } from './odds.js';
 import { coverageOf, firstBy } from './ranking.js';
 
 const WORTHS = {
-  coverage: 2.2,
-  inTopic: 2.6,
-  likeOne: 6.1,
-  likeAll: 5.1,
-  sameContractor: 8.3,
-  isClosed: -1.1,
+  coverage: 2.1,
+  inTopic: 2.7,
+  likeOne: 6,
+  likeAll: 5.7,
+  sameContractor: 8.4,
   members: -1.4,
-  isTicket: 0.7,
+  isTicket: 0.6,
   inText: 0.9,
-  leansToSubject: 1.8,
-  subjectLeansToIt: 1.8,
-  always: -2.8,
+  leansToSubject: 1.7,
+  subjectLeansToIt: 2,
+  always: -2.7,
 };
 // The odds that a record needs: as one of a few extras, or to be told regardless.
 const ENOUGH = { amongFew: -0.4, regardless: 0.4 };
@@ -46,7 +45,7 @@ export function signsAround(members, matches, project) {
     ...traced.flatMap((member) => (ticketsOf(member).size <= SHORTLIST ? [...ticketsOf(member).keys()] : [])),
   ]);
   return [...candidates]
-    .filter((record) => !members.has(record) && !record.isBulk)
+    .filter((record) => !members.has(record) && isLive(record))
     .map((record) => {
       const likenesses = traced.map((member) => likeness(member, record, project));
       const colleagues = traced.filter(({ assigneeId }) => assigneeId && assigneeId === record.assigneeId);
@@ -56,7 +55,6 @@ export function signsAround(members, matches, project) {
         likeOne: Math.max(0, ...likenesses),
         likeAll: total(likenesses) / Math.sqrt(traced.length || 1),
         sameContractor: Math.max(0, colleagues.length / (ticketsOf(record).size + 1) - usualShare),
-        isClosed: !isLive(record),
         members: Math.log(1 + members.size),
         isTicket: record.type === 'ticket',
         inText: kinship.tokens.some(({ stem }) => project.weightIn(record, stem) > 0),
