@@ -2,7 +2,7 @@
 export function createLiveLink({ connection, sync, outbox, alerts, pushChannel, profile, online, foreground }) {
   const { socket } = connection;
   let subscriptions = [];
-  let [catchUps, isRegistered] = [0, false];
+  let [catchUps, isAnotherWanted, isRegistered] = [0, false, false];
 
   async function refreshProfile() {
     await profile.refresh();
@@ -17,10 +17,14 @@ export function createLiveLink({ connection, sync, outbox, alerts, pushChannel, 
     catchUps += 1;
     await Promise.allSettled([sync.catchUp(), alerts.refresh(), refreshProfile()]);
     catchUps -= 1;
+    if (isAnotherWanted) catchUpIfCutOff();
   }
 
+  /** One that is under way may have been answered before the link broke, so another follows it. */
   function catchUpIfCutOff() {
-    if (online.get() && !socket.connected && catchUps === 0) catchUp();
+    const isCutOff = online.get() && !socket.connected;
+    isAnotherWanted = isCutOff && catchUps > 0;
+    if (isCutOff && catchUps === 0) catchUp();
   }
 
   function followNetwork() {
@@ -49,6 +53,7 @@ export function createLiveLink({ connection, sync, outbox, alerts, pushChannel, 
         catchUp();
       })
       .once('connect_error', catchUpIfCutOff)
+      .on('disconnect', catchUpIfCutOff)
       .on('ticket:updated', ({ ticket }) => sync.ticketUpdated(ticket))
       .on('project:updated', ({ projectId }) => sync.projectUpdated(projectId))
       .on('project:removed', ({ projectId }) => sync.projectRemoved(projectId))
@@ -62,6 +67,7 @@ export function createLiveLink({ connection, sync, outbox, alerts, pushChannel, 
   }
 
   function stop() {
+    isAnotherWanted = false;
     subscriptions.forEach((unsubscribe) => unsubscribe());
     socket.off();
     connection.close();
