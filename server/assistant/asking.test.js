@@ -37,6 +37,13 @@ it('knows of each ticket, comment, name and email from the moment it is saved', 
   ]);
 });
 
+it("takes the project's name for the whole job, from the moment it is renamed", async () => {
+  const ticket = await crew.ticket({ title: 'Clear the culvert' });
+  expect(await ask('Heron Ridge status')).toMatchObject({ sourceTicketIds: [] });
+  await crew.manager.call('PATCH', crew.path, { name: 'Heron Ridge' });
+  expect(await ask('Heron Ridge status')).toMatchObject({ sourceTicketIds: [ticket.id] });
+});
+
 it('reads a project that is larger than one batch', async () => {
   const emails = Array.from({ length: 60 }, (_, day) =>
     addEmail({ subject: `Log ${day}`, sender: 'Office', body: 'Dry.' }),

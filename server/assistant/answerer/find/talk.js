@@ -7,19 +7,11 @@ const narrowsTickets = (term) =>
 
 const isTalk = (term) => term.isVague || (!term.isFault && !isTradeWord(term) && (term.isChatter || !term.isThing));
 
-/** "The short version", "the mayor asked": talk that leads up to a subject. */
-const isFraming = (terms) =>
-  terms.every((term) => !term.trades.length && !term.isReference) &&
-  (terms.at(-1).isChatter || (terms.at(-1).isVague && terms.every((term) => term.isVague || term.isPerson)));
-
 export function withoutTalk(question) {
   const { terms, namesTickets, conditions, wantsCount, asksFact } = question;
   if (namesTickets && (conditions.length > 0 || wantsCount))
     return { ...question, terms: terms.filter(narrowsTickets) };
   if (asksFact) return question;
   const wantsList = conditions.length > 0 && (question.asksWhich || wantsCount || question.personIds.length > 0);
-  if (wantsList && terms.every(isTalk)) return { ...question, terms: [] };
-  const start = terms.findIndex((term, index) => index > 0 && term.followsPreposition);
-  const isFramed = start > 0 && terms[start].topics.length > 0 && isFraming(terms.slice(0, start));
-  return isFramed ? { ...question, asksStanding: true, terms: terms.slice(start) } : question;
+  return wantsList && terms.every(isTalk) ? { ...question, terms: [] } : question;
 }
