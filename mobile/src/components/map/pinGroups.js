@@ -8,6 +8,10 @@ const BEYOND_VIEW_PX = 80;
 // Pins that are nearer than a gloved thumb is wide become one.
 const THUMB_PX = 48;
 
+// On a crowded job they stand up to half as far apart again, or they would hide the plan.
+const CROWD = 1000;
+const spacingFor = (count) => THUMB_PX * (1 + Math.min(count / CROWD, 1) / 2);
+
 // A group keeps its statuses as bits, since supercluster copies properties shallowly.
 const bitOf = (status) => 1 << STATUSES.indexOf(status);
 
@@ -22,7 +26,7 @@ export function groupPins(tickets, zoom) {
   const index = new Supercluster({
     minZoom: level,
     maxZoom: level,
-    radius: THUMB_PX,
+    radius: spacingFor(tickets.length),
     extent: WORLD_PIXELS * 2 ** (zoom - level),
     // A group stands on its first ticket, not on its centre, which could lie under a neighbour's pin.
     map: (ticket) => ({
