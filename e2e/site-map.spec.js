@@ -12,6 +12,7 @@ test('chips narrow the pins and the list, and stacked pins can each be reached',
   const curb = await site.sendTicket({ title: 'Cracked curb', lng: -98.3515, priority: 'urgent' });
   await site.sendTicket({ title: 'Loose grate', lng: -98.3485, assigneeId: other.id });
   await site.move(site.contractor, curb, 'start');
+  await site.contractor.call('POST', '/alerts/seen', {});
   const page = await phoneOf(site.contractor);
   await openProject(page, site.project);
   await expect(pins(page)).toHaveCount(3);
