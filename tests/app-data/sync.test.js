@@ -51,6 +51,22 @@ test('own tickets with their photos, the plan and the people are on the device b
   });
 });
 
+test('a missed alert does not put its ticket and photos ahead of the names and the plan', async () => {
+  const site = await createSite(server.url);
+  const { id } = await site.sendTicket({ title: 'Ponding' });
+  const photo = await site.field.upload(`/tickets/${id}/photos`, { kind: 'issue' }, await picture());
+  const slowLists = await openBadLink(server.url, async ({ url }) => {
+    if (url.startsWith('/projects')) await eventually(() => expect(device.banners).toHaveLength(1));
+  });
+  onTestFinished(slowLists.close);
+  const device = await openDevice(site.contractor, { serverUrl: server.url, apiUrl: slowLists.url });
+  await eventually(() => expect(device.images.size).toBe(3));
+
+  const [plan] = device.cached(queryKeys.plans(site.project.id));
+  const wanted = [`${site.path}/people`, `/tickets/${id}`, plan.overlayUrl, photo.thumbnailUrl, photo.url];
+  expect(device.requests.map(({ url }) => url).filter((url) => wanted.includes(url))).toEqual(wanted);
+});
+
 test('reopening asks only for what changed, and the open count follows the socket', async () => {
   const site = await createSite(server.url, { plan: false });
   await site.sendTicket({ title: 'First' });

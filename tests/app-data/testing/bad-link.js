@@ -5,11 +5,11 @@ const LOGIN_PAGE = '<!doctype html><title>Guest Wi-Fi</title><p>Accept the terms
 
 export const FAULTS = ['lostRequest', 'cutRequest', 'lostReply', 'cutReply', 'loginPage', 'loginWall'];
 
-/** Stands between a device and the test's server. `faultFor(request)` gives one of FAULTS, or nothing. */
+/** Stands between a device and the server. `faultFor(request)` gives one of FAULTS or nothing, and may take its time. */
 export async function openBadLink(serverUrl, faultFor) {
   const counts = {};
-  const proxy = createServer((request, response) => {
-    const fault = faultFor(request);
+  const proxy = createServer(async (request, response) => {
+    const fault = await faultFor(request);
     if (fault) counts[fault] = (counts[fault] ?? 0) + 1;
     const hangUp = () => request.socket.destroy();
     if (fault === 'lostRequest' || (fault === 'cutRequest' && request.method === 'GET')) return hangUp();

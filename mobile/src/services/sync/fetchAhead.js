@@ -49,6 +49,9 @@ export function createFetchAhead({ queryClient, queries, tickets, images, userId
   };
 
   return {
+    /** Holds later jobs back until `lists` are in: a ticket is of little use without its project's names and plans. */
+    waitFor: (lists) => later(lists, () => lists),
+
     ticketChanged(ticketId) {
       const row = tickets.rowOf(ticketId);
       if (!row || !isRunning()) return;

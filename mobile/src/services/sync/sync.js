@@ -51,10 +51,16 @@ export function createSync({ queryClient, tickets, client, images, userId, clock
     if (list?.cursor != null) tickets.countOpen(projectId, list.openCount);
   }
 
-  async function refreshProjects(projectIds) {
+  async function refreshLists(projectIds) {
     await refetch(queries.projects());
     const all = () => queryClient.getQueryData(queryKeys.projects)?.map(({ id }) => id) ?? [];
     await Promise.all((projectIds ?? all()).map(refreshProject));
+  }
+
+  async function refreshProjects(projectIds) {
+    const lists = refreshLists(projectIds);
+    ahead.waitFor(lists);
+    await lists;
     ahead.listsChanged();
   }
 
