@@ -1,3 +1,4 @@
+import { sum } from '../arithmetic.js';
 import { sentenceSpans } from '../language/sentences.js';
 import { valuesIn } from '../language/values.js';
 import { analyse, topicTerm } from '../records/analyse.js';
@@ -14,7 +15,7 @@ function relevance(text, { matches = [], valueKinds = [], value }) {
     );
   const valueRank = valueKinds.findIndex((kind) => valuesIn(text, kind).length > 0);
   const valueWorth = (valueRank < 0 ? 0 : 1.5 / (valueRank + 1)) + (value && text.includes(value) ? 3 : 0);
-  return matches.reduce((sum, { term, weight }) => sum + weight * fitOf(term), valueWorth);
+  return valueWorth + sum(matches, ({ term, weight }) => weight * fitOf(term));
 }
 
 /** The passage of a ticket that best answers: its description, or one of its notes. The later wins a tie. */

@@ -1,5 +1,6 @@
 import { byUrgency } from '../../../../domain/priorities.js';
 import { isOverdue, OPEN_STATUSES, STATUSES } from '../../../../domain/statuses.js';
+import { sum } from '../arithmetic.js';
 import { firstBy } from './ranking.js';
 
 // The order in which tickets are told. Those up to 'completed' need attention.
@@ -26,7 +27,6 @@ function standingOf(ticket, today) {
 export const needsAttention = (ticket, today) => TROUBLES.includes(standingOf(ticket, today));
 
 const byPressure = (a, b) => byUrgency(a, b) || a.number - b.number;
-const sum = (numbers) => numbers.reduce((a, b) => a + b, 0);
 
 /** Every figure that an answer gives about some tickets, from one pass over them. */
 export function takeCensus(tickets, today) {

@@ -1,5 +1,6 @@
 // Records at the edge of a topic: they show faint signs of it, or go with the records that belong.
 import { isOpen } from '../../../../domain/statuses.js';
+import { sum } from '../arithmetic.js';
 import { assigneeTerm } from '../records/project.js';
 import { Kinship } from './kinship.js';
 import { likeness, recordsLike } from './likeness.js';
@@ -27,7 +28,6 @@ const MOST_TRACED = 12;
 const SHORTLIST = 30;
 
 const isLive = (record) => (record.type === 'ticket' ? isOpen(record) : !record.isBulk);
-const total = (numbers) => numbers.reduce((a, b) => a + b, 0);
 
 /** Each record that might be at the edge, with its signs. */
 export function signsAround(members, matches, project) {
@@ -53,7 +53,7 @@ export function signsAround(members, matches, project) {
         coverage: coverage.get(record) ?? 0,
         inTopic: Math.min(1, Math.max(...matches.map(({ strengths }) => strengths.get(record) ?? 0))),
         likeOne: Math.max(0, ...likenesses),
-        likeAll: total(likenesses) / Math.sqrt(traced.length || 1),
+        likeAll: sum(likenesses) / Math.sqrt(traced.length || 1),
         sameContractor: Math.max(0, colleagues.length / (ticketsOf(record).size + 1) - usualShare),
         members: Math.log(1 + members.size),
         isTicket: record.type === 'ticket',

@@ -1,21 +1,17 @@
 // Faint signs that a record is on a subject though they share no word or sense. Each runs from 0 to 1.
-import { LRUCache } from 'lru-cache';
+import { memoize } from '../language/memoize.js';
 import { definitionOf } from '../language/wordnet.js';
 import { stem, tellingTokens } from '../language/words.js';
 import { topicTerm } from '../records/analyse.js';
 import { leaningsOf } from '../vocabulary/leanings.js';
+import { most, sum } from '../arithmetic.js';
 import { WIDESPREAD } from './likeness.js';
 
 const MOST_WORDS = 60;
 const MOST_TITLE_WORDS = 10;
 
-const definitions = new LRUCache({
-  max: 5000,
-  memoMethod: (word) => new Set(tellingTokens(definitionOf(word)).map((token) => token.stem)),
-});
+const definingStems = memoize((word) => new Set(tellingTokens(definitionOf(word)).map((token) => token.stem)), 5000);
 
-const sum = (items, worthOf) => [...items].reduce((total, item) => total + worthOf(item), 0);
-const most = (items, worthOf) => Math.max(0, ...Array.from(items, worthOf));
 const overlap = (first, second) =>
   sum(first, (key) => Number(second.has(key))) / Math.sqrt(1 + first.size * second.size);
 
@@ -36,7 +32,7 @@ export class Kinship {
   /** The records that hold an uncommon one of the words or topics that the subject hints at. */
   get candidates() {
     const topics = [...this.#leanings].filter(([, share]) => share >= 0.1).map(([term]) => term);
-    return [...topics, ...this.tokens.flatMap(({ word }) => [...definitions.memo(word)])]
+    return [...topics, ...this.tokens.flatMap(({ word }) => [...definingStems(word)])]
       .filter((term) => this.project.count(term) <= WIDESPREAD)
       .flatMap((term) => this.project.shelves.flatMap((shelf) => [...shelf.holding(term).keys()]));
   }
@@ -58,10 +54,8 @@ export class Kinship {
     const { project, tokens } = this;
     const title = tellingTokens(record.title).slice(0, MOST_TITLE_WORDS);
     const pairs = (token) =>
-      title
-        .filter((other) => other.stem !== token.stem)
-        .map((other) => ({ other, theirs: definitions.memo(other.word) }));
-    const ours = (token) => definitions.memo(token.word);
+      title.filter((other) => other.stem !== token.stem).map((other) => ({ other, theirs: definingStems(other.word) }));
+    const ours = (token) => definingStems(token.word);
     return {
       definedAlike: Math.min(
         1,

@@ -1,4 +1,5 @@
 // How well each record answers to each term of a subject, from 0 to 1.
+import { sum } from '../arithmetic.js';
 import { stemsOf } from '../language/words.js';
 import { BELONGS, plainTopicTerm, topicTerm } from '../records/analyse.js';
 import { assigneeTerm, senderTerm } from '../records/project.js';
@@ -25,7 +26,7 @@ function addWays(fits, ways, project) {
 
 /** The words of a phrase, together or apart. */
 function addParts(fits, { parts, stems, trades }, project) {
-  const total = parts.reduce((sum, { importance }) => sum + importance, 0);
+  const total = sum(parts, ({ importance }) => importance);
   const found = new Map();
   for (const part of parts) {
     for (const [record, fit] of matchTerm(part, project).fits) {

@@ -1,3 +1,4 @@
+import { sum } from '../arithmetic.js';
 import { valuesIn } from '../language/values.js';
 import { FIRM } from './matching.js';
 
@@ -20,9 +21,11 @@ export function firstBy(items, compare, count) {
   return kept;
 }
 
+const weigh = (matches) => sum(matches, ({ weight }) => weight);
+
 /** Record → the share of the subject that it covers, weighing rare and telling words most. */
 export function coverageOf(matches) {
-  const total = matches.reduce((sum, { weight }) => sum + weight, 0);
+  const total = weigh(matches);
   const coverage = new Map();
   for (const { fits, weight } of matches) {
     for (const [record, fit] of fits) coverage.set(record, (coverage.get(record) ?? 0) + (fit * weight) / total);
@@ -75,7 +78,6 @@ function lacksThing(record, matches) {
 export function rank(matches, hintMatches, { valueKinds, namesEmails, asksWhatWasSaid }) {
   const byCoverage = ([a, first], [b, second]) => second - first || b.at - a.at;
   const hinted = coverageOf(hintMatches);
-  const weigh = (some) => some.reduce((sum, { weight }) => sum + weight, 0);
   return firstBy(coverageOf(matches), byCoverage, SHORTLIST)
     .map(([record, coverage]) => {
       const firm = matches.filter(({ fits }) => fits.get(record) >= NEARLY_FIRM);

@@ -65,13 +65,15 @@ function labelAt(tokens, index, phrases) {
 
 function referenceAt(tokens, index, phrases) {
   const [token, next] = [tokens[index], tokens[index + 1]];
-  const station = { names: ['station'], start: index, isPlace: true };
-  if (token.word.includes('+')) return { ...station, ...readIds(tokens, index, station) };
+  if (token.word.includes('+')) {
+    const station = { names: ['station'], start: index, isPlace: true };
+    return { ...station, ...readIds(tokens, index, station) };
+  }
   if (!next) return null;
   if (isOrdinal(token.word) && numberIn(token.word) && PLACES.has(next.stem)) {
     return { ...labelAt(tokens, index + 1, []), start: index, ids: [numberIn(token.word)], end: index + 2 };
   }
-  if (!/^\.?\s?[-#]?\s?$/.test(next.gap) || (next.word.length > 1 && !numberIn(next.word))) return null;
+  if ((next.word.length > 1 && !numberIn(next.word)) || !/^\.?\s?[-#]?\s?$/.test(next.gap)) return null;
   const label = labelAt(tokens, index, phrases);
   return label && { ...label, ...readIds(tokens, index + 1, label) };
 }

@@ -1,11 +1,13 @@
 import { stem as porterStem } from 'porter2';
 import { isEnglish } from './english.js';
+import { memoize } from './memoize.js';
 import { readGroups, readWords } from '../vocabulary/files.js';
 
-const TOKEN = /\d+\+\d\d|\d+(?:st|nd|rd|th)\b|\d{1,3}(?:,\d{3})+|\d+(?:\.\d+)?|\p{L}+/giu;
+const TOKEN = /(\d+\+\d\d|\d+(?:st|nd|rd|th)\b|\d{1,3}(?:,\d{3})+|\d+(?:\.\d+)?|\p{L}+)/iu;
 // The one common abbreviation that is also a small word.
 const OPERATING_ROOM = /\b(?:ORs|OR(?=[ -]?\d)|(?<=\b(?:in|at|the) )(?:OR|ors?)(?! (?:in|at|out|near|on)\b))\b/g;
 const LONGEST_WORD = 40;
+const WORDS_KEPT = 50_000;
 
 const IRREGULAR = new Map(
   readGroups('word-forms.txt').flatMap(([base, ...forms]) => forms.map((form) => [form, porterStem(base)])),
@@ -17,12 +19,16 @@ const UNSTEMMED = new Map(
 // The stemmer leaves the plural on initials, as in RTUs and GFCIs.
 const singular = (word) => (word.length > 3 && /[^s]s$/.test(word) && !isEnglish(word) ? word.slice(0, -1) : word);
 
-export const stem = (word) => IRREGULAR.get(word) ?? UNSTEMMED.get(word) ?? porterStem(singular(word));
+export const stem = memoize(
+  (word) => IRREGULAR.get(word) ?? UNSTEMMED.get(word) ?? porterStem(singular(word)),
+  WORDS_KEPT,
+);
 
 const roots = (word) => [word, word.replace(/[ey]$/, ''), word + word.at(-1)];
 
 /** Whether a word is a plural, a tense or the singular of another. */
 export const isFormOf = (word, base) =>
+  word === base ||
   IRREGULAR.has(word) ||
   [`${word}s`, `${word}es`, word.replace(/y$/, 'ies')].includes(base) ||
   roots(base).some((root) => word.startsWith(root) && /^(|s|i?es|i?ed|ing)$/.test(word.slice(root.length)));
@@ -37,25 +43,29 @@ export const fold = (text) =>
     .replaceAll('%', ' percent')
     .replace(OPERATING_ROOM, 'operating room');
 
+const formsOf = memoize((raw) => {
+  const word = raw
+    .slice(0, LONGEST_WORD)
+    .replace(/^([A-Z]{2})s$/, '$1')
+    .toLowerCase()
+    .replaceAll(',', '');
+  return { word, stem: stem(word) };
+}, WORDS_KEPT);
+
 /** Each token keeps the `gap` before it, since "lots 4-9" and "lots 4, 9" differ only there. */
 export function tokenize(text) {
-  const folded = fold(text);
-  let end = 0;
-  return Array.from(folded.matchAll(TOKEN), ({ 0: raw, index }) => {
-    const word = raw
-      .slice(0, LONGEST_WORD)
-      .replace(/^([A-Z]{2})s$/, '$1')
-      .toLowerCase()
-      .replaceAll(',', '');
-    const gap = folded.slice(end, index);
-    end = index + raw.length;
-    return { raw, word, stem: stem(word), gap };
-  });
+  const pieces = fold(text).split(TOKEN);
+  const tokens = [];
+  for (let at = 1; at < pieces.length; at += 2) {
+    const { word, stem } = formsOf(pieces[at]);
+    tokens.push({ raw: pieces[at], word, stem, gap: pieces[at - 1] });
+  }
+  return tokens;
 }
 
 export const stemsOf = (text) => tokenize(text).map((token) => token.stem);
 
-export const startsClause = ({ gap }) => /[,;:|!?()\n]|\.\s|\s-\s/.test(gap);
+export const startsClause = ({ gap }) => gap !== ' ' && /[,;:|!?()\n]|\.\s|\s-\s/.test(gap);
 
 export const isNumber = (word) => /^\d/.test(word);
 

@@ -1,15 +1,13 @@
 import { casual } from 'chrono-node/en';
-import {
-  add,
-  addDays,
-  endOfMonth,
-  endOfWeek,
-  endOfYear,
-  parseISO,
-  startOfMonth,
-  startOfWeek,
-  startOfYear,
-} from 'date-fns';
+import { add } from 'date-fns/add';
+import { addDays } from 'date-fns/addDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfWeek } from 'date-fns/endOfWeek';
+import { endOfYear } from 'date-fns/endOfYear';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
+import { startOfYear } from 'date-fns/startOfYear';
 import { dayOf } from '../language/calendar.js';
 import { numberIn } from '../language/references.js';
 

@@ -61,7 +61,7 @@ const inPieces = ({ text, role }) =>
 export function analyse(parts) {
   const [terms, words, evidence, stems] = [new Map(), new Set(), new TopicEvidence(), []];
   const doubtful = [];
-  const add = (term, weight) => terms.set(term, Math.max(weight, terms.get(term) ?? 0));
+  const add = (term, weight) => terms.get(term) >= weight || terms.set(term, weight);
   for (const { text, role } of parts.flatMap(inPieces)) {
     const { match, topic } = ROLES[role];
     const tokens = tokenize(text);
@@ -77,7 +77,7 @@ export function analyse(parts) {
       ...DESCRIBED_PHRASES.matchAll(tokens),
     ]) {
       for (const meaning of meanings) {
-        if (meaning.isWeak) doubtful.push({ ...meaning, match });
+        if (meaning.isWeak) doubtful.push({ sense: meaning.sense, topic: meaning.topic, match });
         else for (const term of [meaning.sense, meaning.family]) if (term) add(term, match);
       }
     }

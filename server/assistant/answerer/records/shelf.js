@@ -3,11 +3,25 @@ import { analyse } from './analyse.js';
 
 const NONE = new Map();
 
-/** The records that hold one term, each with the weight that the term has in it. */
-class Holders extends Map {
+/** The records that hold one term. Most terms are never asked for, so additions wait in a list until one is. */
+class Holders {
+  #weights;
+  #added = [];
+
   constructor(term) {
-    super();
     this.term = term;
+  }
+
+  add(record, weight) {
+    this.#added.push(record, weight);
+  }
+
+  /** Record → the weight that the term has in it. */
+  get weights() {
+    this.#weights ??= new Map();
+    for (let at = 0; at < this.#added.length; at += 2) this.#weights.set(this.#added[at], this.#added[at + 1]);
+    this.#added.length = 0;
+    return this.#weights;
   }
 }
 
@@ -29,7 +43,7 @@ export class Shelf {
   }
 
   holding(term) {
-    return this.#postings.get(term) ?? NONE;
+    return this.#postings.get(term)?.weights ?? NONE;
   }
 
   /** `labels` are further terms to find the record by. */
@@ -38,9 +52,11 @@ export class Shelf {
     const { terms, words, stems } = analyse(record.parts);
     for (const label of labels) terms.set(label, 1);
     for (const [term, weight] of terms) {
-      if (!this.#postings.has(term)) this.#postings.set(term, new Holders(term));
+      let holders = this.#postings.get(term);
+      if (!holders) this.#postings.set(term, (holders = new Holders(term)));
+      holders.add(record, weight);
       // The index's own copy of the term is shared by every record that holds it.
-      record.terms.push(this.#postings.get(term).set(record, weight).term);
+      record.terms.push(holders.term);
     }
     for (const word of words) this.#countWord(word, 1);
     record.words = [...words].join(' ');
@@ -53,7 +69,7 @@ export class Shelf {
     const record = this.records.get(id);
     if (!record) return;
     for (const term of record.terms) {
-      const holders = this.#postings.get(term);
+      const holders = this.holding(term);
       holders.delete(record);
       if (holders.size === 0) this.#postings.delete(term);
     }

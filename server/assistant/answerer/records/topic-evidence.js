@@ -1,4 +1,5 @@
 // Which topics a record belongs to, from the trade phrases in it.
+import { sum } from '../arithmetic.js';
 import { isFiller, startsClause } from '../language/words.js';
 import { isAspect, lineageOf } from '../vocabulary/index.js';
 
@@ -65,17 +66,18 @@ export class TopicEvidence {
    * when no other trade has a claim, and doubtful words alone do not outweigh a trade that the title names.
    */
   weigh() {
-    const sums = [...this.#topics].map(([topic, { cues, ...signs }]) => ({
+    const sums = [...this.#topics].map(([topic, { cues, plainest, isTagged }]) => ({
       topic,
-      ...signs,
-      sum: [...cues.values()].reduce((a, b) => a + b),
+      plainest,
+      isTagged,
+      total: sum(cues.values()),
     }));
     const trades = sums.filter(({ topic }) => !isAspect(topic));
-    const enough = Math.min(1, Math.max(ENOUGH_WITHOUT_A_RIVAL, ...trades.map(({ sum }) => sum)));
+    const enough = Math.min(1, Math.max(ENOUGH_WITHOUT_A_RIVAL, ...trades.map(({ total }) => total)));
     const { titleNamesTrade } = this;
-    return sums.map(({ topic, sum, plainest, isTagged }) => {
+    return sums.map(({ topic, total, plainest, isTagged }) => {
       const most = titleNamesTrade && plainest === 0 && !isTagged ? MOST_FROM_WEAK_CUES : Infinity;
-      const strength = isAspect(topic) ? sum / ENOUGH_FOR_AN_ASPECT : Math.min(most, sum / enough);
+      const strength = isAspect(topic) ? total / ENOUGH_FOR_AN_ASPECT : Math.min(most, total / enough);
       return { topic, strength, isPlain: plainest > 0 };
     });
   }

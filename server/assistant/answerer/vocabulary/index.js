@@ -1,5 +1,5 @@
 // The format of the files is described in docs/assistant.md.
-import { stem, stemsOf, tokenize } from '../language/words.js';
+import { stem, tokenize } from '../language/words.js';
 import { filesIn, readGroups, readLines, readWords, splitOn } from './files.js';
 import { PhraseBook } from './phrase-book.js';
 
@@ -21,14 +21,18 @@ const aspects = new Set();
 const FEW_SENSES = 5;
 let senseCount = 0;
 
-const append = (lists, key, items) => lists.set(key, [...(lists.get(key) ?? []), ...items]);
+function append(lists, key, items) {
+  if (!lists.has(key)) lists.set(key, []);
+  lists.get(key).push(...items);
+}
 
 function addGroup(book, phrases, meaning) {
   senseCount += 1;
+  meaning.sense = `=${senseCount}`;
   for (const phrase of phrases) {
-    book.add(phrase, { ...meaning, sense: `=${senseCount}`, isWeak: phrase.startsWith('~') });
-    if (meaning.topic && /^\w+ /.test(phrase)) append(sensesByWord, stem(phrase.split(' ')[0]), [`=${senseCount}`]);
-    for (const key of meaning.topic ? stemsOf(phrase) : []) {
+    const stems = book.add(phrase, meaning);
+    if (meaning.topic && /^\w+ /.test(phrase)) append(sensesByWord, stem(phrase.split(' ')[0]), [meaning.sense]);
+    for (const key of meaning.topic ? stems : []) {
       TOPICS_USING.set(key, (TOPICS_USING.get(key) ?? new Map()).set(senseCount, meaning.topic));
     }
     for (const word of phrase.match(/[a-z]+/g) ?? []) VOCABULARY_WORDS.add(word);

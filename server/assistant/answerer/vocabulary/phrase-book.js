@@ -5,7 +5,7 @@ const LONGEST_PHRASE = 4;
 
 // The stemmer makes "later" a lateral and "allow" an allowance, so a familiar word must be a plain form of the entry.
 function meaningsOf(tokens, meanings) {
-  const word = tokens.map((token) => token.word).join('');
+  const word = tokens.reduce((joined, token) => joined + token.word, '');
   if (tokens.length > 1) return meanings.filter(({ isOneWord, phrase }) => !isOneWord || isFormOf(word, phrase));
   const plain = meanings.filter(({ phrase }) => isFormOf(word, phrase));
   return plain.length > 0 || isFamiliar(word) ? plain : meanings.filter(({ isWorker }) => !isWorker);
@@ -14,13 +14,28 @@ function meaningsOf(tokens, meanings) {
 /** Phrases and what each means. Spaces do not count, so "rip rap" is "riprap". */
 export class PhraseBook {
   #meanings = new Map();
+  #openings = new Set();
 
-  add(phrase, meaning) {
-    const key = stemsOf(phrase).join('');
-    this.#meanings.set(key, [
-      ...(this.#meanings.get(key) ?? []),
-      { ...meaning, phrase: phrase.replace(/[~ ]/g, ''), isOneWord: !phrase.includes(' ') },
-    ]);
+  /** Returns the phrase's stems. A leading ~ makes its meaning weak. */
+  add(phrase, { sense, family, topic, isName, isWorker, isFault }) {
+    const stems = stemsOf(phrase);
+    const key = stems.join('');
+    if (!this.#meanings.has(key)) this.#meanings.set(key, []);
+    for (let end = key.length - 1; end > 0 && !this.#openings.has(key.slice(0, end)); end -= 1)
+      this.#openings.add(key.slice(0, end));
+    // Spelled out, since objects of one shape are several times faster to make and to read than spread ones.
+    this.#meanings.get(key).push({
+      sense,
+      family,
+      topic,
+      isName,
+      isWorker,
+      isFault,
+      isWeak: phrase.startsWith('~'),
+      phrase: phrase.replace(/[~ ]/g, ''),
+      isOneWord: !phrase.includes(' '),
+    });
+    return stems;
   }
 
   /** The longest phrase that starts at a token, as { start, end, meanings }, or null. */
@@ -33,6 +48,7 @@ export class PhraseBook {
       const known = this.#meanings.get(key);
       const meanings = known && meaningsOf(tokens.slice(start, end), known);
       if (meanings?.length) match = { start, end, meanings };
+      if (!this.#openings.has(key)) break;
     }
     return match ?? this.#matchRedone(tokens[start], start);
   }
@@ -53,7 +69,8 @@ export class PhraseBook {
 
   // Trades put "re" before any verb: regrout, restripe.
   #matchRedone({ word }, start) {
-    const meanings = /^re.{4}/.test(word) && !isCommon(word) && this.#meanings.get(stem(word.slice(2)));
+    const meanings =
+      word.length > 5 && word.startsWith('re') && !isCommon(word) && this.#meanings.get(stem(word.slice(2)));
     return meanings ? { start, end: start + 1, meanings } : null;
   }
 }
