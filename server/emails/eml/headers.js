@@ -1,11 +1,15 @@
 import libmime from 'libmime';
 import addressParser from 'nodemailer/lib/addressparser';
+import { trustedLabel } from './labels.js';
 import { decodeWords, hasLostCharacters } from './parser.js';
+
+const WORD_LABEL = /(?<==\?)[\w-]+(?=\?[bq]\?)/gi;
 
 const valueOf = (headers, name) => headers.find(({ key }) => key === name)?.value;
 
 /** libmime reads a character that is split between two encoded words, and postal-mime knows other charset names. */
-function decoded(value) {
+function decoded(header) {
+  const value = header.replace(WORD_LABEL, trustedLabel);
   const text = libmime.decodeWords(value);
   return (hasLostCharacters(text) || text.includes('=?') ? decodeWords(value) : text).replace(/\s+/g, ' ').trim();
 }

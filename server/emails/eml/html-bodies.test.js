@@ -26,6 +26,11 @@ it.each([
   ['styled blocks', '<span style="display:block">12</span><a style="display: block">400 ft</a>', '12\n400 ft'],
   ['captions and legends', '<figure>1<figcaption>2</figcaption></figure><legend>3</legend>4', '1\n2\n3\n4'],
   ["Word's settings", '<body><xml><w:View>Normal</w:View></xml>Passed.', 'Passed.'],
+  [
+    "Outlook's symbols",
+    '<span style="font-family:Wingdings"><span>&uuml;<span>&nbsp;</span></span></span>Lot J <span style="font-family: Wingdings">à</span> Lot L <span style="font-family:Wingdings">J</span>',
+    '✓ Lot J → Lot L ☺',
+  ],
   ['hidden text with other styles', '<span style="display:block;visibility:hidden">Open me</span>Passed.', 'Passed.'],
   ['struck text with other styles', '<p style="white-space:pre;text-decoration:line-through">3</p>', '[struck out: 3]'],
   ['text after the body', '<html><body>Passed.</body></html><p>Permit 12</p>', 'Passed.\n\nPermit 12'],

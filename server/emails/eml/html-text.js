@@ -8,6 +8,10 @@ const EMBEDDED_PICTURE = /(["'(])data:image\/[^"')]*/g;
 const CELL_EDGE = '\uFDD0';
 const LINE = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
 
+const WINGDINGS = new Map(
+  'J☺ K😐 L☹ à→ ß← è→ ç← ü✓ û✗ þ☑ ý☒ ¨☐ o☐ q☐ §▪ Ø➢ v❖'.split(' ').map((pair) => [pair[0], pair.slice(1)]),
+);
+
 const holdsTable = (node) => node.children?.some((child) => child.name === 'table' || holdsTable(child));
 
 function joinCells(row) {
@@ -35,6 +39,13 @@ function tableRow(row, walk, builder) {
 /** Flattened, 1<sup>1</sup>/<sub>2</sub> and $18<sup>50</sup> would be other numbers. */
 function smallDigits(element, walk, builder, { digits }) {
   builder.pushWordTransform((word) => word.replace(/\d/g, (digit) => digits[digit]));
+  walk(element.children, builder);
+  builder.popWordTransform();
+}
+
+/** Outlook writes its smileys, arrows, ticks and bullets as letters in a picture font. */
+function wingdings(element, walk, builder) {
+  builder.pushWordTransform((word) => word.replace(/^\S(?=\s*$)/, (letter) => WINGDINGS.get(letter) ?? letter));
   walk(element.children, builder);
   builder.popWordTransform();
 }
@@ -69,10 +80,11 @@ const convert = compile({
   wordwrap: false,
   // Outlook and Gmail put quoted messages and footers after the first </body>.
   baseElements: { selectors: [] },
-  formatters: { tableRow, smallDigits, keptLineBreaks },
+  formatters: { tableRow, smallDigits, wingdings, keptLineBreaks },
   selectors: [
     ...each(on(['span', 'a'], styled('display', 'block')), { format: 'block', options: LINE }),
     ...each(on(['span', 'div', 'p'], styled('white-space', 'pre')), { format: 'keptLineBreaks' }),
+    ...each(on(['span'], styled('font-family', 'Wingdings')), { format: 'wingdings' }),
     ...each(UNSEEN, { format: 'skip' }),
     ...each(STRUCK, { format: 'inlineSurround', options: { prefix: '[struck out: ', suffix: ']' } }),
     ...each(['h1', 'h2', 'h3', 'h4', 'h5', 'h6'], { options: { uppercase: false } }),

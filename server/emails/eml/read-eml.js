@@ -5,7 +5,7 @@ import { invitationText } from './invitation.js';
 import { asWritten, hasLostCharacters, markWrittenEntities, PostalMime } from './parser.js';
 import { sentDate } from './sent-date.js';
 import { UnreadableEmail } from './unreadable.js';
-import { unwrap } from './unwrap.js';
+import { ISO_2022_ESCAPE, unwrap } from './unwrap.js';
 
 const MAX_FORWARD_DEPTH = 5;
 const PARSER_OPTIONS = { forceRfc822Attachments: true, maxNestingDepth: 50, maxPartCount: 1000 };
@@ -79,6 +79,7 @@ function faultOf({ subject, sender, senderName, body, attachmentTypes }) {
   if (!body && SEALED_TYPE.test(attachmentTypes)) return 'encrypted';
   if (!body && attachmentTypes.includes('tnef')) return 'outlookRichText';
   if (!body) return attachmentTypes ? 'attachmentsOnly' : 'noText';
+  if (body.includes(ISO_2022_ESCAPE)) return 'charset';
   return [subject, senderName ?? '', body].some(hasLostCharacters) ? 'charset' : null;
 }
 

@@ -38,9 +38,21 @@ describe('a saved email', () => {
     ['a name in single quotes', "text/plain;\r\n charset='koi8-r'", '\xE4\xC1', 'Да'],
     ['no place, as UTF-8', 'text/plain; charset="us-ascii"', '85 m\xC2\xB2', '85 m²'],
     ['no place, as windows-1252', 'text/plain', '\x8018,450', '€18,450'],
+    ['its UTF-8, under the default label', 'text/plain; charset="ISO-8859-1"', '6\xE2\x80\x9D pipe', '6” pipe'],
+    ['the default label, where that is right', 'text/plain; charset=iso-8859-1', '6\x94 at 45\xB0', '6” at 45°'],
+    ['the header, over a stale meta tag', 'text/html; charset=iso-8859-1', '<meta charset=utf-8>45\xB0', '45°'],
+    ['a chosen label, though the bytes are UTF-8 too', 'text/plain; charset=windows-1252', 'CAF\xC9\x92S', 'CAFÉ’S'],
     ["Outlook's name for Korean", 'text/plain; charset=ks_c_5601-1987', '\xB9\xE8\xBC\xF6', '배수'],
   ])('takes its charset from %s', async (_, type, bytes, body) => {
     expect(await read(message({ 'Content-Type': type }, bytes), 'latin1')).toMatchObject({ body });
+  });
+
+  it.each([
+    ['=?iso-8859-1?Q?Owner=E2=80=99s_walk?=', 'Owner’s walk'],
+    ['=?us-ascii?Q?45=C2=B0?=', '45°'],
+    ['=?ISO-8859-1?Q?Se=F1al_at?= =?ISO-8859-1?Q?_45=B0?=', 'Señal at 45°'],
+  ])('reads the subject %s, under a default label', async (Subject, subject) => {
+    expect(await read(message({ Subject }))).toMatchObject({ subject });
   });
 
   it("reads raw headers in the body's charset", async () => {
@@ -93,6 +105,7 @@ describe('an unreadable file', () => {
     [/has no text/, message({ 'Content-Type': 'text/html' }, '<p>&zwnj;&nbsp;</p>')],
     [/character set/, message({}, 'Gr\xFC\xDFe')],
     [/character set/, message({}, '\xEF\xBF\xBD Gr\xFC\xDFe')],
+    [/character set/, message({ 'Content-Type': null }, '\x1B$BGS?e\x1B(B')],
     [/attachments but no text/, message({ 'Content-Type': 'text/calendar' }, 'Not a calendar')],
     [/character set/, message({ 'Content-Type': 'text/plain; charset=utf-7' }, 'Caf+AOk-')],
     [/too many parts/, multipart('mixed', Array(1001).fill(part('text/plain', 'a')))],

@@ -9,7 +9,7 @@ const CAUSES = {
   outlookRichText: `This email's text is locked in Outlook's winmail.dat format. ${PASTE}`,
   attachmentsOnly: 'This email has attachments but no text, and attachments are not read.',
   noText: 'This email has no text.',
-  charset: `Some of this email's characters cannot be read in the character set that it declares. ${PASTE}`,
+  charset: `This email's character set is missing or wrong, so some of its text would be garbled. ${PASTE}`,
   tooComplex: `This email has too many parts, or too much layout, to read. ${PASTE}`,
 };
 

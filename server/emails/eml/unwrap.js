@@ -1,11 +1,12 @@
 // Takes off what saving adds around a message. The work is done on latin1 strings, in which a character is a byte.
 import { isAscii, isUtf8 } from 'node:buffer';
 import { getBOMEncoding, normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { trustedLabel } from './labels.js';
 import { repair } from './repairs.js';
 import { UnreadableEmail } from './unreadable.js';
 
 const OUTLOOK_MSG = '\xD0\xCF\x11\xE0\xA1\xB1\x1A\xE1';
-const ISO_2022_ESCAPE = '\x1B$';
+export const ISO_2022_ESCAPE = '\x1B$';
 const MBOX_SEPARATOR = /^From \S+ .{0,40}\d\d:\d\d.{0,40}\n(?=[\w-]+:)/gm;
 const EMLX_LENGTH = /^(\d+) *\n/;
 const DECLARED_CHARSET = /^(content-type:(?:.|\n[ \t]){0,500}?);\s*charset\s*=\s*"?([\w.:-]+)"?/gim;
@@ -57,6 +58,9 @@ function withHeadersInBodyCharset(source, charset) {
 const withoutAsciiLabels = (source) =>
   source.replace(DECLARED_CHARSET, (whole, before, charset) => (/ascii$/i.test(charset) ? before : whole));
 
+const withTrustedLabels = (source) =>
+  source.replace(DECLARED_CHARSET, (whole, before, charset) => whole.replace(charset, trustedLabel(charset)));
+
 /** The bare message in a saved file. */
 export function unwrap(bytes) {
   const file = withoutByteOrderMark(bytes);
@@ -72,5 +76,5 @@ export function unwrap(bytes) {
     /text\/(plain|html)/i.test(type) ? charset : [],
   );
   if (charsets.some((charset) => UNSUPPORTED_CHARSET.test(charset))) throw new UnreadableEmail('charset');
-  return Buffer.from(withHeadersInBodyCharset(source, charsets[0] ?? ''), 'latin1');
+  return Buffer.from(withTrustedLabels(withHeadersInBodyCharset(source, charsets[0] ?? '')), 'latin1');
 }
