@@ -7,7 +7,7 @@ const HELP = `Usage: jobsite COMMAND
   local          Try Jobsite on this computer: any e-mail address signs in with the code 000000
   serve          Run it for real: codes are random, and mailed through SMTP_URL or else printed here
   backup FILE    Write all records and files to FILE; the server may be running
-  restore FILE   Read them back, into SQLite or PostgreSQL
+  restore FILE   Read them back, into SQLite or PostgreSQL; its servers must be stopped
 
   --replace      Let backup overwrite FILE, or restore overwrite the data that is there
   -h, --help     Show this

@@ -76,16 +76,18 @@ async function restoreRecords(db, path) {
 /** Puts a backup's records and files in place. The records change all at once or not at all. Gives their counts. */
 export async function restore(settings, path, { replace } = {}) {
   const { migrations } = await verify(path);
-  return withStorage(settings, async (storage) => {
+  async function putInPlace(storage) {
     const { db } = storage;
     if (String(migrations) !== String(await migrationsOf(db))) {
       throw new BackupError(`${path} was made by another release of Jobsite. Restore it with that release.`);
     }
     if (!replace && (await hasUsers(db))) {
       const where = settings.databaseUrl ? 'The database of DATABASE_URL' : settings.dataDir;
-      throw new BackupError(`${where} already holds data. To overwrite it, stop its servers and add --replace.`);
+      throw new BackupError(`${where} already holds data. To overwrite it, add --replace.`);
     }
     const files = await restoreFiles(storage, path);
     return { files, records: await db.transaction().execute((trx) => restoreRecords(trx, path)) };
-  });
+  }
+  // A running server would go on answering writes that the restore then erases.
+  return withStorage(settings, putInPlace, { alone: true });
 }

@@ -13,11 +13,17 @@ it('gives a phone the whole list again when the same backup is restored a second
   const file = join(await folderForTest(), 'backup.tar.gz');
   await backUp(server.settings, file);
 
-  await restore(server.settings, file, { replace: true });
+  async function restoreAndRestart() {
+    await server.stop();
+    await restore(server.settings, file, { replace: true });
+    await server.restart();
+  }
+
+  await restoreAndRestart();
   await crew.ticket({ title: 'Undone by the second restore' });
   const { cursor } = await crew.field.call('GET', `${crew.path}/tickets`);
 
-  await restore(server.settings, file, { replace: true });
+  await restoreAndRestart();
   for (let count = 0; count < 2; count++) await crew.ticket();
   const tickets = await crew.field.list(`${crew.path}/tickets?since=${cursor}`);
   expect(tickets.map(({ number }) => number)).toEqual([1, 2, 3]);

@@ -68,7 +68,9 @@ describe('backup and restore', () => {
     const { cursor } = await crew.field.call('GET', `${crew.path}/tickets`);
 
     expect(await jobsite(['backup', file], env)).toMatchObject(failure('--replace'));
+    await server.stop();
     expect(await jobsite(['restore', file], env)).toMatchObject(failure('already holds data'));
+    await server.restart();
     expect(await later.manager.list('/projects')).toHaveLength(1);
 
     await server.stop();
