@@ -28,8 +28,11 @@ export function createQueries({ client: { api, fetchAll, fetchPages }, tickets, 
   }
 
   async function fetchTicket(ticketId) {
+    const wasListed = Boolean(tickets.rowOf(ticketId));
     const { data: ticket } = await api.get(`/tickets/${ticketId}`);
     if (!ticket?.events) throw notTheServer();
+    // Access to it was lost meanwhile, so this reply must not put it back.
+    if (wasListed && !tickets.rowOf(ticketId)) return fetchTicket(ticketId);
     tickets.merge({ ...ticket, events: undefined });
     return ticket;
   }

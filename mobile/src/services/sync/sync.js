@@ -70,7 +70,12 @@ export function createSync({ queryClient, tickets, client, images, userId, clock
     sweepImages: access.sweepImages,
     catchUp: () => refreshProjects(),
     projectUpdated: (projectId) => refreshProjects([projectId]),
-    projectRemoved: access.leave,
+
+    projectRemoved(projectId) {
+      access.leave(projectId);
+      // A list that is on its way may still hold the project.
+      refetch(queries.projects());
+    },
 
     ticketUpdated(ticket) {
       tickets.merge(ticket);
