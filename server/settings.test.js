@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { readSettings, SettingsError } from './settings.js';
 import { startServer } from './start.js';
-import { freePort } from './testing/ports.js';
+import { reservePort } from './testing/ports.js';
 import { serverForTest } from './testing/server.js';
 
 test.each([
@@ -34,7 +34,7 @@ test('a taken port, an unusable folder and an unreachable database are named too
   const start = (env) => startServer(readSettings('local', { PORT: '0', DATA_DIR: ':memory:', ...env }));
   await expect(start({ PORT: new URL((await serverForTest()).url).port })).rejects.toThrow(/^PORT.*EADDRINUSE/);
   await expect(start({ DATA_DIR: import.meta.filename })).rejects.toThrow(/^DATA_DIR/);
-  await expect(start({ DATABASE_URL: `postgres://jobsite@127.0.0.1:${await freePort()}/jobsite` })).rejects.toThrow(
+  await expect(start({ DATABASE_URL: `postgres://jobsite@127.0.0.1:${await reservePort()}/jobsite` })).rejects.toThrow(
     /^DATABASE_URL/,
   );
 });

@@ -3,16 +3,17 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { reservePort } from '../../server/testing/ports.js';
 
 export const CLI = join(import.meta.dirname, '../../server/cli.js');
 
 /** The real `jobsite` command as a child process. `restart` kills it and starts it again on the same port and data. */
 export async function launchServer(env, mode = 'local') {
+  const PORT = await reservePort();
   let child;
   const server = { url: null, output: '', start, stop, restart: () => stop().then(start) };
 
   function start() {
-    const PORT = server.url ? new URL(server.url).port : '0';
     child = spawn(process.execPath, [CLI, mode], { env: { ...process.env, HOST: '127.0.0.1', PORT, ...env } });
     server.pid = child.pid;
     let output = '';

@@ -2,7 +2,7 @@ import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { readSettings } from '../settings.js';
 import { createCrew } from '../testing/crew.js';
 import { eventually } from '../testing/person.js';
-import { freePort } from '../testing/ports.js';
+import { reservePort } from '../testing/ports.js';
 import { serverForTest } from '../testing/server.js';
 import { QUICK_MAIL, startSmtp } from '../testing/smtp.js';
 
@@ -82,7 +82,7 @@ test('a burst becomes one mail, urgent first, without the alerts that a device r
 });
 
 test('mail waits out a dead SMTP server, a failing one and restarts, under one Message-ID', async () => {
-  await server.restart({ smtpUrl: `smtp://127.0.0.1:${await freePort()}` });
+  await server.restart({ smtpUrl: `smtp://127.0.0.1:${await reservePort()}` });
   server.app.log.level = 'silent';
   const ticket = await crew.ticket();
   await eventually(async () => expect((await queued())[0].attempts).toBeGreaterThan(1));

@@ -7,7 +7,7 @@ import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import pg from 'pg';
 import { findProgram } from '../../scripts/programs.js';
-import { freePort } from './ports.js';
+import { reservePort } from './ports.js';
 
 /** PostgreSQL refuses to run as root. */
 function ordinaryUser() {
@@ -20,7 +20,7 @@ function ordinaryUser() {
 export async function startPostgres({ fsync = 'on' } = {}) {
   const programs = dirname(await realpath(findProgram('postgres')));
   const folder = await mkdtemp(join(tmpdir(), 'jobsite-postgres-'));
-  const [user, port] = [ordinaryUser(), await freePort()];
+  const [user, port] = [ordinaryUser(), await reservePort()];
   if (user) await chown(folder, user.uid, user.gid);
   const run = (program, ...args) =>
     promisify(execFile)(join(programs, program), ['-D', folder, ...args], { ...user, cwd: folder });

@@ -7,9 +7,11 @@ import { join } from 'node:path';
 import { CreateBucketCommand, ListObjectsV2Command, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
 import { vi } from 'vitest';
 import { findProgram } from '../../scripts/programs.js';
-import { freePort } from './ports.js';
+import { reservePort } from './ports.js';
 
 const [ACCESS_KEY, SECRET_KEY] = ['test-access-key', 'test-secret-key'];
+
+const PARTS = ['master', 'volume', 'filer', 's3'];
 
 const IDENTITIES = [
   {
@@ -33,8 +35,8 @@ async function flagsFor(folder) {
     's3.localSocket': join(folder, 's3.sock'),
     's3.port.iceberg': 0,
   };
-  for (const part of ['master', 'volume', 'filer', 's3']) {
-    Object.assign(flags, { [`${part}.port`]: await freePort(), [`${part}.port.grpc`]: await freePort() });
+  for (const part of PARTS) {
+    Object.assign(flags, { [`${part}.port`]: await reservePort(), [`${part}.port.grpc`]: await reservePort() });
   }
   return flags;
 }
@@ -45,7 +47,7 @@ export async function startSeaweed() {
   const flags = await flagsFor(folder);
   await writeFile(flags['s3.config'], JSON.stringify({ identities: IDENTITIES }));
   const options = Object.entries(flags).map(([name, value]) => `-${name}=${value}`);
-  const weed = spawn(findProgram('weed'), ['server', ...options], { cwd: folder, stdio: 'ignore' });
+  const weed = spawn(findProgram('weed'), ['-logtostderr', 'server', ...options], { cwd: folder, stdio: 'ignore' });
 
   const endpoint = `http://127.0.0.1:${flags['s3.port']}`;
   const credentials = { accessKeyId: ACCESS_KEY, secretAccessKey: SECRET_KEY };
@@ -76,7 +78,9 @@ export async function startSeaweed() {
   async function stop() {
     client.destroy();
     if (weed.kill('SIGKILL')) await once(weed, 'exit');
-    await rm(folder, { recursive: true, force: true });
+    // No flag moves these sockets into the folder.
+    const sockets = PARTS.map((part) => `/tmp/seaweedfs-${part}-grpc-${flags[`${part}.port.grpc`]}.sock`);
+    await Promise.all([folder, ...sockets].map((path) => rm(path, { recursive: true, force: true })));
   }
 
   return { createBucket, stop };

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { eventually } from '../../../testing/person.js';
-import { freePort } from '../../../testing/ports.js';
+import { reservePort } from '../../../testing/ports.js';
 import { tinyModel } from './tiny-model.js';
 
 /** Runs the tiny model until the test ends, and gives its address. */
@@ -13,7 +13,7 @@ export async function startLlamaServer(program, { context = 16_384, apiKey, lean
   const folder = await mkdtemp(join(tmpdir(), 'jobsite-model-'));
   const model = join(folder, 'tiny.gguf');
   await writeFile(model, tinyModel(leaning));
-  const port = await freePort();
+  const port = await reservePort();
   const options = {
     model,
     host: '127.0.0.1',
