@@ -24,7 +24,10 @@ test('2. Plan alignment', async ({ server, phoneOf }) => {
   const [plan] = (await site.manager.call('GET', `${site.path}/plans`)).items;
   for (const [name, degrees] of Object.entries(PLAN_BOUNDS)) expect(plan[name]).toBeCloseTo(degrees, 7);
   await expect(planImage(page)).toBeVisible();
-  const pin = await pins(page, /Survey stake/).boundingBox();
-  const tip = { x: pin.x + pin.width / 2, y: pin.y + pin.height };
-  expect(distanceBetween(await placeOnPlan(page, tip), landmark)).toBeLessThan(2);
+  async function pinnedAt() {
+    const pin = await pins(page, /Survey stake/).boundingBox();
+    return placeOnPlan(page, { x: pin.x + pin.width / 2, y: pin.y + pin.height });
+  }
+  // The map is fitted anew as the notes around it come and go.
+  await expect.poll(async () => distanceBetween(await pinnedAt(), landmark)).toBeLessThan(2);
 });

@@ -9,8 +9,9 @@ test('3. Own position', async ({ site, phoneOf }) => {
   await openProject(page, site.project);
   await expect(planImage(page)).toBeVisible();
 
-  const drawnAt = await placeOnPlan(page, await centreOf(blueDot(page)));
-  expect(distanceBetween(drawnAt, at)).toBeLessThan(2);
+  const drawnAt = async () => placeOnPlan(page, await centreOf(blueDot(page)));
+  // The map is fitted anew as the notes around it come and go.
+  await expect.poll(async () => distanceBetween(await drawnAt(), at)).toBeLessThan(2);
   const circle = await page.locator('.leaflet-overlay-pane path').boundingBox();
   const rim = await placeOnPlan(page, { x: circle.x, y: circle.y + circle.height / 2 });
   expect(Math.abs(distanceBetween(rim, at) - at.accuracy)).toBeLessThan(3);

@@ -1,5 +1,5 @@
 import { pins, planImage, storedTickets, writeTicket } from '../support/map.js';
-import { alertBanner, button, openProject, shellIsKept, shown } from '../support/phone.js';
+import { alertBanner, button, openProject, projectIsKept, shown } from '../support/phone.js';
 import { SITE_CENTRE } from '../support/site.js';
 import { expect, test } from '../support/test.js';
 
@@ -8,7 +8,7 @@ test('9. Offline create', async ({ site, phoneOf }) => {
   const page = await phoneOf(site.field, { at: SITE_CENTRE });
   await openProject(page, site.project);
   await expect(planImage(page)).toBeVisible();
-  await shellIsKept(page);
+  await projectIsKept(page, site.project);
 
   await page.context().setOffline(true);
   await writeTicket(page, 'Silt fence is down', site.contractor);

@@ -30,7 +30,23 @@ export async function openProject(page, { name }) {
 /** Resolves once the page could reload with no connection. */
 export const shellIsKept = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 
+/** The same, and then show the project with its people, plans and tickets. What is on screen is stored a little later. */
+export async function projectIsKept(page, { id }) {
+  const rows = [['projects'], ['project', id, 'people'], ['project', id, 'plans'], ['tickets', id]];
+  await shellIsKept(page);
+  await page.waitForFunction(
+    (names) => names.every((name) => Object.keys(localStorage).some((key) => key.endsWith(name))),
+    rows.map((row) => JSON.stringify(row)),
+  );
+}
+
 export async function expectAccessible(page) {
+  // Text that is still fading in lacks contrast. Only spinners run for ever.
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(({ playState, effect }) => playState !== 'running' || effect.getComputedTiming().endTime === Infinity),
+  );
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join(' | ')}`)).toEqual(

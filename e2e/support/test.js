@@ -6,6 +6,12 @@ import { createSite } from './site.js';
 
 export { expect };
 
+/** A time zone where it is now about noon, so that "today" stays the same day throughout a test. */
+function zoneAtNoon() {
+  const hoursBehind = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+}
+
 export const test = base.extend({
   serverSettings: [{ SAMPLE: 'off' }, { scope: 'worker', option: true }],
   serverMode: ['local', { scope: 'worker', option: true }],
@@ -31,6 +37,7 @@ export const test = base.extend({
     await use(async (person, { at, path = '', permissions = [], ...options } = {}) => {
       const context = await browser.newContext({
         baseURL: `${server.url}/app/`,
+        timezoneId: zoneAtNoon(),
         permissions: at ? ['geolocation', ...permissions] : permissions,
         geolocation: at && { latitude: at.lat, longitude: at.lng, accuracy: at.accuracy ?? 3 },
         ...options,
