@@ -16,7 +16,7 @@ beforeAll(async () => {
   const config = JSON.parse(stdout);
   const { android, ios } = config._internal.modResults;
   [extra, infoPlist, manifest] = [config.extra, ios.infoPlist, android.manifest.manifest];
-}, 120_000);
+});
 
 test('Android asks only for what the app uses', () => {
   const kept = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');

@@ -27,7 +27,7 @@ test('alerts are sent again on each connect, also after a restart, until a devic
 });
 
 test('a long backlog is replayed whole, listed newest first, and can be read at once', async () => {
-  await Promise.all(Array.from({ length: 230 }, () => crew.ticket()));
+  await crew.tickets(230);
   const phone = await crew.contractor.connect();
   await expectSoon(() => new Set(phone.heard('ticket:sent').map(({ alert }) => alert.id)).size).toBe(230);
 

@@ -1,5 +1,6 @@
 import { expect, it, vi } from 'vitest';
 import { createCrew } from '../testing/crew.js';
+import { eventually } from '../testing/person.js';
 import { useServer } from '../testing/server.js';
 import { changedTickets } from '../tickets/history.js';
 
@@ -19,7 +20,7 @@ async function projectWithTicket() {
   };
 }
 
-const untilRead = () => vi.waitFor(() => expect(changedTickets).toHaveBeenCalled(), { timeout: 20_000 });
+const untilRead = () => eventually(() => expect(changedTickets).toHaveBeenCalled());
 
 it('reads the project when the history is opened, and not again for the question', async () => {
   const { ticket, open, ask } = await projectWithTicket();

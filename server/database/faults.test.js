@@ -5,6 +5,7 @@ import { eventually, Person } from '../testing/person.js';
 import { startPostgres } from '../testing/postgres.js';
 import { postgresUrl, serverForTest } from '../testing/server.js';
 import { deleteExpired } from './expiry.js';
+import { MINUTE, timeIn } from './times.js';
 
 const sendTicket = (crew, key) =>
   crew.field.send(
@@ -56,7 +57,10 @@ test('a write that fails halfway is undone and unannounced, and those committed 
   const announced = [];
   const write = (key) =>
     server.app.write({ projectId: project.id }, async (tx) => {
-      await tx.db.insertInto('quotas').values({ key, expiresAt: tx.now }).execute();
+      await tx.db
+        .insertInto('quotas')
+        .values({ key, expiresAt: timeIn(-MINUTE) })
+        .execute();
       tx.afterCommit(() => announced.push(key));
       if (key === 'b') await sql`select no_such_column from quotas`.execute(tx.db);
     });

@@ -1,5 +1,5 @@
 import { gunzipSync } from 'node:zlib';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createCrew } from '../testing/crew.js';
 import { newAddress, Person, signIn } from '../testing/person.js';
 import { serverForTest, useServer } from '../testing/server.js';
@@ -84,6 +84,9 @@ test('a long list is compressed for a reader on another machine, and is not cach
 
 test('a person gets 6,000 requests a minute, whatever others at the same address do', async () => {
   const [busy, neighbour] = [await signIn(server), await signIn(server)];
+  // The clock stands still, so that a slow machine stays within the minute.
+  vi.setSystemTime(Date.now());
+  onTestFinished(() => vi.useRealTimers());
   const statuses = [];
   for (let round = 0; round < 60; round += 1) {
     const replies = await Promise.all(Array.from({ length: 100 }, () => asPerson(busy, { url: '/me' })));

@@ -54,8 +54,9 @@ test('each key sent to both servers at once makes one ticket, and the numbers ha
 test('only one server sends each mail, also when the SMTP server is slower than the claim on it', async () => {
   const smtp = await startSmtp();
   onTestFinished(smtp.close);
-  smtp.delayMs = 4000;
-  const { first, crew } = await twoServers({ env: { SMTP_URL: smtp.url }, settings: { mailTiming: QUICK_MAIL } });
+  const mailTiming = { ...QUICK_MAIL, leaseMs: 9000 };
+  smtp.delayMs = mailTiming.leaseMs + 1000;
+  const { first, crew } = await twoServers({ env: { SMTP_URL: smtp.url }, settings: { mailTiming } });
   const ticket = await crew.ticket();
 
   await eventually(async () => expect((await crew.field.read(ticket)).receipt.emailedAt).not.toBeNull());

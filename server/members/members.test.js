@@ -120,8 +120,9 @@ test('a ticket sent while its contractor is being removed is refused or flagged,
 
 test('drafts follow a change of role, in the feed and on a connected socket', async () => {
   const person = await crew.join('field');
-  const socket = await person.connect();
+  const [socket, witness] = [await person.connect(), await crew.manager.connect()];
   const draft = await crew.ticket({ send: false });
+  await witness.next('ticket:updated');
   const { cursor } = await person.call('GET', `${crew.path}/tickets`);
 
   await giveRole(person, 'manager');

@@ -14,8 +14,9 @@ const statusOf = async (person, ...args) => (await person.send(...args)).status;
 describe('adding a photo', () => {
   it('records its time and place, tells the others, and leaves the version alone', async () => {
     const crew = await createCrew(server);
-    const ticket = await crew.ticket();
     const socket = await crew.manager.connect();
+    const ticket = await crew.ticket();
+    await socket.next('ticket:updated');
     const taken = { takenAt: '2027-01-05T09:30-06:00', lat: 35.25, lng: -80.5 };
     const photo = await crew.field.call(...photoRequest(ticket, taken));
     expect(photo).toMatchObject({ ...taken, takenAt: '2027-01-05T15:30:00.000Z', uploadedBy: crew.field.id, round: 1 });
@@ -116,15 +117,20 @@ it('takes 16 uploads at once from one person, and more as those end', async () =
   const ticket = await crew.ticket();
   const [method, path] = photoRequest(ticket);
   const headers = { authorization: `Bearer ${crew.field.token}`, 'content-type': 'multipart/form-data; boundary=edge' };
-  const stalled = Array.from({ length: 16 }, () =>
+  const stalled = Array.from({ length: 17 }, () =>
     request(server.url + path, { method, headers }).on('error', () => {}),
   );
   for (const upload of stalled)
     upload.write('--edge\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\nabc');
 
+  const answered = [];
+  for (const upload of stalled) upload.on('response', ({ statusCode }) => answered.push(statusCode));
+  await eventually(() => expect(answered).not.toEqual([]));
+
   const withoutFile = () => statusOf(crew.field, ...photoRequest(ticket, { bytes: null }));
-  await eventually(async () => expect(await withoutFile()).toBe(429));
+  expect(await withoutFile()).toBe(429);
   expect(await statusOf(crew.manager, ...photoRequest(ticket))).toBe(200);
+  expect(answered).toEqual([429]);
   for (const upload of stalled) upload.destroy();
   await eventually(async () => expect(await withoutFile()).toBe(400));
   expect((await crew.field.read(ticket)).photos).toHaveLength(1);

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { newAddress, signIn } from './person.js';
 
 export const PIN = { title: 'Silt fence is down', lat: 35.2271, lng: -80.8431 };
@@ -17,5 +18,8 @@ export async function createCrew(server) {
   const [field, contractor] = [await join('field'), await join('contractor')];
   const ticket = (fields) =>
     field.call('POST', `${path}/tickets`, { ...PIN, assigneeId: contractor.id, send: true, ...fields });
-  return { project, path, manager, field, contractor, join, ticket };
+  // Hundreds at once could wait longer for a PostgreSQL connection than a server lets them.
+  const inTurn = pLimit(20);
+  const tickets = (count, fields) => Promise.all(Array.from({ length: count }, () => inTurn(ticket, fields)));
+  return { project, path, manager, field, contractor, join, ticket, tickets };
 }

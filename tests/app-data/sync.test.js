@@ -55,13 +55,16 @@ test('a missed alert does not put its ticket and photos ahead of the names and t
   const site = await createSite(server.url);
   const { id } = await site.sendTicket({ title: 'Ponding' });
   const photo = await site.field.upload(`/tickets/${id}/photos`, { kind: 'issue' }, await picture());
+  // The receipt changes the ticket, which would be asked for again if that came later.
+  const isConfirmed = () => expect(device.data.tickets.rowOf(id).receipt.deliveredAt).not.toBeNull();
   const slowLists = await openBadLink(server.url, async ({ url }) => {
-    if (url.startsWith('/projects')) await eventually(() => expect(device.banners).toHaveLength(1));
+    if (url.startsWith('/projects')) await eventually(isConfirmed);
   });
   onTestFinished(slowLists.close);
   const device = await openDevice(site.contractor, { serverUrl: server.url, apiUrl: slowLists.url });
   await eventually(() => expect(device.images.size).toBe(3));
 
+  expect(device.banners).toHaveLength(1);
   const [plan] = device.cached(queryKeys.plans(site.project.id));
   const wanted = [`${site.path}/people`, `/tickets/${id}`, plan.overlayUrl, photo.thumbnailUrl, photo.url];
   expect(device.requests.map(({ url }) => url).filter((url) => wanted.includes(url))).toEqual(wanted);

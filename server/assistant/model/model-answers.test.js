@@ -98,8 +98,7 @@ describe('the built-in answer stands in', () => {
 });
 
 describe('the context', () => {
-  const fillWithTickets = (count) =>
-    Promise.all(Array.from({ length: count }, () => crew.ticket({ title: 'Paint a curb' })));
+  const fillWithTickets = (count) => crew.tickets(count, { title: 'Paint a curb' });
   beforeEach(() => void (model.respond = saying(['Open.', '#1'])));
 
   it("holds people's text only as JSON values, and nothing of another project", async () => {

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { LONGEST_MODEL_SECONDS } from '../../../domain/answers.js';
 import { findProgram } from '../../../scripts/programs.js';
 import { createCrew } from '../../testing/crew.js';
 import { serverForTest } from '../../testing/server.js';
@@ -12,7 +13,8 @@ const ENDLESS = 'a,{';
 
 async function askWith(llama, env) {
   const ASSISTANT_URL = await startLlamaServer(program, llama);
-  const crew = await createCrew(await serverForTest({ env: { ASSISTANT_URL, ...env } }));
+  const ASSISTANT_TIMEOUT = String(LONGEST_MODEL_SECONDS);
+  const crew = await createCrew(await serverForTest({ env: { ASSISTANT_URL, ASSISTANT_TIMEOUT, ...env } }));
   const ticket = await crew.ticket({ title: 'Clear the culvert' });
   const answer = await crew.manager.call('POST', `${crew.path}/assistant`, { question: 'How is the culvert?' });
   expect(answer.sourceTicketIds).toEqual([ticket.id]);
