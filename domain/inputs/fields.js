@@ -38,10 +38,14 @@ const BAD_ADDRESS = 'Enter a valid e-mail address.';
 // RFC 5322's unquoted form. zod's own pattern refuses r&d@… and the xn-- form of other scripts' domains.
 const ADDRESS = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]*[a-z\d]$/;
 
+// As a mail client copies one: `Keystone Paving <office@keystone.example>`, or `mailto:office@keystone.example`.
+const AS_COPIED = /^(?:[^<>@]*<([^<>]*)>;?|mailto:(.*))$/i;
+
 /** Any letter case and stray spaces give the same person. */
 export const emailAddress = z
   .string(BAD_ADDRESS)
   .trim()
+  .overwrite((typed) => typed.replace(AS_COPIED, '$1$2'))
   .toLowerCase()
   .max(254, BAD_ADDRESS)
   .check(z.email({ pattern: ADDRESS, error: BAD_ADDRESS }));

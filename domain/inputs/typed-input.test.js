@@ -22,6 +22,17 @@ test('an address in any case and with stray spaces is the same address', () => {
 });
 
 test.each([
+  ['Keystone Paving <Office@keystone.example>', 'office@keystone.example'],
+  ['"Paving, Keystone" <office@keystone.example>; ', 'office@keystone.example'],
+  ['mailto:office@keystone.example', 'office@keystone.example'],
+  ['Keystone <office@keystone.example>; Delta <office@delta.example>', undefined],
+  ['office@delta.example, Keystone <office@keystone.example>', undefined],
+  ['Keystone <>', undefined],
+])('the copied address %s', (copied, address) => {
+  expect(emailAddress.safeParse(copied).data).toBe(address);
+});
+
+test.each([
   [{ title: '  ab  ' }, { title: 'The title needs at least 3 characters.' }],
   [{ title: 'x'.repeat(101) }, { title: 'The title can have at most 100 characters.' }],
   [{ title: 7 }, { title: 'The title must be text.' }],
