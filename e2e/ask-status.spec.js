@@ -28,6 +28,23 @@ test('a suggestion is answered, kept, and shown on the map', async ({ site, phon
   await expect(button(phone, /Sweep the entrance/)).toBeHidden();
 });
 
+test('in a long conversation, a new answer is shown from its question and stays there', async ({ site, phoneOf }) => {
+  for (const lot of [1, 2, 3, 4, 5, 6]) await site.sendTicket({ title: `Repair the silt fence behind lot ${lot}` });
+  for (let count = 0; count < 11; count++) {
+    await site.manager.call('POST', `${site.path}/assistant`, { question: 'What is open?' });
+  }
+  const phone = await openChat(phoneOf, site);
+  await expect(answers(phone)).toHaveCount(10);
+
+  // The refetch must find nothing to take away above the answer, so it is never answered here.
+  await phone.route(/\/assistant\?/, () => {});
+  await ask(phone, 'Where are we on the silt fence?');
+  const question = shown(phone, 'Where are we on the silt fence?');
+  await expect(question.locator('../..').getByRole('article')).toBeVisible();
+  await expect(answers(phone)).toHaveCount(10);
+  await expect(question).toBeInViewport();
+});
+
 test('a question waits while too long or offline, and a lost reply is retried once', async ({ site, phoneOf }) => {
   const phone = await openChat(phoneOf, site);
   await field(phone, 'Your question').fill('a'.repeat(501));

@@ -15,7 +15,8 @@ const PATIENCE_MS = (LONGEST_INDEXING_SECONDS + LONGEST_MODEL_SECONDS) * 1000;
 
 /** Oldest first. The server lists newest first, so each answer comes just before its question. */
 function toExchanges({ pages }) {
-  const messages = pages.flatMap((page) => page.items);
+  // A new answer pushes the oldest out at once. Left to the refetch, that would move the answer while it is being read.
+  const messages = pages.flatMap((page) => page.items).slice(0, pages.length * MESSAGES_PER_PAGE);
   return messages
     .flatMap((answer, index) => (answer.role === 'assistant' ? { question: messages[index + 1]?.text, answer } : []))
     .reverse();
