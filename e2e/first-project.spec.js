@@ -16,6 +16,7 @@ const loseNextReply = (page, url) =>
 
 async function alignNewSheet(page) {
   await chooseFile(page, 'Add plan', await picture({ width: 1540, height: 1000 }));
+  await expect(page.getByRole('img', { name: 'The chosen sheet' })).toBeVisible();
   await field(page, 'South-west corner').fill('39.499, -98.352');
   await field(page, 'North-east corner').fill('39.501, -98.348');
 }

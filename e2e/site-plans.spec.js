@@ -24,7 +24,7 @@ test('a second sheet is checked, aligned by hand, made active and deleted', asyn
   }
   await expectAccessible(page);
 
-  await chooseFile(page, 'Add plan', { ...(await picture({ width: 1540, height: 1000 })), name: 'C-2 Grading.jpg' });
+  await chooseFile(page, 'Add plan', { ...(await picture({ width: 1540, height: 1000 })), name: 'C-2_Grading.jpg' });
   const [southWest, northEast] = [field(page, 'South-west corner'), field(page, 'North-east corner')];
   await southWest.fill('39.501, -98.348');
   await northEast.fill('39.499, -98.352');

@@ -19,7 +19,11 @@ import { showSuccess } from '@/utils/toast';
 
 const TITLE = 'Align Plan';
 
-const nameOfFile = ({ name }) => name.replace(/\.\w+$/, '').slice(0, LIMITS.planName);
+const nameOfFile = ({ name }) =>
+  name
+    .replace(/\.\w+$/, '')
+    .replaceAll('_', ' ')
+    .slice(0, LIMITS.planName);
 
 export default function AlignPlan({ navigation, route }) {
   const { projectId, planId } = route.params;

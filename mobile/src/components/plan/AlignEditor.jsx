@@ -1,11 +1,9 @@
 import { useFormikContext } from 'formik';
-import Lock from 'lucide-react-native/icons/lock';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { LIMITS } from '@domain/limits';
-import Chip from '@/components/controls/Chip';
 import Field from '@/components/controls/Field';
+import SwitchRow from '@/components/controls/SwitchRow';
 import { usePosition } from '@/hooks/map/usePosition';
 import { cornersOf } from '@/utils/mercator';
 import { boundsIn, cornerTexts } from './alignForm';
@@ -63,13 +61,8 @@ export default function AlignEditor({ uri, aspect }) {
           <CornerField name="northEast" label="North-east corner" onChange={changeAndShow} />
           <OpacitySlider />
           <Field name="name" label="Name" maxLength={LIMITS.planName} />
-          <View className="flex-row">
-            <Chip
-              icon={keepShape ? Lock : LockOpen}
-              label="Keep the shape when dragging"
-              selected={keepShape}
-              onPress={() => setKeepShape(!keepShape)}
-            />
+          <View className="-mx-4">
+            <SwitchRow title="Keep the shape when dragging" value={keepShape} onChange={setKeepShape} />
           </View>
         </ScrollView>
       </View>

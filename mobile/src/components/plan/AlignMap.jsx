@@ -3,7 +3,6 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
-import Notice from '@/components/controls/Notice';
 import FittedMap from '@/components/map/FittedMap';
 import { SITE_ZOOM } from '@/components/map/mapLook';
 import MapNote from '@/components/map/MapNote';
@@ -11,13 +10,11 @@ import MapToolbar from '@/components/map/MapToolbar';
 import PositionDot from '@/components/map/PositionDot';
 import { cornersOf } from '@/utils/mercator';
 import DraggableSheet from './DraggableSheet';
+import PlacingGuide from './PlacingGuide';
 import { sheetAt, sheetOver, stretchOf } from './sheetGeometry';
 
 const NOTICEABLE_STRETCH = 0.05;
 const TOWN_ZOOM = 13;
-
-const HOW_TO_PLACE =
-  'Find the sheet’s bottom-left and top-right corners in any maps app, and copy their coordinates below.';
 
 /** The sheet over the satellite map. `map` is the ref by which the form shows corners that were typed. */
 export default function AlignMap({ map, uri, aspect, opacity, bounds, keepShape, position, isGuessed, onChange }) {
@@ -47,11 +44,7 @@ export default function AlignMap({ map, uri, aspect, opacity, bounds, keepShape,
         {!bounds && isOverGround && (
           <MapNote icon={Crop} text="Is this the site?" action={{ label: 'Place here', onPress: placeHere }} />
         )}
-        {!bounds && !isOverGround && (
-          <View className="pointer-events-none w-full max-w-md">
-            <Notice text={HOW_TO_PLACE} />
-          </View>
-        )}
+        {!bounds && !isOverGround && <PlacingGuide uri={uri} aspect={aspect} />}
         {isGuessed && (
           <MapNote icon={LocateFixed} text="This is only a guess, from where you stand. Set the real corners." />
         )}
