@@ -20,8 +20,8 @@ test('each imported file gets its own result, and one that was cut off can be re
   await expect(shown(phone, '1 of 3 imported')).toBeVisible();
   await expect(phone.getByRole('listitem')).toHaveText([
     /outlook-msg-renamed.eml.*Not imported.*Outlook \.msg/,
-    /Level 2 drywall – owner’s price.*Imported/,
     /Already in this project/,
+    /Level 2 drywall – owner’s price.*Imported/,
   ]);
   await expectAccessible(phone);
   await button(phone, 'Done').tap();

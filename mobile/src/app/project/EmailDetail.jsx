@@ -42,7 +42,7 @@ export default function EmailDetail({ navigation, route }) {
       <ConfirmSheet
         visible={isConfirming && !remove.isSuccess}
         title="Delete this email?"
-        text="It leaves the project for every manager, and so do the answers that used it."
+        text="It is deleted for every manager. Earlier answers that used it are removed too."
         confirmLabel="Delete"
         busy={remove.isPending}
         error={remove.error}

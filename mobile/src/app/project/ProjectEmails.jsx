@@ -7,6 +7,7 @@ import { Text, View } from 'react-native';
 import Button from '@/components/controls/Button';
 import EmptyState from '@/components/controls/EmptyState';
 import List from '@/components/controls/List';
+import Notice from '@/components/controls/Notice';
 import QueryState from '@/components/controls/QueryState';
 import Screen from '@/components/controls/Screen';
 import EmailRow from '@/components/email/EmailRow';
@@ -30,6 +31,8 @@ const NO_EMAILS = (
 const NO_MATCH = (
   <EmptyState icon={SearchX} title="No email matches" text="Try fewer words, or part of the sender's name." />
 );
+
+const ARCHIVED = <Notice text="This project is archived, so no emails can be added." />;
 
 export default function ProjectEmails({ navigation, route }) {
   const { projectId } = route.params;
@@ -62,7 +65,7 @@ export default function ProjectEmails({ navigation, route }) {
   );
 
   return (
-    <Screen white title="Project Emails" subtitle={project?.name} footer={!project?.archived && footer}>
+    <Screen white title="Project Emails" subtitle={project?.name} footer={project?.archived ? ARCHIVED : footer}>
       {Boolean(search || emails.data?.length) && <SearchBox value={search} onChange={setSearch} />}
       <QueryState query={emails}>
         {(rows) => (

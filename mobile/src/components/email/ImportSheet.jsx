@@ -13,12 +13,14 @@ function titleOf({ files, isRunning }) {
     : `${imported} of ${files.length} imported`;
 }
 
+// Failures, then repeats, come first in the result, where they are seen without scrolling.
+const concernOf = ({ state, message }) => (message ? 2 : Number(state === 'duplicate'));
+
 /** Progress, then a result for each file. `batch` is what useEmailImport gives. */
 export default function ImportSheet({ batch, onClose }) {
   const { files, isRunning, retry, stop } = batch;
   const canRetry = files.some(({ state }) => state === 'interrupted');
-  // Failures come first in the result, where they are seen without scrolling.
-  const shown = isRunning ? files : [...files].sort((one, other) => Boolean(other.message) - Boolean(one.message));
+  const shown = isRunning ? files : [...files].sort((one, other) => concernOf(other) - concernOf(one));
   return (
     <Sheet visible={files.length > 0} title={titleOf(batch)} onClose={isRunning ? stop : onClose}>
       <ScrollView nestedScrollEnabled tabIndex={0} className="max-h-[340px]">

@@ -9,12 +9,14 @@ import { colors } from '@/styles/colors';
 
 const STATES = {
   waiting: { label: 'Waiting', icon: Clock, color: colors.muted },
-  sending: { label: 'Sending', icon: CloudUpload, color: colors.link },
+  sending: { icon: CloudUpload, color: colors.link },
   imported: { label: 'Imported', icon: CircleCheck, color: colors.success },
   duplicate: { label: 'Already in this project', icon: Copy, color: colors.muted },
   interrupted: { label: 'Not sent', icon: WifiOff, color: colors.warning },
   refused: { label: 'Not imported', icon: CircleAlert, color: colors.danger },
 };
+
+const progressOf = (sent) => (sent < 1 ? `Sending ${Math.round(sent * 100)}%` : 'Reading…');
 
 export default function ImportedFile({ file: { name, subject, state, progress, message } }) {
   const { label, icon: Icon, color } = STATES[state];
@@ -28,7 +30,7 @@ export default function ImportedFile({ file: { name, subject, state, progress, m
           {subject ?? name}
         </Text>
         <Text className="text-sm font-semibold" style={{ color }}>
-          {state === 'sending' ? `${label} ${Math.round(progress * 100)}%` : label}
+          {state === 'sending' ? progressOf(progress) : label}
         </Text>
         {Boolean(message) && <Text className="text-sm text-body">{message}</Text>}
       </View>
