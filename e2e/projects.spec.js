@@ -41,9 +41,32 @@ test('a manager who is removed while on Members is told so', async ({ phoneOf, s
   await expect(shown(page, 'No projects yet')).toBeVisible();
 });
 
+test('a manager who steps down lands on the map, and one who leaves on Projects', async ({ phoneOf, site }) => {
+  async function ownSheetOf(name) {
+    const page = await phoneOf(await site.join('manager', name), { path: `projects/${site.project.id}/members` });
+    await button(page, new RegExp(`^${name}`)).tap();
+    return page;
+  }
+
+  const deputy = await ownSheetOf('Deputy Manager');
+  await deputy.getByRole('radio', { name: /^Field worker/ }).tap();
+  await expect(shown(deputy, 'Only another manager can make you a manager again.')).toBeVisible();
+  await button(deputy, 'Save').tap();
+  await expect(heading(deputy, site.project.name)).toBeVisible();
+
+  const partner = await ownSheetOf('Partner');
+  await button(partner, 'Leave project').tap();
+  await button(partner, 'Leave').tap();
+  await expect(shown(partner, 'No projects yet')).toBeVisible();
+});
+
 test('the owner archives a project, then deletes it by typing its name', async ({ phoneOf, site }) => {
+  await site.sendTicket({ title: 'Regrade swale' });
   const page = await phoneOf(site.manager, { path: `project/${site.project.id}` });
   await button(page, 'Archive project').tap();
+  await expect(shown(page, 'It still has 1 open ticket')).toBeVisible();
+  await button(page, 'Archive').tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(shown(page, 'This project is archived')).toBeVisible();
   await expect(site.sendTicket({ title: 'Too late' })).rejects.toThrow(/archived/);
 

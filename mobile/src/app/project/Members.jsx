@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -18,9 +19,12 @@ import { useProject } from '@/hooks/project/useProjects';
 import { useSetUpStep } from '@/hooks/project/useSetUpStep';
 import { colors } from '@/styles/colors';
 
+const byName = (one, other) => one.displayName.localeCompare(other.displayName);
+
 function MemberRow({ membership, project, onChoose }) {
   const owns = isOwner(project, membership);
   const tag = owns ? 'Owner' : membership.status === 'invited' && 'Invited';
+  const isChangeable = !owns && !project.archived;
   return (
     <Row
       leading={<Avatar name={membership.displayName} size={40} />}
@@ -28,12 +32,13 @@ function MemberRow({ membership, project, onChoose }) {
       detail={membership.invitedEmail}
       trailing={
         tag ? (
-          <View>
+          <View className="flex-row items-center gap-1">
             <Badge label={tag} color={colors.body} ground={colors.page} />
+            {isChangeable && <ChevronRight size={20} color={colors.muted} />}
           </View>
         ) : undefined
       }
-      onPress={owns || project.archived ? undefined : () => onChoose(membership)}
+      onPress={isChangeable ? () => onChoose(membership) : undefined}
     />
   );
 }
@@ -74,15 +79,9 @@ export default function Members({ route }) {
 
   return (
     <Screen scroll title="Members" subtitle={project.name} footer={!project.archived && footer}>
+      {project.archived && <Notice text="This project is archived, so its members cannot be changed." />}
       <QueryState query={query}>
-        {(members) =>
-          ROLES.map((role) =>
-            groupOf(
-              role,
-              members.filter((member) => member.role === role),
-            ),
-          )
-        }
+        {(members) => ROLES.map((role) => groupOf(role, members.filter((member) => member.role === role).sort(byName)))}
       </QueryState>
       {lacksContractor && !project.archived && (
         <Notice text="Tickets go to contractors. Invite one, and you can send them work straight away." />

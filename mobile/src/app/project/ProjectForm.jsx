@@ -10,6 +10,7 @@ import OwnerActions from '@/components/project/OwnerActions';
 import { useMember, useProject } from '@/hooks/project/useProjects';
 import { useProjectWrites } from '@/hooks/project/useProjectWrites';
 import { openSiteMap } from '@/utils/navigation';
+import { showSuccess } from '@/utils/toast';
 
 export default function ProjectForm({ navigation, route }) {
   const projectId = route.params?.projectId;
@@ -20,6 +21,7 @@ export default function ProjectForm({ navigation, route }) {
 
   async function submit(fields) {
     const id = projectId ? await change.mutateAsync(fields).then(() => projectId) : await add.mutateAsync(fields);
+    if (projectId) showSuccess('Project saved');
     // The map goes under Site Plans, so that Back leads on to the project.
     openSiteMap(navigation, { projectId: id });
     navigation.navigate('SitePlans', { projectId: id });

@@ -13,7 +13,7 @@ export default function InviteSheet({ projectId, visible, onClose }) {
 
   async function send(invitation) {
     const { data: member } = await invite.mutateAsync(invitation);
-    showSuccess(`Invited ${member.displayName}`);
+    showSuccess(`Invited ${member.invitedEmail}`);
     onClose();
   }
 

@@ -1,12 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { roleInput } from '@domain/inputs/project';
+import { canManage, ROLE_LABELS } from '@domain/roles';
 import Button from '@/components/controls/Button';
 import ConfirmSheet from '@/components/controls/ConfirmSheet';
 import Form from '@/components/controls/Form';
+import Notice from '@/components/controls/Notice';
 import Sheet from '@/components/controls/Sheet';
 import SubmitButton from '@/components/controls/SubmitButton';
 import { useSession } from '@/contexts/SessionContext';
 import { useMemberWrites } from '@/hooks/project/useMembers';
+import { openProjects, openSiteMap } from '@/utils/navigation';
+import { showSuccess } from '@/utils/toast';
 import RoleChoice from './RoleChoice';
 
 const LEAVING = {
@@ -26,21 +31,37 @@ const removing = (name) => ({
 /** Changes one member's role, or removes them. */
 export default function MemberSheet({ membership, onClose }) {
   const { id, projectId, role, displayName } = membership;
+  const navigation = useNavigation();
   const { changeRole, remove } = useMemberWrites(projectId);
   const isMe = useSession().user.id === membership.userId;
   const [isRemoving, setRemoving] = useState(false);
 
+  async function save(fields) {
+    await changeRole.mutateAsync({ id, ...fields });
+    onClose();
+    if (fields.role === role) return;
+    showSuccess(`${isMe ? 'You are' : `${displayName} is`} now a ${ROLE_LABELS[fields.role].toLowerCase()}`);
+    if (isMe) openSiteMap(navigation, { projectId });
+  }
+
+  function leave() {
+    showSuccess(isMe ? 'You left the project' : `Removed ${displayName}`);
+    onClose();
+    if (isMe) openProjects(navigation);
+  }
+
   return (
     <Sheet visible title={displayName} onClose={onClose}>
-      <Form
-        schema={roleInput}
-        initialValues={{ role }}
-        onSubmit={(fields) => changeRole.mutateAsync({ id, ...fields }).then(onClose)}
-      >
-        <>
-          <RoleChoice />
-          <SubmitButton label="Save" />
-        </>
+      <Form schema={roleInput} initialValues={{ role }} onSubmit={save}>
+        {({ values }) => (
+          <>
+            <RoleChoice />
+            {isMe && !canManage(values) && (
+              <Notice tone="warning" text="Only another manager can make you a manager again." />
+            )}
+            <SubmitButton label="Save" />
+          </>
+        )}
       </Form>
       <Button
         variant="danger"
@@ -52,7 +73,8 @@ export default function MemberSheet({ membership, onClose }) {
         {...(isMe ? LEAVING : removing(displayName))}
         busy={remove.isPending}
         error={remove.error}
-        onConfirm={() => remove.mutate(id, { onSuccess: onClose })}
+        // The server's event can unmount this sheet before its reply comes, so the promise leads on, not a callback.
+        onConfirm={() => remove.mutateAsync(id).then(leave, () => {})}
         onClose={() => setRemoving(false)}
       />
     </Sheet>

@@ -9,14 +9,16 @@ import { useProjectWrites } from '@/hooks/project/useProjectWrites';
 import { showFailure } from '@/services/showFailure';
 import { openProjects } from '@/utils/navigation';
 import { showSuccess } from '@/utils/toast';
+import ArchiveSheet from './ArchiveSheet';
 import DeleteProjectSheet from './DeleteProjectSheet';
 
 export default function OwnerActions({ project }) {
   const navigation = useNavigation();
   const { change } = useProjectWrites(project.id);
-  const [isDeleting, setDeleting] = useState(false);
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
 
-  const toggleArchived = () => change.mutate({ archived: !project.archived }, { onError: showFailure });
+  const unarchive = () => change.mutate({ archived: false }, { onError: showFailure });
 
   function leave() {
     showSuccess('Project deleted');
@@ -31,10 +33,11 @@ export default function OwnerActions({ project }) {
         icon={Archive}
         label={project.archived ? 'Unarchive project' : 'Archive project'}
         busy={change.isPending}
-        onPress={toggleArchived}
+        onPress={project.archived ? unarchive : () => setSheet('archive')}
       />
-      <Button variant="danger" icon={Trash} label="Delete project" onPress={() => setDeleting(true)} />
-      {isDeleting && <DeleteProjectSheet project={project} onDeleted={leave} onClose={() => setDeleting(false)} />}
+      <Button variant="danger" icon={Trash} label="Delete project" onPress={() => setSheet('delete')} />
+      {sheet === 'archive' && <ArchiveSheet project={project} onClose={close} />}
+      {sheet === 'delete' && <DeleteProjectSheet project={project} onDeleted={leave} onClose={close} />}
     </View>
   );
 }
