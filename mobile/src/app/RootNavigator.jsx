@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import AlertBanner from '@/components/alerts/AlertBanner';
+import AlertAnnouncer from '@/components/alerts/AlertAnnouncer';
 import SharedEmails from '@/components/email/SharedEmails';
 import ManagersOnly from '@/components/project/ManagersOnly';
 import { colors } from '@/styles/colors';
@@ -28,13 +28,14 @@ const guarded = ({ route, children }) => <ManagersOnly projectId={route.params?.
 export default function RootNavigator() {
   return (
     <NavigationContainer linking={linking} theme={THEME} documentTitle={PAGE_TITLE}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="Tabs" component={TabsNavigator} />
-        {screensOf(TICKET_SCREENS)}
-        <Stack.Group screenLayout={guarded}>{screensOf(MANAGER_SCREENS)}</Stack.Group>
-      </Stack.Navigator>
-      <SharedEmails />
-      <AlertBanner />
+      <AlertAnnouncer>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="Tabs" component={TabsNavigator} />
+          {screensOf(TICKET_SCREENS)}
+          <Stack.Group screenLayout={guarded}>{screensOf(MANAGER_SCREENS)}</Stack.Group>
+        </Stack.Navigator>
+        <SharedEmails />
+      </AlertAnnouncer>
     </NavigationContainer>
   );
 }

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useRef } from 'react';
 import AlertRow from '@/components/alerts/AlertRow';
@@ -11,10 +12,13 @@ import { useMinute } from '@/hooks/useMinute';
 import { useTopOnNews } from '@/hooks/useTopOnNews';
 
 export default function Alerts() {
-  const { query, unread, open, markAllSeen } = useAlerts();
+  const { query, unread, open, markAllSeen, dismissArrivals } = useAlerts();
   const now = useMinute();
   const list = useRef(null);
   useTopOnNews(query.data?.[0]?.id, () => list.current?.scrollToOffset({ offset: 0, animated: false }));
+
+  // The list has all that the banner said.
+  useFocusEffect(dismissArrivals);
 
   const markAll = unread > 0 && <TextButton onDark label="Mark all read" onPress={() => markAllSeen()} />;
 

@@ -1,86 +1,49 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
-import { AccessibilityInfo, Pressable, Text, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
-import { alertHeadline } from '@domain/alerts';
+import { createContext, useContext } from 'react';
+import { Pressable, Text, View } from 'react-native';
 import IconButton from '@/components/controls/IconButton';
-import { useAlertLinks, useAlerts } from '@/hooks/alerts/useAlerts';
-import { useBannerPlace } from '@/hooks/alerts/useBannerPlace';
-import { useChime } from '@/hooks/alerts/useChime';
+import { useOverlay } from '@/components/controls/Overlay';
 import { colors } from '@/styles/colors';
-import { openTab } from '@/utils/navigation';
+import { bannerWords, isOneTicket } from './bannerWords';
 
-const isOneTicket = (alerts) => alerts.every(({ ticketId }) => ticketId === alerts[0].ticketId);
+/** { alerts, follow, dismiss } while there are new alerts. */
+export const NewsContext = createContext(null);
 
-/** `alerts` are newest first, and of one ticket's only the newest still holds. */
-function wordsFor(alerts) {
-  const urgent = alerts.filter(({ priority }) => priority === 'urgent').length;
-  const [first] = alerts;
-  if (isOneTicket(alerts)) {
-    const lead = `${urgent ? 'Urgent: ' : ''}${alertHeadline(first)}`;
-    return { urgent, lead, title: first.title, note: first.note && `“${first.note}”` };
-  }
-  const lead = [...new Set(alerts.map(({ actorName }) => actorName))].join(', ');
-  return { urgent, lead, title: `${alerts.length} new alerts${urgent ? `, ${urgent} urgent` : ''}` };
-}
+function Banner({ alerts, follow, dismiss, className = '' }) {
+  const { isCovered, close } = useOverlay();
+  if (!useIsFocused() || isCovered) return null;
+  const { urgent, lead, title, note } = bannerWords(alerts);
 
-/** Lies over whichever screen is open. Alerts for several tickets are one banner, which leads to the Alerts tab. */
-export default function AlertBanner() {
-  const { arrivals, dismissArrivals, open } = useAlerts();
-  const navigation = useNavigation();
-  const { top, shownForMs } = useBannerPlace(arrivals);
-  useAlertLinks();
-  useChime(arrivals);
-
-  useEffect(() => {
-    if (arrivals.length === 0) return;
-    const { lead, title } = wordsFor(arrivals);
-    AccessibilityInfo.announceForAccessibility(`${lead}. ${title}`);
-  }, [arrivals]);
-
-  useEffect(() => {
-    if (arrivals.length === 0) return undefined;
-    const timer = setTimeout(dismissArrivals, shownForMs);
-    return () => clearTimeout(timer);
-  }, [arrivals, dismissArrivals, shownForMs]);
-
-  if (arrivals.length === 0) return null;
-  const { urgent, lead, title, note } = wordsFor(arrivals);
-
-  function follow() {
-    dismissArrivals();
-    if (isOneTicket(arrivals)) open(arrivals[0]);
-    else openTab(navigation, 'Alerts');
+  function leave() {
+    close?.();
+    follow();
   }
 
   return (
-    <Animated.View
-      entering={FadeInUp}
-      style={{ position: 'absolute', top, left: 8, right: 8, pointerEvents: 'box-none' }}
-    >
+    <View className={`px-2 pb-2 ${className}`}>
       <View
         role="alert"
-        className={`w-full max-w-xl flex-row items-center self-center rounded-3xl border-2 bg-white pr-1 shadow-lg ${urgent ? 'border-danger' : 'border-ink'}`}
+        className={`w-full max-w-2xl flex-row items-center self-center rounded-2xl ${urgent ? 'bg-danger-pale' : 'bg-tint'}`}
       >
         <Pressable
           role="button"
           aria-label={['New alert', lead, title, note].filter(Boolean).join('. ')}
-          onPress={follow}
-          className="flex-1 flex-row items-center gap-3 py-3 pl-3 active:opacity-70"
+          onPress={leave}
+          className="flex-1 flex-row items-center gap-3 py-2 pl-3 active:opacity-70"
         >
-          <View className={`h-12 w-12 items-center justify-center rounded-full ${urgent ? 'bg-danger' : 'bg-ink'}`}>
-            <BellRing size={24} color={colors.white} />
+          <View className={`h-10 w-10 items-center justify-center rounded-full ${urgent ? 'bg-danger' : 'bg-ink'}`}>
+            <BellRing size={22} color={colors.white} />
           </View>
           <View className="flex-1">
             <Text
-              numberOfLines={isOneTicket(arrivals) ? undefined : 2}
+              numberOfLines={isOneTicket(alerts) ? undefined : 1}
               className={`text-sm font-semibold ${urgent ? 'text-danger' : 'text-body'}`}
             >
               {lead}
             </Text>
-            <Text numberOfLines={2} className="text-base font-bold text-ink">
+            <Text numberOfLines={1} className="text-base font-bold text-ink">
               {title}
             </Text>
             {Boolean(note) && (
@@ -90,8 +53,14 @@ export default function AlertBanner() {
             )}
           </View>
         </Pressable>
-        <IconButton icon={X} label="Dismiss" onPress={dismissArrivals} />
+        <IconButton icon={X} label="Dismiss" onPress={dismiss} />
       </View>
-    </Animated.View>
+    </View>
   );
+}
+
+/** Every screen and overlay has one, and the one in front shows. It takes room of its own, so that it covers nothing. */
+export default function AlertBanner(props) {
+  const news = useContext(NewsContext);
+  return news && <Banner {...news} {...props} />;
 }

@@ -23,7 +23,7 @@ export default function AlertRow({ alert, now, onPress }) {
         )}
         <View className="mt-1 flex-row flex-wrap items-center gap-2">
           <PriorityBadge priority={alert.priority} />
-          <Text className="shrink text-sm text-muted">
+          <Text numberOfLines={1} className="shrink text-sm text-muted">
             {formatAgo(alert.at, now)} · {alert.projectName}
           </Text>
         </View>

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AlertBanner from '@/components/alerts/AlertBanner';
 import { useFieldInSight } from '@/hooks/useFieldInSight';
 import Header from './Header';
 import SyncStrip from './SyncStrip';
@@ -23,6 +24,7 @@ export default function Screen({ scroll, scrollRef, wide, white, footer, back = 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <Header back={back} {...header} />
+      <AlertBanner className="bg-ink" />
       <SyncStrip />
       <View className={`flex-1 ${white ? 'bg-white' : 'bg-page'}`} style={{ paddingBottom: footer ? 0 : bottom }}>
         {scroll ? (

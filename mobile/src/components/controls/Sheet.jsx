@@ -1,20 +1,23 @@
 import X from 'lucide-react-native/icons/x';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, Text, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AlertBanner from '@/components/alerts/AlertBanner';
 import IconButton from './IconButton';
+import Overlay from './Overlay';
 
 /** A white sheet over the screen. Its children are mounted only while it is `visible`. */
 export default function Sheet({ visible, title, onClose, children }) {
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
           className="flex-1 justify-end bg-black/50 md:justify-center md:pb-6"
           style={{ paddingTop: insets.top + 24 }}
         >
           <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+          <AlertBanner className="w-full max-w-xl self-center md:max-w-lg md:px-0" />
           <View
             className="w-full max-w-xl shrink self-center rounded-t-[32px] bg-white md:max-w-lg md:rounded-[32px]"
             style={{ paddingBottom: insets.bottom }}
@@ -31,6 +34,6 @@ export default function Sheet({ visible, title, onClose, children }) {
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }

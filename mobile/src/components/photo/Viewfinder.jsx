@@ -3,9 +3,11 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
-import { Modal, Pressable, Text, View } from 'react-native';
+import { Pressable, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AlertBanner from '@/components/alerts/AlertBanner';
 import IconButton from '@/components/controls/IconButton';
+import Overlay from '@/components/controls/Overlay';
 import { usePosition } from '@/hooks/map/usePosition';
 import { raiseResolution } from '@/services/photos/cameraResolution';
 import { shoot } from '@/services/photos/photoSources';
@@ -32,7 +34,7 @@ export default function Viewfinder({ before, onShot, onFail, onClose }) {
   }
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label="Camera" onRequestClose={onClose}>
+    <Overlay label="Camera" onClose={onClose}>
       <View className="flex-1 bg-ink" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         <View className="min-h-14 flex-row items-center px-1">
           <IconButton onDark icon={X} label="Close the camera" onPress={onClose} />
@@ -46,6 +48,7 @@ export default function Viewfinder({ before, onShot, onFail, onClose }) {
             onPress={() => setIsLit(!isLit)}
           />
         </View>
+        <AlertBanner />
 
         <View className="flex-1 items-center justify-center">
           <View ref={raiseResolution} className="aspect-[3/4] max-h-full w-full max-w-2xl overflow-hidden bg-black">
@@ -90,6 +93,6 @@ export default function Viewfinder({ before, onShot, onFail, onClose }) {
           <View className="flex-1" />
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

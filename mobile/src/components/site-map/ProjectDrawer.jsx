@@ -7,11 +7,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
-import { Animated, Modal, Platform, Pressable, ScrollView, Text, View } from 'react-native';
+import { Animated, Platform, Pressable, ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { canManage, ROLE_LABELS } from '@domain/roles';
+import AlertBanner from '@/components/alerts/AlertBanner';
 import Avatar from '@/components/controls/Avatar';
 import IconButton from '@/components/controls/IconButton';
+import Overlay from '@/components/controls/Overlay';
 import { colors } from '@/styles/colors';
 
 const WIDTH = 300;
@@ -49,7 +51,7 @@ export default function ProjectDrawer({ project, user, onClose }) {
   };
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label="Project menu" onRequestClose={onClose}>
+    <Overlay transparent label="Project menu" onClose={onClose}>
       <View className="flex-1 flex-row justify-end overflow-hidden bg-black/50">
         <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
         <Animated.View style={{ width: WIDTH, backgroundColor: colors.ink, transform: [{ translateX: slide }] }}>
@@ -81,9 +83,10 @@ export default function ProjectDrawer({ project, user, onClose }) {
                 />
               ))}
             <Item icon={Folders} label="All projects" onPress={closeThen(() => navigation.popTo('Projects'))} />
+            <AlertBanner className="pt-2" />
           </ScrollView>
         </Animated.View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

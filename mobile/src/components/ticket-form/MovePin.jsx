@@ -1,11 +1,12 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { formatCoordinates, readCoordinates } from '@domain/coordinates';
 import { ticketFields } from '@domain/inputs/ticket';
 import Button from '@/components/controls/Button';
 import IconButton from '@/components/controls/IconButton';
+import Overlay from '@/components/controls/Overlay';
 import Screen from '@/components/controls/Screen';
 import CoordinatesBox from '@/components/map/CoordinatesBox';
 import Crosshair from '@/components/map/Crosshair';
@@ -63,7 +64,7 @@ export default function MovePin({ projectId, planId, point, onMove, onClose }) {
   );
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label="Move the pin" onRequestClose={onClose}>
+    <Overlay label="Move the pin" onClose={onClose}>
       <Screen
         wide
         title="Move the pin"
@@ -85,6 +86,6 @@ export default function MovePin({ projectId, planId, point, onMove, onClose }) {
           <MapToolbar map={aim.map} isFollowing={aim.isFollowing} onLocate={leavingTyped(aim.follow)} />
         </View>
       </Screen>
-    </Modal>
+    </Overlay>
   );
 }
