@@ -1,4 +1,5 @@
-import { alertBanner, button, expectAccessible, field, shellIsKept, shown } from './support/phone.js';
+import sharp from 'sharp';
+import { alertBanner, button, expectAccessible, field, projectIsKept, shown } from './support/phone.js';
 import { picture, SITE_CENTRE } from './support/site.js';
 import { expect, test } from './support/test.js';
 import { openCompletion, pickFromLibrary, section, ticketPage, ticketState } from './support/ticket-screens.js';
@@ -8,6 +9,14 @@ const CHANGED = 'This ticket changed; review and retry';
 
 const expectDrawn = (tile) =>
   expect.poll(() => tile.locator('img').evaluate((img) => img.naturalWidth)).toBeGreaterThan(0);
+
+async function expectCopyOf(phone, tile) {
+  await tile.tap();
+  const [download] = await Promise.all([phone.waitForEvent('download'), button(phone, 'Save a copy').tap()]);
+  expect(download.suggestedFilename()).toMatch(/\.jpg$/);
+  expect(await sharp(await download.path()).metadata()).toMatchObject({ format: 'jpeg', width: 1200, height: 900 });
+  await button(phone, 'Close').tap();
+}
 
 async function completeOffline(phone) {
   await expect(button(phone, 'Complete')).toBeVisible();
@@ -25,7 +34,7 @@ test('a whole completion made offline survives reloads and arrives in order', as
   const assignor = await phoneOf(site.field);
   const phone = await phoneOf(site.contractor, { path: ticketPage(ticket), at: SITE_CENTRE });
   await expectDrawn(button(phone, 'Before photo 1'));
-  await shellIsKept(phone);
+  await projectIsKept(phone, site.project);
   await phone.context().setOffline(true);
 
   await button(phone, 'Start').tap();
@@ -95,7 +104,7 @@ test('a completion that meets a conflict keeps its photo and note, and one tap r
   expect(photos).toHaveLength(1);
 });
 
-test('a completion of a ticket that was cancelled meanwhile is kept until it is discarded', async ({
+test('a completion of a ticket that was cancelled meanwhile can be copied, and is kept until it is discarded', async ({
   site,
   phoneOf,
 }) => {
@@ -111,7 +120,9 @@ test('a completion of a ticket that was cancelled meanwhile is kept until it is 
   await expect(button(phone, 'Retry')).toBeHidden();
   await phone.reload();
   await expectDrawn(button(phone, 'Kept photo 1'));
+  await expectCopyOf(phone, button(phone, 'Kept photo 1'));
   await phone.goto('./waiting');
+  await expectCopyOf(phone, button(phone, 'Kept photo'));
   await expect(shown(phone, 'to a ticket that is cancelled')).toBeVisible();
   await expect(button(phone, 'Retry')).toBeHidden();
   await button(phone, /^#1 · Inlet/).tap();
@@ -120,4 +131,17 @@ test('a completion of a ticket that was cancelled meanwhile is kept until it is 
   await button(phone, 'Discard it').tap();
   await expect(ticketState(phone)).toHaveText('Cancelled');
   await expect(shown(phone, CHANGED)).toBeHidden();
+});
+
+test('a photo can be copied when its ticket is cancelled before Submit', async ({ site, phoneOf }) => {
+  const ticket = await site.sendTicket({ title: 'Inlet is clogged' });
+  await site.move(site.contractor, ticket, 'start');
+  const phone = await phoneOf(site.contractor, { path: ticketPage(ticket) });
+  await openCompletion(phone);
+  await pickFromLibrary(phone, await picture());
+  await expect(button(phone, 'Submit')).toBeEnabled();
+  await site.move(site.field, ticket, 'cancel');
+
+  await expect(shown(phone, 'Tap a photo to save a copy.')).toBeVisible();
+  await expectCopyOf(phone, button(phone, 'Photo 1'));
 });

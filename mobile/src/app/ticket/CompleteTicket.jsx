@@ -62,7 +62,7 @@ function Fields({ ticket, project, member, save }) {
         <Notice
           tone="warning"
           title={obstacle}
-          text={values.photos.length > 0 && 'Your photos and note stay on this phone.'}
+          text={values.photos.length > 0 && 'Your photos and note stay on this phone. Tap a photo to save a copy.'}
         />
       )}
       <ReopenReason ticket={ticket} nameOf={nameOf} />

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import EmptyState from '@/components/controls/EmptyState';
 import QueryState from '@/components/controls/QueryState';
 import Screen from '@/components/controls/Screen';
+import KeptPhotos from '@/components/photo/KeptPhotos';
 import ResumingForm from '@/components/ticket-form/ResumingForm';
 import { useContractorChoices } from '@/hooks/ticket-form/useContractorChoices';
 import { useTicketSource } from '@/hooks/ticket-form/useTicketSource';
@@ -29,7 +30,11 @@ export default function NewTicket({ route: { params } }) {
     return (
       <Screen title={title}>
         {source.query && <QueryState query={source.query}>{() => null}</QueryState>}
-        {source.obstacle && <EmptyState icon={Lock} title={source.obstacle} />}
+        {source.obstacle && (
+          <EmptyState icon={Lock} title={source.obstacle}>
+            <KeptPhotos photos={unfinished.saved?.values.photos} />
+          </EmptyState>
+        )}
       </Screen>
     );
   }

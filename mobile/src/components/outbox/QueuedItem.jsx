@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { Text, View } from 'react-native';
 import Button from '@/components/controls/Button';
-import Photo from '@/components/photo/Photo';
+import KeptPhoto from '@/components/photo/KeptPhoto';
 import { useNameOf } from '@/hooks/project/usePeople';
 import { isMendable } from '@/services/outbox/refusedItems';
 import { colors } from '@/styles/colors';
@@ -42,7 +42,7 @@ export default function QueuedItem({ item, online, canRetry, onEdit, onRetry, on
             {progressOfItem(item, online)}
           </Text>
         </View>
-        {op === 'photo' && <Photo photo={payload} className="h-14 w-14 rounded-xl" />}
+        {op === 'photo' && <KeptPhoto photo={payload} label="Kept photo" className="h-14 w-14 rounded-xl" />}
       </View>
       {item.conflict && <Changes {...item} />}
       {isRefused && (

@@ -9,7 +9,7 @@ export function nameOfItem({ op, payload }) {
 
 export function progressOfItem({ op, state, progress, lastError }, online) {
   if (state === 'refused') return `Not sent. ${lastError}`;
-  if (state === 'blocked') return 'On hold until you settle what was not sent';
+  if (state === 'blocked') return 'On hold until you deal with what was not sent';
   if (state === 'sending') return op === 'photo' ? `Sending ${Math.round(progress * 100)}%` : 'Sending';
   if (!online) return 'Waiting for signal';
   return lastError ? `${lastError} Trying again soon.` : 'Next in line';

@@ -7,7 +7,7 @@ import TextButton from '@/components/controls/TextButton';
 import { usePhotoPicking } from '@/hooks/photo/usePhotoPicking';
 import { colors } from '@/styles/colors';
 import { counted } from '@/utils/counted';
-import Photo from './Photo';
+import KeptPhoto from './KeptPhoto';
 import Viewfinder from './Viewfinder';
 
 const TILE = 'w-[48%] overflow-hidden rounded-2xl border border-line bg-white';
@@ -25,7 +25,7 @@ export default function PhotoPicker({ photos, onChange, max, before, required, o
         <View className="flex-row flex-wrap justify-between gap-y-3">
           {photos.map((photo, index) => (
             <View key={photo.id} className={TILE}>
-              <Photo photo={photo} label={`Photo ${index + 1}`} className="aspect-[4/3] w-full" />
+              <KeptPhoto photo={photo} label={`Photo ${index + 1}`} className="aspect-[4/3] w-full" />
               <View className="flex-row flex-wrap">
                 <TextButton
                   className="grow"

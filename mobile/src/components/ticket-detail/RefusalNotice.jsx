@@ -5,6 +5,7 @@ import { MOVES, STALE_TICKET_MESSAGE } from '@domain/moves';
 import ConfirmSheet from '@/components/controls/ConfirmSheet';
 import Notice from '@/components/controls/Notice';
 import TextButton from '@/components/controls/TextButton';
+import KeptPhotos from '@/components/photo/KeptPhotos';
 import PhotoStrip from '@/components/photo/PhotoStrip';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { describeChanges } from '@/utils/ticketChanges';
@@ -43,7 +44,8 @@ export default function RefusalNotice({ ticket, refusal, nameOf }) {
               : 'It can no longer be sent, and stays here until you discard it.'}
           </Text>
         </View>
-        <PhotoStrip ticket={ticket} photos={photos} name="Kept photo" />
+        <PhotoStrip ticket={ticket} photos={photos.filter(({ file }) => !file)} name="Kept photo" />
+        <KeptPhotos photos={photos.filter(({ file }) => file)} />
         {parked.map(({ id, payload: { note, text = note } }) => Boolean(text) && <Quote key={id} text={text} />)}
         <View className="-mr-2 -mt-2 flex-row justify-end">
           <TextButton danger label="Discard" onPress={() => setIsAsking(true)} />
