@@ -95,3 +95,19 @@ test("the browser's Back leaves a form that the tab bar opened", async ({ site, 
   await expect(page).toHaveURL(new RegExp(`/projects/${site.project.id}$`));
   await expect(shown(page, 'Unfinished: Trench is open')).toBeVisible();
 });
+
+test('word of a sent ticket leaves its pin in sight, and goes once the user has moved on', async ({
+  site,
+  phoneOf,
+}) => {
+  const page = await phoneOf(site.field, { at: { lat: 39.5007, lng: -98.35 }, viewport: { width: 360, height: 640 } });
+  await tab(page, 'Add a ticket').tap();
+  await field(page, 'Title').fill('Trench is open');
+  await button(page, 'Send').tap();
+  await expect(shown(page, '#1 · Trench is open')).toBeVisible();
+  await pins(page, /Trench is open/).tap();
+  await expect(heading(page, 'Ticket #1')).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(pins(page, /Trench is open/)).toBeVisible();
+  await expect(shown(page, '#1 · Trench is open')).toBeHidden();
+});

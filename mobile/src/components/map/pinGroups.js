@@ -20,7 +20,7 @@ export const isPressing = (ticket) => ticket.priority === 'urgent' && isOpen(tic
 /** Quarter steps keep the groups still through a small pinch. */
 export const groupingZoom = (zoom) => Math.floor(zoom * 4) / 4;
 
-/** Groups the tickets whose pins would touch at this zoom. Only that one level is built. */
+/** Groups the tickets whose pins would stand nearer than `spacingFor` at this zoom. Only that one level is built. */
 export function groupPins(tickets, zoom) {
   const level = Math.max(0, Math.floor(zoom));
   const index = new Supercluster({

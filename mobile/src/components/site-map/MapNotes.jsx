@@ -14,10 +14,9 @@ import { useImageUri } from '@/hooks/photo/useImageUri';
 import { useUnfinishedTicket } from '@/hooks/ticket-form/useUnfinishedTicket';
 import { useOnline } from '@/hooks/useOnline';
 import { counted } from '@/utils/counted';
-import SavedTicket from './SavedTicket';
 
 /** What Site Map has to say about the tickets, the plan and the position. */
-export default function MapNotes({ project, plan, canPin, query, isLocating, citedCount, saved, onDismissSaved }) {
+export default function MapNotes({ project, plan, canPin, query, isLocating, citedCount }) {
   const navigation = useNavigation();
   const online = useOnline();
   const { position } = usePosition();
@@ -27,7 +26,6 @@ export default function MapNotes({ project, plan, canPin, query, isLocating, cit
 
   return (
     <View className="absolute inset-x-3 top-3 items-center gap-2" pointerEvents="box-none">
-      {saved && <SavedTicket ticket={saved} onClose={onDismissSaved} />}
       {citedCount !== null && (
         <MapNote
           icon={Quote}
@@ -63,7 +61,7 @@ export default function MapNotes({ project, plan, canPin, query, isLocating, cit
       )}
       {plan && position && !isInside(position, plan) && <MapNote icon={MapPinOff} text="You are off the plan area" />}
       {isLocating && <MapNote icon={Satellite} text="Finding your position…" />}
-      {canPin && Boolean(unfinished) && !saved && citedCount === null && (
+      {canPin && Boolean(unfinished) && citedCount === null && (
         <MapNote
           icon={PencilLine}
           text={`Unfinished: ${unfinished.values.title || 'a ticket'}`}

@@ -16,6 +16,7 @@ import FilterChips from './FilterChips';
 import LocationBanner from './LocationBanner';
 import MapNotes from './MapNotes';
 import PinButton from './PinButton';
+import SavedTicket from './SavedTicket';
 import SiteMapActions from './SiteMapActions';
 import TicketList from './TicketList';
 import TicketMap from './TicketMap';
@@ -36,13 +37,8 @@ export default function ProjectMap({ project, citedIds, savedId }) {
   const [isDrawn, setDrawn] = useState(false);
   const canPin = canPinIn(project);
 
-  // The card of the last ticket gives way to the next thing that the user does.
-  const dismissSaved = () => savedId && navigation.setParams({ savedId: undefined });
-
-  function pin(point = aim.point()) {
-    dismissSaved();
-    navigation.navigate('NewTicket', { projectId: project.id, ...point });
-  }
+  const saved = savedId && tickets.find(({ id }) => id === savedId);
+  const pin = (point = aim.point()) => navigation.navigate('NewTicket', { projectId: project.id, ...point });
 
   const isReady = isDrawn && Boolean(plan || !project.activePlanId);
   const isAdding = useAddRequest({ isReady, awaitsFix: aim.awaitsFix, onAdd: () => canPin && pin() });
@@ -71,6 +67,7 @@ export default function ProjectMap({ project, citedIds, savedId }) {
       actions={<SiteMapActions project={project} />}
       footer={footer}
     >
+      {saved && <SavedTicket ticket={saved} />}
       <FilterChips filters={filters} mineFirst={!canCreateTickets(project)} />
       {!isListed && <LocationBanner />}
       <View className="flex-1">
@@ -80,7 +77,6 @@ export default function ProjectMap({ project, citedIds, savedId }) {
             tickets={filters.shown}
             focus={citedIds && tickets.length > 0 ? tickets : undefined}
             aim={aim}
-            onGesture={dismissSaved}
             onPin={canPin ? pin : undefined}
             onShowList={() => setListed(true)}
             onReady={() => setDrawn(true)}
@@ -89,8 +85,6 @@ export default function ProjectMap({ project, citedIds, savedId }) {
             {...{ project, plan, canPin, query }}
             isLocating={aim.awaitsFix && (aim.isFollowing || isAdding)}
             citedCount={citedIds ? tickets.length : null}
-            onDismissSaved={dismissSaved}
-            saved={savedId && tickets.find(({ id }) => id === savedId)}
           />
         </View>
         {isListed && <TicketList query={query} filters={filters} />}

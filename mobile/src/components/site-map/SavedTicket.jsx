@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
+import { useCallback, useEffect } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { ticketLabel } from '@domain/ticket-label';
 import IconButton from '@/components/controls/IconButton';
@@ -14,15 +15,17 @@ function progressOf({ status, receipt }, name) {
   return receipt?.emailedAt ? `Emailed to ${name}` : `to ${name}`;
 }
 
-/** The ticket that was just sent or saved, with how far it has got. */
-export default function SavedTicket({ ticket, onClose }) {
+/** The ticket that was just sent or saved, with how far it has got. It stays until the user leaves the map. */
+export default function SavedTicket({ ticket }) {
   const navigation = useNavigation();
   const nameOf = useNameOf(ticket.projectId);
+  const dismiss = useCallback(() => navigation.setParams({ savedId: undefined }), [navigation]);
+  useEffect(() => navigation.addListener('blur', dismiss), [navigation, dismiss]);
   return (
-    <View role="status" className="w-full max-w-md flex-row items-center rounded-2xl border border-edge bg-white">
+    <View role="status" className="flex-row items-center border-b border-line bg-white pr-1">
       <Pressable
         role="button"
-        className="flex-1 gap-1 py-2.5 pl-4 active:opacity-70"
+        className="flex-1 gap-0.5 py-1.5 pl-4 active:opacity-70"
         onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}
       >
         <Text numberOfLines={1} className="text-base font-semibold text-ink">
@@ -35,7 +38,7 @@ export default function SavedTicket({ ticket, onClose }) {
           </Text>
         </View>
       </Pressable>
-      <IconButton icon={X} label="Dismiss" onPress={onClose} />
+      <IconButton icon={X} label="Dismiss" onPress={dismiss} />
     </View>
   );
 }

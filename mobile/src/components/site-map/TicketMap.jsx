@@ -16,7 +16,7 @@ import { inReadingOrder } from '@/utils/readingOrder';
 const LISTED_AT_ONCE = 5;
 
 /** Site Map's map. `aim` is from usePinAim; without `onPin` it has no crosshair. */
-export default function TicketMap({ projectId, tickets, focus, aim, onGesture, onPin, onShowList, onReady }) {
+export default function TicketMap({ projectId, tickets, focus, aim, onPin, onShowList, onReady }) {
   const navigation = useNavigation();
   const [stackedIds, setStackedIds] = useState(null);
   const stacked = stackedIds ? tickets.filter(({ id }) => stackedIds.has(id)).sort(inReadingOrder) : [];
@@ -42,10 +42,7 @@ export default function TicketMap({ projectId, tickets, focus, aim, onGesture, o
         {...{ projectId, tickets, focus }}
         position={aim.position}
         onReady={onReady}
-        onGesture={() => {
-          aim.aimByHand();
-          onGesture();
-        }}
+        onGesture={aim.aimByHand}
         onLongPress={onPin}
         onPressTicket={openTicket}
         onPressGroup={openGroup}
