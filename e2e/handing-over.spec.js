@@ -11,6 +11,7 @@ test('a draft is sent, declined and reassigned, and its sender sees how far each
   site,
   phoneOf,
 }) => {
+  test.slow();
   const other = await site.join('contractor', 'Basin Utilities');
   const ticket = await site.sendTicket({ title: 'Hydrant is leaking', send: false, assigneeId: null });
   const sender = await phoneOf(site.field, { path: ticketPage(ticket) });
@@ -46,6 +47,7 @@ test('a draft is sent, declined and reassigned, and its sender sees how far each
   await button(sender, 'Reassign').tap();
   await choose(sender, 'Basin Utilities');
   await expect(alertBanner(second)).toContainText('reassigned to you');
+  await expect(shown(contractor, 'This ticket is for Basin Utilities.')).toBeVisible();
   await expect(receipts).toContainText(/Alert to Basin Utilities.*Delivered/);
   await expect(receipts).not.toContainText('Seen');
 

@@ -1,6 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { isAssignee, isAssignor } from '@domain/roles';
+import { canTakeTickets, isAssignee, isAssignor } from '@domain/roles';
 import Notice from '@/components/controls/Notice';
 import ReopenReason from '@/components/ticket/ReopenReason';
 import { useOnline } from '@/hooks/useOnline';
@@ -17,7 +17,10 @@ function noticeFor({ ticket, member, nameOf }) {
     return { tone: 'danger', title: `Declined by ${nameOf(last.actorId)}`, text: last.note };
   if (last?.action === 'cancel') return { icon, title: `Cancelled by ${nameOf(last.actorId)}`, text: last.note };
   if (last?.action === 'accept') return { tone: 'success', title: `Accepted by ${nameOf(last.actorId)}` };
-  if (last?.action !== 'complete' || !isAssignee(ticket, member)) return null;
+  if (!isAssignee(ticket, member)) {
+    return canTakeTickets(member) && ticket.assigneeId && { text: `This ticket is for ${nameOf(ticket.assigneeId)}.` };
+  }
+  if (last?.action !== 'complete') return null;
   const reviewer = nameOf(ticket.creatorId);
   return last.pending
     ? { title: 'Saved on this phone', text: `It goes to ${reviewer} once its photos are sent.` }

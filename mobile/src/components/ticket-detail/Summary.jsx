@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 import { issuePhotosOf } from '@domain/photo-rules';
 import BeforeAndAfter from '@/components/photo/BeforeAndAfter';
 import PhotoStrip from '@/components/photo/PhotoStrip';
@@ -19,9 +19,12 @@ export default function Summary({ ticket, nameOf }) {
       {hasComeBack && <BeforeAndAfter ticket={ticket} />}
       {Boolean(completion?.note) && <Quote author={nameOf(completion.actorId)} text={completion.note} />}
       {Boolean(ticket.description) && (
-        <Text selectable className="text-base text-body">
-          {ticket.description}
-        </Text>
+        <View>
+          {hasComeBack && <Text className="text-sm text-muted">What was asked</Text>}
+          <Text selectable className="text-base text-body">
+            {ticket.description}
+          </Text>
+        </View>
       )}
       {!hasComeBack && <PhotoStrip lead ticket={ticket} photos={issuePhotosOf(ticket)} name="Before photo" />}
     </Section>

@@ -7,7 +7,7 @@ import Notice from '@/components/controls/Notice';
 export default function TicketFormActions({ canSend, canDraft, isWaiting }) {
   const { values, errors, status, submitCount, isSubmitting, setFieldValue, submitForm } = useFormikContext();
   // The field at fault may be scrolled out of sight.
-  const [fault] = submitCount > 0 ? Object.values(errors) : [];
+  const fault = submitCount > 0 && (errors.title ?? Object.values(errors)[0]);
   const submits = (send) => ({
     disabled: isWaiting,
     busy: isSubmitting && Boolean(values.send) === send,
