@@ -15,6 +15,7 @@ test('alerts missed offline come as one banner, once, and are listed until read'
   await expect(button(page, /^Cedar Flats/)).toBeVisible();
   await page.evaluate(listenForChimes);
   await page.context().setOffline(true);
+  await expect(shown(page, /^Offline/)).toBeVisible();
   await site.sendTicket({ title: 'Clear inlet' });
   await site.sendTicket({ title: 'Trench caving', priority: 'urgent' });
   await site.sendTicket({ title: 'Patch curb' });
@@ -48,5 +49,5 @@ test('Settings changes the name that others see, and can silence the sound', asy
   await page.evaluate(listenForChimes);
   await site.sendTicket({ title: 'Trench caving', priority: 'urgent' });
   await expect(alertBanner(page)).toContainText('Urgent: Site Inspector sent you ticket #1');
-  expect(await chimesOf(page)).toEqual(['vibration']);
+  await expect.poll(() => chimesOf(page)).toEqual(['vibration']);
 });

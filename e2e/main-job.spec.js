@@ -24,6 +24,7 @@ test('pin, send, alert, complete with a photo, return, ask; and all of it after 
   site,
   phoneOf,
 }) => {
+  test.slow();
   await site.sendTicket({ title: 'Ponding behind lot 9', lat: 39.5006 });
   await site.sendTicket({ title: 'Street sign is bent', lat: 39.4994 });
   await site.manager.call('POST', `${site.path}/emails`, {
@@ -31,13 +32,13 @@ test('pin, send, alert, complete with a photo, return, ask; and all of it after 
     sender: 'Site Office',
     body: 'It is now 4411.',
   });
+  await site.contractor.call('POST', '/alerts/seen', {});
   const cited = [TITLE, 'Ponding behind lot 9', 'Drainage walk-through'];
   const [worker, contractor, manager] = await Promise.all([
     phoneOf(site.field, { at: SITE_CENTRE }),
     phoneOf(site.contractor, { at: SITE_CENTRE, permissions: ['camera'] }),
     phoneOf(site.manager),
   ]);
-  await button(contractor, 'Dismiss').tap();
 
   await test.step('the field worker pins and sends a ticket', async () => {
     await openProject(worker, site.project);

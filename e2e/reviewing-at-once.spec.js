@@ -11,6 +11,7 @@ test('of two reviewers, the first wins and the other is told what happened', asy
   await phone.context().setOffline(true);
   await field(phone, 'Reason').fill('Still holding water.');
   await button(phone, 'Reopen ticket').tap();
+  await expect(shown(phone, /waiting to send/)).toBeVisible();
   await site.move(site.manager, ticket, 'accept');
 
   await phone.context().setOffline(false);

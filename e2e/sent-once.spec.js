@@ -1,6 +1,6 @@
 // The app can be killed after it has queued something and before it has cleared the form.
 import { storedTickets, writeTicket } from './support/map.js';
-import { button, field, openProject, shellIsKept, shown } from './support/phone.js';
+import { button, field, openProject, projectIsKept, shown } from './support/phone.js';
 import { SITE_CENTRE } from './support/site.js';
 import { expect, test } from './support/test.js';
 import { section, ticketPage } from './support/ticket-screens.js';
@@ -20,7 +20,7 @@ test('a queued ticket is not offered again as unfinished', async ({ site, phoneO
   const page = await phoneOf(site.field, { at: SITE_CENTRE });
   await openProject(page, site.project);
   await writeTicket(page, 'Trench is open', site.contractor);
-  await shellIsKept(page);
+  await projectIsKept(page, site.project);
   const restart = await killBeforeClearing(page, 'Trench is open');
   await page.context().setOffline(true);
   await button(page, 'Send').tap();

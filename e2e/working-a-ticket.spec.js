@@ -23,7 +23,6 @@ test('returned work is confirmed in sight, and leaves the list of things to do',
   await site.move(site.contractor, ticket, 'start');
   await site.field.call('POST', `/tickets/${ticket.id}/comments`, { text: 'The code is 4411.' });
   const page = await phoneOf(site.contractor, { viewport: { width: 360, height: 640 } });
-  await button(page, 'Dismiss').tap();
   await tab(page, 'My Tickets').tap();
   await button(page, /^#1 · from Site Inspector.*1 comment/).tap();
 

@@ -1,4 +1,4 @@
-import { drag, centreOf, crosshair, storedTickets, writeTicket } from './support/map.js';
+import { drag, centreOf, crosshair, planImage, storedTickets, writeTicket } from './support/map.js';
 import { button, expectAccessible, field, openProject, shown } from './support/phone.js';
 import { picture, SITE_CENTRE } from './support/site.js';
 import { expect, test } from './support/test.js';
@@ -74,6 +74,7 @@ test('a half-written ticket survives the camera, going back and a restart, with 
   await expect(field(page, 'Title')).toHaveValue('Trench is open');
   await button(page, 'Back').tap();
 
+  await expect(planImage(page)).toBeVisible();
   await drag(page, { x: 200, y: 450 }, { x: 80, y: 0 });
   await button(page, 'Pin at the crosshair').tap();
   await button(page, 'Continue it').tap();
@@ -134,6 +135,7 @@ test('a copy keeps the photos, and a refused ticket can be mended', async ({ sit
 
   await page.context().setOffline(true);
   await button(page, 'Send').tap();
+  await expect(shown(page, /waiting to send/)).toBeVisible();
   await site.manager.call('DELETE', `${site.path}/members/${leaving.membership.id}`);
   await page.context().setOffline(false);
   await button(page, /^Draft · Riprap.*Not sent/).tap();
@@ -160,6 +162,7 @@ test('an edit that met a newer ticket carries on from what was typed', async ({ 
   await field(page, 'Title').fill('North gate is bent');
   await page.context().setOffline(true);
   await button(page, 'Save changes').tap();
+  await expect(shown(page, /waiting to send/)).toBeVisible();
   await site.manager.call('PATCH', `/tickets/${id}`, { version, description: 'Hit by a truck' });
   await page.context().setOffline(false);
 
