@@ -2,6 +2,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { MANAGER_SCREENS, TICKET_SCREENS } from '@/app/screens';
 import { fetchAll } from '@/services/api';
+import { newId } from '@/services/newId';
 import { followLink, see, signOut, startAndSignIn, tap, type } from '../testing/whole-app';
 
 async function sampleRecords() {
@@ -48,13 +49,14 @@ test("a manager's screens", async () => {
 test("a field worker's screens, up to a ticket that the server has numbered", async () => {
   await startAndSignIn('field@jobsite.example');
   const { path } = await sampleRecords();
-  const title = `Cone down ${Date.now()}`;
+  const title = `Cone down ${newId()}`;
 
   await visit('NewTicket', `${path}/ticket?lat=39.5&lng=-98.35`);
   await type('Title', title);
   await tap(/Keystone Concrete/, 'radio');
   await tap('Send');
   await see(/^Pin (where I stand|at the crosshair)$/);
+  await see(new RegExp(`^#\\d+ · ${title}$`));
   await visit('Outbox', 'waiting', 'Everything is sent');
   expect((await sampleRecords()).tickets.filter((ticket) => ticket.title === title)).toMatchObject([
     { status: 'sent' },
@@ -81,11 +83,11 @@ test("a contractor's screens, and none of a manager's", async () => {
 });
 
 test('a new owner names themselves, is asked before losing a typed project, and saves it', async () => {
-  await startAndSignIn(`owner.${Date.now()}@site.example`);
+  await startAndSignIn(`owner.${newId()}@site.example`);
   await tap('Change name');
   await type('Name', 'Quarry Holdings');
   await tap('Save');
-  await waitFor(() => expect(screen.queryByText(/^Others see you/)).toBeNull(), { timeout: 30_000 });
+  await waitFor(() => expect(screen.queryByText(/^Others see you/)).toBeNull());
 
   await tap('New project');
   await type('Name', 'Quarry Road');

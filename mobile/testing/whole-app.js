@@ -3,14 +3,12 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '@/App';
 
-const PATIENCE = { timeout: 30_000 };
+export const see = async (text) => (await screen.findAllByText(text))[0];
 
-export const see = async (text) => (await screen.findAllByText(text, {}, PATIENCE))[0];
+export const tap = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 
-export const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }, PATIENCE));
-
-export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
+export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 export const followLink = (path) =>
   act(async () => {

@@ -36,7 +36,7 @@ it('imports shared files into a project that the person manages, and clears them
   expect(screen.queryByText(/Mill Road|Quarry Lane/)).toBeNull();
   fireEvent.press(screen.getByText('Creek Bend'));
 
-  await screen.findByText('1 of 2 imported', {}, { timeout: 30_000 });
+  await screen.findByText('1 of 2 imported');
   expect(screen.getByText('Only the first 50,000 characters were kept.')).toBeOnTheScreen();
   expect(screen.getByText('An email file can be at most 50 MB.')).toBeOnTheScreen();
   expect(upload.mock.calls.map(([path, , { uri }]) => [path, uri])).toEqual([

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
@@ -34,7 +34,7 @@ function Picker() {
   return <PhotoPicker photos={photos} onChange={setPhotos} max={3} />;
 }
 
-const button = (name) => screen.findByRole('button', { name, disabled: false }, { timeout: 30_000 });
+const button = (name) => screen.findByRole('button', { name, disabled: false });
 
 async function press(name) {
   const target = await button(name);
@@ -71,7 +71,7 @@ it('drops a retaken photo only once the new one is kept', async () => {
   expect(dropFile).not.toHaveBeenCalled();
 
   await shoot('third', 'Retake photo 1');
-  expect(held).toMatchObject([{ file: 'kept-small-third' }]);
+  await waitFor(() => expect(held).toMatchObject([{ file: 'kept-small-third' }]));
   expect(dropFile.mock.calls).toEqual([['kept-small-first']]);
 });
 
