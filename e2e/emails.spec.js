@@ -51,6 +51,7 @@ test('a pasted email survives a failed save, is cut with a warning, and can be d
   await field(phone, 'Message').fill('Hauled fill all day. '.repeat(2500));
   await expect(shown(phone, 'The end will be cut off.')).toBeVisible();
   await phone.context().setOffline(true);
+  await expect(shown(phone, /^Offline/)).toBeVisible();
   await button(phone, 'Add email').tap();
   await expect(shown(phone, 'Connect to add an email')).toBeVisible();
   await expectAccessible(phone);

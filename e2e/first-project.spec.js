@@ -52,6 +52,7 @@ test('a new owner is led from their name to the first ticket', async ({ server, 
 test('a guessed name can be kept, and is not asked about again', async ({ phoneOf }) => {
   const page = await phoneOf({ email: newAddress('acme') });
   await button(page, 'That’s fine').tap();
+  await expect(shown(page, 'Others see you as')).toBeHidden();
   await page.reload();
   await expect(shown(page, 'No projects yet')).toBeVisible();
   await expect(shown(page, 'Others see you as')).toBeHidden();

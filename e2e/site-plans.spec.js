@@ -59,6 +59,7 @@ test('a second sheet is checked, aligned by hand, made active and deleted', asyn
   await button(page, 'Back').tap();
   await button(page, 'Stay').tap();
   await page.context().setOffline(true);
+  await expect(shown(page, /^Offline/)).toBeVisible();
   await button(page, 'Save').tap();
   await expect(shown(page, 'Connect to change the site plans')).toBeVisible();
   await page.context().setOffline(false);

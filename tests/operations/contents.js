@@ -13,7 +13,8 @@ export async function contentsSeenBy(manager) {
     for (const part of ['members', 'plans', 'emails', 'assistant', 'tickets']) {
       lists[part] = await manager.list(`/projects/${project.id}/${part}`);
     }
-    const tickets = await Promise.all(lists.tickets.map((ticket) => manager.read(ticket)));
+    const tickets = [];
+    for (const ticket of lists.tickets) tickets.push(await manager.read(ticket));
     contents.projects.push({ ...project, ...lists, tickets });
 
     const photoUrls = tickets.flatMap(({ photos }) => photos).flatMap(({ url, thumbnailUrl }) => [url, thumbnailUrl]);

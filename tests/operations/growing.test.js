@@ -28,7 +28,7 @@ describe.skipIf(!findProgram('postgres') || !findProgram('weed'))('a company tha
     const small = await serverForTest();
     const crew = await createBusyProject(small);
     // More than one batch of rows.
-    await Promise.all(Array.from({ length: 510 }, () => crew.ticket({ send: false })));
+    await crew.tickets(510, { send: false });
     const bucket = await seaweed.createBucket();
     const env = { DATABASE_URL: await createDatabase(postgres.url), ...bucket.env };
     const large = await move({ DATA_DIR: small.settings.dataDir }, env);

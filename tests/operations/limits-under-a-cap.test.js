@@ -67,7 +67,6 @@ describe('a server that may use 512 MB', () => {
       request.write(Buffer.alloc(size * MB, 'a'));
       expect((await answer).status).toBe(413);
     },
-    20_000,
   );
 
   it('refuses a form that ends early, or has too many parts', async () => {
@@ -82,7 +81,7 @@ describe('a server that may use 512 MB', () => {
       request.end(body);
       expect((await answer).status).toBe(400);
     }
-  }, 20_000);
+  });
 
   it('refuses JSON nested 200,000 deep', async () => {
     const { request, answer } = post(`${crew.path}/tickets`, { 'content-type': 'application/json' });

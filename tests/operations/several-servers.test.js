@@ -98,7 +98,7 @@ describe.skipIf(!findProgram('postgres') || !findProgram('weed'))('two servers o
     await afterMailDelay(async () => (await crew.field.read(ticket)).receipt.emailedAt).toBeTruthy();
 
     // The SMTP server has this one, and has not yet said so.
-    smtp.delayMs = 5000;
+    smtp.delayMs = 20_000;
     const interrupted = newAddress();
     await invite(east, interrupted);
     const first = await smtp.firstMailTo(interrupted);
@@ -113,7 +113,7 @@ describe.skipIf(!findProgram('postgres') || !findProgram('weed'))('two servers o
     expect([first.messageId, second.messageId]).toEqual([expect.stringContaining('@'), first.messageId]);
     expect(invited.map((email) => smtp.mailsTo(email).length)).toEqual(invited.map(() => 1));
     expect(smtp.mailsTo(crew.contractor.email, /hinges/)).toHaveLength(1);
-  }, 120_000);
+  });
 
   it('say so while the database is lost, and alert across again once it is back', async () => {
     const crew = await createCrew(east);
