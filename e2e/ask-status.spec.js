@@ -23,9 +23,14 @@ test('a suggestion is answered, kept, and shown on the map', async ({ site, phon
 
   await phone.reload();
   await button(phone, 'Show on map').tap();
-  await expect(heading(phone, site.project.name)).toBeVisible();
+  await expect(heading(phone, '1 ticket from the answer')).toBeVisible();
   await expect(button(phone, /Repair the silt fence/)).toBeVisible();
   await expect(button(phone, /Sweep the entrance/)).toBeHidden();
+  await phone.goBack();
+  await expect(heading(phone, 'Ask Status')).toBeVisible();
+  await button(phone, 'Show on map').tap();
+  await button(phone, 'Back').tap();
+  await expect(answers(phone)).toBeVisible();
 });
 
 test('in a long conversation, a new answer is shown from its question and stays there', async ({ site, phoneOf }) => {

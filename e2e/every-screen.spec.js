@@ -42,6 +42,7 @@ async function tours(manager) {
       AlignPlan: [`${path}/align?planId=${plan.id}`, 'SW'],
       Members: [`${path}/members`, SAMPLE_PEOPLE.field.email],
       AskStatus: [`${path}/ask`, 'Sources'],
+      AnswerMap: [`${path}/answer-map?ticketIds=${returned.id},${started.id}`, '2 tickets from the answer'],
       ProjectEmails: [`${path}/emails`, email.subject],
       EmailDetail: [`${path}/emails/${email.id}`, email.subject],
       PasteEmail: [`${path}/paste-email`, 'Sender'],

@@ -39,6 +39,7 @@ test("a manager's screens", async () => {
   await visit('EmailDetail', `${path}/emails/${email.id}`, 'Email');
   await visit('PasteEmail', `${path}/paste-email`, 'Sender');
   await visit('ComparePhotos', `tickets/${completed.id}/photos`, 'Before and after', 'Accept');
+  await visit('AnswerMap', `${path}/answer-map?ticketIds=${completed.id}`, '1 ticket from the answer');
   await visit('AskStatus', `${path}/ask`);
   await type('Your question', 'Where are we on drainage?');
   await tap('Ask');

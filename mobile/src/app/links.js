@@ -34,6 +34,7 @@ export const linking = {
       AlignPlan: projectScreen('align'),
       Members: projectScreen('members'),
       AskStatus: projectScreen('ask'),
+      AnswerMap: projectScreen('answer-map'),
       ProjectEmails: projectScreen('emails'),
       EmailDetail: projectScreen('emails/:emailId'),
       PasteEmail: projectScreen('paste-email'),

@@ -6,6 +6,7 @@ import PasteEmail from './project/PasteEmail';
 import ProjectEmails from './project/ProjectEmails';
 import ProjectForm from './project/ProjectForm';
 import SitePlans from './project/SitePlans';
+import AnswerMap from './ticket/AnswerMap';
 import ComparePhotos from './ticket/ComparePhotos';
 import CompleteTicket from './ticket/CompleteTicket';
 import Navigate from './ticket/Navigate';
@@ -23,6 +24,7 @@ export const MANAGER_SCREENS = {
   AlignPlan,
   Members,
   AskStatus,
+  AnswerMap,
   ProjectEmails,
   EmailDetail,
   PasteEmail,

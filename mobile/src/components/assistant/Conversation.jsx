@@ -6,7 +6,6 @@ import Chip from '@/components/controls/Chip';
 import Notice from '@/components/controls/Notice';
 import { useProjectTickets } from '@/hooks/ticket/useTickets';
 import { colors } from '@/styles/colors';
-import { openSiteMap } from '@/utils/navigation';
 import AnswerCard from './AnswerCard';
 import { suggestionsAfter } from './suggestions';
 
@@ -91,7 +90,7 @@ export default function Conversation({ projectId, assistant: { history, unanswer
             answer={answer}
             tickets={tickets}
             onOpen={open}
-            onShowOnMap={(ticketIds) => openSiteMap(navigation, { projectId, ticketIds })}
+            onShowOnMap={(ticketIds) => navigation.navigate('AnswerMap', { projectId, ticketIds })}
             onAskAgain={canAsk ? () => ask(question) : undefined}
           />
         </Exchange>

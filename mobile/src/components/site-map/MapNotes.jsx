@@ -3,7 +3,6 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import Quote from 'lucide-react-native/icons/quote';
 import Satellite from 'lucide-react-native/icons/satellite-dish';
 import { View } from 'react-native';
 import { isInside } from '@domain/geometry';
@@ -13,10 +12,9 @@ import { usePosition } from '@/hooks/map/usePosition';
 import { useImageUri } from '@/hooks/photo/useImageUri';
 import { useUnfinishedTicket } from '@/hooks/ticket-form/useUnfinishedTicket';
 import { useOnline } from '@/hooks/useOnline';
-import { counted } from '@/utils/counted';
 
 /** What Site Map has to say about the tickets, the plan and the position. */
-export default function MapNotes({ project, plan, canPin, query, isLocating, citedCount }) {
+export default function MapNotes({ project, plan, canPin, query, isLocating }) {
   const navigation = useNavigation();
   const online = useOnline();
   const { position } = usePosition();
@@ -26,13 +24,6 @@ export default function MapNotes({ project, plan, canPin, query, isLocating, cit
 
   return (
     <View className="absolute inset-x-3 top-3 items-center gap-2" pointerEvents="box-none">
-      {citedCount !== null && (
-        <MapNote
-          icon={Quote}
-          text={`${counted(citedCount, 'ticket')} from the answer`}
-          action={{ label: 'Show all', onPress: () => navigation.setParams({ ticketIds: undefined }) }}
-        />
-      )}
       {!query.data && (
         <MapNote
           icon={CloudDownload}
@@ -61,7 +52,7 @@ export default function MapNotes({ project, plan, canPin, query, isLocating, cit
       )}
       {plan && position && !isInside(position, plan) && <MapNote icon={MapPinOff} text="You are off the plan area" />}
       {isLocating && <MapNote icon={Satellite} text="Finding your position…" />}
-      {canPin && Boolean(unfinished) && citedCount === null && (
+      {canPin && Boolean(unfinished) && (
         <MapNote
           icon={PencilLine}
           text={`Unfinished: ${unfinished.values.title || 'a ticket'}`}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import MapIcon from 'lucide-react-native/icons/map';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { canCreateTickets, canPinIn } from '@domain/roles';
 import Button from '@/components/controls/Button';
@@ -21,16 +21,15 @@ import SiteMapActions from './SiteMapActions';
 import TicketList from './TicketList';
 import TicketMap from './TicketMap';
 
-/** Site Map for one project. `citedIds`, joined by commas, narrows it to an answer's tickets. */
-export default function ProjectMap({ project, citedIds, savedId }) {
+const NO_TICKETS = [];
+
+/** Site Map for one project. `savedId` is the ticket that was just sent or saved. */
+export default function ProjectMap({ project, savedId }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const plan = useActivePlan(project.id);
   const query = useProjectTickets(project.id);
-  const tickets = useMemo(
-    () => (query.data ?? []).filter(({ id }) => !citedIds || citedIds.includes(id)),
-    [query.data, citedIds],
-  );
+  const tickets = query.data ?? NO_TICKETS;
   const filters = useTicketFilters(tickets, user.id);
   const aim = usePinAim(plan);
   const [isListed, setListed] = useState(false);
@@ -47,9 +46,8 @@ export default function ProjectMap({ project, citedIds, savedId }) {
   const reveal = useEffectEvent(() => {
     filters.clear();
     setListed(false);
-    if (citedIds) aim.showAll();
   });
-  useEffect(() => void ((citedIds || savedId) && reveal()), [citedIds, savedId]);
+  useEffect(() => void (savedId && reveal()), [savedId]);
 
   useAndroidBack(isListed, () => setListed(false));
 
@@ -75,17 +73,12 @@ export default function ProjectMap({ project, citedIds, savedId }) {
           <TicketMap
             projectId={project.id}
             tickets={filters.shown}
-            focus={citedIds && tickets.length > 0 ? tickets : undefined}
             aim={aim}
             onPin={canPin ? pin : undefined}
             onShowList={() => setListed(true)}
             onReady={() => setDrawn(true)}
           />
-          <MapNotes
-            {...{ project, plan, canPin, query }}
-            isLocating={aim.awaitsFix && (aim.isFollowing || isAdding)}
-            citedCount={citedIds ? tickets.length : null}
-          />
+          <MapNotes {...{ project, plan, canPin, query }} isLocating={aim.awaitsFix && (aim.isFollowing || isAdding)} />
         </View>
         {isListed && <TicketList query={query} filters={filters} />}
       </View>

@@ -49,7 +49,7 @@ export default function TicketMap({ projectId, tickets, focus, aim, onPin, onSho
       />
       {onPin && !aim.isAtMe && <Crosshair />}
       <MapToolbar map={aim.map} isFollowing={aim.isFollowing} onLocate={aim.follow} onShowAll={aim.showAll}>
-        <MapButton icon={List} label="List" text="List" onPress={onShowList} />
+        {onShowList && <MapButton icon={List} label="List" text="List" onPress={onShowList} />}
       </MapToolbar>
       <Sheet
         visible={stacked.length > 0}
