@@ -33,7 +33,7 @@ export default function MyTickets() {
 
   return (
     <Screen title="My Tickets" back={false}>
-      <View role="radiogroup" aria-label="Show" className="flex-row flex-wrap gap-2 px-4 pb-1 pt-3">
+      <View role="radiogroup" aria-label="Show" className="flex-row flex-wrap gap-2 px-4 pb-2 pt-3">
         <Chip label="Open" {...chipOf('current')} />
         {(toReview > 0 || view === 'review') && <Chip label={`To review (${toReview})`} {...chipOf('review')} />}
         {(returned > 0 || view === 'returned') && <Chip label={`Returned (${returned})`} {...chipOf('returned')} />}

@@ -55,7 +55,7 @@ export default function ProjectDrawer({ project, user, onClose }) {
       <View className="flex-1 flex-row justify-end overflow-hidden bg-black/50">
         <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
         <Animated.View style={{ width: WIDTH, backgroundColor: colors.ink, transform: [{ translateX: slide }] }}>
-          <ScrollView contentContainerStyle={{ paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 }}>
+          <ScrollView contentContainerStyle={{ paddingTop: insets.top + 16, paddingBottom: 16 }}>
             <View className="flex-row items-center gap-3 pl-5 pr-1">
               <Avatar name={user.displayName} size={56} />
               <View className="flex-1">
@@ -83,8 +83,10 @@ export default function ProjectDrawer({ project, user, onClose }) {
                 />
               ))}
             <Item icon={Folders} label="All projects" onPress={closeThen(() => navigation.popTo('Projects'))} />
-            <AlertBanner className="pt-2" />
           </ScrollView>
+          <View style={{ paddingBottom: insets.bottom }}>
+            <AlertBanner />
+          </View>
         </Animated.View>
       </View>
     </Overlay>
