@@ -100,10 +100,11 @@ test('My Tickets groups work across projects, most pressing first, and shows wha
   // A recycling list keeps its rows in any order in the page, so they are read as the eye would.
   const fromTop = (rows) =>
     rows.sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y).map((row) => row.textContent);
-  await button(page, 'Dismiss').tap();
   const listed = () =>
     page
       .getByText(/^(Job |Assigned to me|Created by me)/)
+      // An alert's banner repeats its ticket's title.
+      .and(page.locator(':not([role=alert] *)'))
       .filter({ visible: true })
       .evaluateAll(fromTop);
   await expect
@@ -112,7 +113,6 @@ test('My Tickets groups work across projects, most pressing first, and shows wha
 
   await site.move(site.contractor, urgent, 'start');
   await site.move(site.contractor, urgent, 'complete');
-  await button(page, 'Dismiss').tap();
   await page.getByRole('radio', { name: 'To review (1)' }).tap();
   await expect.poll(listed).toEqual(['Created by me', 'Job urgent']);
 });
