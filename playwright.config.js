@@ -13,7 +13,6 @@ export default defineConfig({
     hasTouch: true,
     isMobile: true,
     locale: 'en-US',
-    // Longer than an alert's banner can lie over a control.
     actionTimeout: 45_000,
     screenshot: 'only-on-failure',
     launchOptions: {

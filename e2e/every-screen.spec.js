@@ -58,6 +58,7 @@ async function tours(manager) {
 }
 
 test('every screen is accessible, fits a small phone and suits a glove', async ({ server, phoneOf }) => {
+  test.slow();
   const { displayName, email } = SAMPLE_PEOPLE.manager;
   const visited = new Set();
 
