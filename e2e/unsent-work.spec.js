@@ -1,5 +1,15 @@
 import { pins, planImage, storedTickets, writeTicket } from './support/map.js';
-import { button, expectAccessible, field, openProject, shellIsKept, shown, signIn, tab } from './support/phone.js';
+import {
+  button,
+  expectAccessible,
+  field,
+  openProject,
+  projectIsKept,
+  shellIsKept,
+  shown,
+  signIn,
+  tab,
+} from './support/phone.js';
 import { picture, SITE_CENTRE } from './support/site.js';
 import { expect, test } from './support/test.js';
 import { pickFromLibrary, ticketPage } from './support/ticket-screens.js';
@@ -8,7 +18,7 @@ async function openMap(phoneOf, site) {
   const page = await phoneOf(site.field, { at: SITE_CENTRE });
   await openProject(page, site.project);
   await expect(planImage(page)).toBeVisible();
-  await shellIsKept(page);
+  await projectIsKept(page, site.project);
   return page;
 }
 
