@@ -1,6 +1,7 @@
 import { compose } from './compose/index.js';
 import { find } from './find/index.js';
 import { matchPeople, matchTerm } from './find/matching.js';
+import { weighAsFitted } from './find/odds.js';
 import { coverageOf } from './find/ranking.js';
 import { createCalendar } from './language/calendar.js';
 import { memoOf } from './read/follow-up.js';
@@ -10,7 +11,7 @@ import { Project } from './records/project.js';
 const idsOf = (citations, type) => citations.filter((citation) => citation.type === type).map(({ id }) => id);
 
 /** Answers questions about one project from its tickets and emails. It touches no database and no network. */
-export function createAnswerer() {
+export function createAnswerer({ weigh = weighAsFitted } = {}) {
   const project = new Project();
   return {
     /** Adds or replaces { tickets, emails, people } and the project's { name }, and forgets { removedEmailIds }. */
@@ -18,7 +19,7 @@ export function createAnswerer() {
 
     /** Pass the last answer's `memo` as `previous`, so that follow-ups are understood. */
     answer(text, { now = new Date(), timeZone = 'UTC', previous } = {}) {
-      const context = { project, calendar: createCalendar(now, timeZone), previous };
+      const context = { project, calendar: createCalendar(now, timeZone), previous, weigh };
       const finding = find(readQuestion(text, context), context);
       const { citations, ...note } = compose(finding, context);
       const sourceTicketIds = idsOf(citations, 'ticket');

@@ -41,20 +41,23 @@ describe("the project's own name", () => {
   });
 });
 
-test('a ranking of contractors says what it counts', () => {
-  expect(ask('who is the slowest contractor').text).toMatch(
-    /^\*\*Marlstone Civil has the most overdue tickets, with 1\./,
+test('a ranking of contractors says what it counts, and one contractor is no ranking', () => {
+  expect(ask('which contractor has the most open tickets').text).toMatch(
+    /^\*\*Marlstone Civil has the most open tickets, with 2\./,
   );
+  for (const question of ['who is the slowest contractor', 'who is dragging their feet?']) {
+    expect(ask(question).text).toMatch(/^\*\*Only Marlstone Civil has overdue tickets: 1\.\*\*\n\n- \[#2\]/);
+  }
 });
 
 test("a sender's latest words lead", () => {
   const { text } = ask('what did the county say');
-  expect(text).toMatch(/^\*\*County:\*\* “The east slope is still bare\.” From /);
+  expect(text).toMatch(/^“The east slope is still bare\.” From /);
   expect(text).not.toContain('From the emails');
 });
 
 test('an unseen ticket says that it was sent', () => {
-  expect(ask('#2').text).toContain('is sent but not yet seen');
+  expect(ask('#2').text).toContain('was sent but not yet seen, and is 14 days overdue');
 });
 
 test('a history is whole and in order, and quotes the reason once', () => {

@@ -26,9 +26,9 @@ export function headline(count, question, context) {
   const verb = isPast ? (isOne ? 'was' : 'were') : isOne ? 'is' : 'are';
   if (question.isNarrowed && words) return `${count || 'None'} of those ${verb} ${words}`;
   const [subject, people] = [subjectLabel(question), peopleLabel(question, context)];
-  const isStaff = question.personIds.some((id) => context.project.people.get(id)?.role !== 'contractor');
+  const isStaff = question.personIds.some((id) => !context.project.isFirm(id));
   return [
-    count === 0 ? 'No tickets' : plural(count, 'ticket'),
+    count === 0 && !question.wantsCount ? 'No tickets' : plural(count, 'ticket'),
     subject && `on ${subject}`,
     people && `${isStaff ? 'from' : 'with'} ${people}`,
     words ? `${verb} ${words}` : count > 0 && 'in all',
@@ -47,7 +47,7 @@ export function ticketsCounted(question, onlyOpen, { calendar }) {
 /** A second sentence, where the count alone could mislead. */
 export function qualification(census, { question, tickets, scope }) {
   const { count, open } = census;
-  if (tickets.length === 0) return question.wantsCount ? 'The count is 0.' : '';
+  if (tickets.length === 0) return '';
   const others = asksFor(question, 'inProgress') && question.personIds.length > 0 && scope.filter(isOpen).length - open;
   if (others > 0) return `They have ${others} more open, but not under way.`;
   if (asksFor(question, 'done') || (asksFor(question, 'completed') && question.period)) {
@@ -68,5 +68,10 @@ export function qualification(census, { question, tickets, scope }) {
     [count('cancelled'), 'cancelled'],
   ];
   if (parts.every(([size]) => size < tickets.length) && count('draft') === 0) return `Of those, ${tally(parts)}.`;
-  return asksFor(question, 'open') && open > 1 ? concernsIn(census) : '';
+  return asksFor(question, 'open') && open > 1 && !question.isNarrowed
+    ? concernsIn(
+        census,
+        question.conditions.map(({ name }) => name),
+      )
+    : '';
 }

@@ -1,9 +1,9 @@
-import { isOpen } from '../../../../domain/statuses.js';
+import { isOpen, UNFINISHED_STATUSES } from '../../../../domain/statuses.js';
 import { takeCensus } from '../find/census.js';
-import { CONDITIONS } from '../find/conditions.js';
+import { asksFor, CONDITIONS } from '../find/conditions.js';
 import { firstBy } from '../find/ranking.js';
 import { headline, qualification, ticketsCounted } from './list-lead.js';
-import { draftsLine, MOST_NAMED, numbersOf, ticketLines } from './ticket-lines.js';
+import { draftsLine, listedTickets, MOST_NAMED, numbersOf, ticketLines } from './ticket-lines.js';
 import { joinWithAnd, paragraphs, section } from './writer.js';
 
 const ORDERS = {
@@ -17,9 +17,14 @@ function contractorNote(tickets, pressing, { lead, counted }) {
   const counts = new Map();
   for (const { assigneeId } of tickets) counts.set(assigneeId, (counts.get(assigneeId) ?? 0) + 1);
   const ranking = [...counts].sort((a, b) => b[1] - a[1]);
-  const most = ranking[0][1];
+  const [[firstId, most]] = ranking;
   const leaders = ranking.filter(([, count]) => count === most).slice(0, 3);
   return (writer) => {
+    if (ranking.length === 1)
+      return paragraphs(
+        `**Only ${writer.name(firstId)} has ${counted}: ${most}.**`,
+        listedTickets(pressing, most, writer),
+      );
     const lines = ranking.slice(0, writer.room.lines).map(([id, count]) => {
       const theirs = pressing.filter(({ assigneeId }) => assigneeId === id);
       const hasRoom = theirs.length > 0 && (pressing.length <= 2 * writer.room.links || writer.room.links === 0);
@@ -56,14 +61,14 @@ export function listNote(finding, context) {
   if (question.byContractor && total > 0)
     return contractorNote(listed(), named, { lead, counted: ticketsCounted(question, onlyOpen, context) });
   const drafts = question.conditions.length > 0 ? 0 : scope.filter(({ status }) => status === 'draft').length;
-  return (writer) => {
-    const lines = ticketLines(named, writer);
-    const rest = named.slice(lines.length);
-    return paragraphs(
+  // Of the work that got done, what has been sent back since comes last.
+  const asksWhatGotDone = asksFor(question, 'done') || asksFor(question, 'completed');
+  const isUndone = ({ status }) => asksWhatGotDone && UNFINISHED_STATUSES.includes(status);
+  const inOrder = named.toSorted((a, b) => isUndone(a) - isUndone(b));
+  return (writer) =>
+    paragraphs(
       `**${count}** ${detail}`.trim(),
-      section(isBareCount && 'To look at first', lines),
-      rest.length > 0 && !isBareCount && `Also ${numbersOf(rest, total - lines.length, writer)}.`,
+      isBareCount ? section('To look at first', ticketLines(inOrder, writer)) : listedTickets(inOrder, total, writer),
       draftsLine(drafts),
     );
-  };
 }

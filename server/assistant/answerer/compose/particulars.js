@@ -3,23 +3,21 @@ import { emailLine, emailLines, freshness, leadingEmail } from './email-lines.js
 import { peopleLabel, periodLabel } from './labels.js';
 import { bestPassage } from './passages.js';
 import { ticketAccount } from './ticket-account.js';
-import { latestNote, noteLine, numbersOf, ticketLine, ticketLines } from './ticket-lines.js';
+import { latestNote, listedTickets, noteLine, ticketLine } from './ticket-lines.js';
 import { paragraphs, plural, section } from './writer.js';
 
 const MOST_TOLD = 3;
 const MOST_ASKED = 20;
 
-function listed(tickets, writer) {
-  const lines = ticketLines(tickets, writer);
-  const rest = tickets.slice(lines.length);
-  return [section(null, lines), rest.length > 0 && `Also ${numbersOf(rest, rest.length, writer)}.`];
-}
-
 export function ticketsNote({ question, tickets, matches }) {
   const focus = {
     matches,
     valueKinds: question.valueKinds,
-    ...(tickets.length === 1 && { asksWho: question.asksWho, asksIfSeen: question.asksIfSeen }),
+    ...(tickets.length === 1 && {
+      asksWho: question.asksWho,
+      asksWhoRaised: question.asksWhoRaised,
+      asksIfSeen: question.asksIfSeen,
+    }),
   };
   const found = tickets.filter(Boolean).slice(0, MOST_ASKED);
   const missing = question.numbers.filter((_, index) => !tickets[index]).slice(0, MOST_ASKED);
@@ -28,7 +26,7 @@ export function ticketsNote({ question, tickets, matches }) {
       missing.length > 0 && `I found no ticket ${missing.map((number) => `#${number}`).join(' or ')} in this project.`,
       found.length <= Math.min(MOST_TOLD, writer.room.steps)
         ? found.map((ticket) => ticketAccount(ticket, question, focus, writer))
-        : listed(found, writer),
+        : listedTickets(found, found.length, writer),
     );
 }
 
@@ -42,7 +40,7 @@ function supportingLine(source, question, focus, writer) {
 }
 
 export function answerNote({ question, sources: [first, ...others], matches, isSure }, context) {
-  const focus = { matches, valueKinds: question.valueKinds };
+  const focus = { matches, valueKinds: question.valueKinds, isDoubtful: !isSure };
   const footer = !question.asksFact && freshness(context);
   return (writer) =>
     paragraphs(

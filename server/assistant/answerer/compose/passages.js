@@ -4,6 +4,7 @@ import { valuesIn } from '../language/values.js';
 import { analyse, topicTerm } from '../records/analyse.js';
 
 const MOST_SENTENCES = 120;
+const FIGURES = Object.entries({ date: 0.15, sum: 0.25 });
 
 function relevance(text, { matches = [], valueKinds = [], value }) {
   const { terms } = analyse([{ text, role: 'title' }]);
@@ -15,7 +16,9 @@ function relevance(text, { matches = [], valueKinds = [], value }) {
     );
   const valueRank = valueKinds.findIndex((kind) => valuesIn(text, kind).length > 0);
   const valueWorth = (valueRank < 0 ? 0 : 1.5 / (valueRank + 1)) + (value && text.includes(value) ? 3 : 0);
-  return valueWorth + sum(matches, ({ term, weight }) => weight * fitOf(term));
+  // Where nothing else decides, a deadline or a sum is what an owner needs.
+  const figureWorth = sum(FIGURES, ([kind, worth]) => (valuesIn(text, kind).length > 0 ? worth : 0));
+  return valueWorth + figureWorth + sum(matches, ({ term, weight }) => weight * fitOf(term));
 }
 
 /** The passage of a ticket that best answers: its description, or one of its notes. The later wins a tie. */

@@ -1,12 +1,17 @@
 import { needsAttention, takeCensus } from '../find/census.js';
+import { speaksOfChange, textOf } from '../find/changes.js';
+import { valuesIn } from '../language/values.js';
 import { emailLines, freshness, leadingEmail } from './email-lines.js';
 import { peopleLabel, periodLabel, subjectLabel } from './labels.js';
 import { concernsIn, draftsLine, MOST_NAMED, numbersOf, ticketLine, ticketLines } from './ticket-lines.js';
+import { verdictOn } from './verdict.js';
 import { capitalise, isOrAre, paragraphs, plural, section } from './writer.js';
 
+const NO_TOTAL = '**I cannot give a total, since the emails are not the books.** These are the latest sums in them:';
 const FEW = 4;
 const MOST_ACCEPTED = 12;
 const OVERVIEW_LINES = 6;
+const NOT_WORTH_CUTTING = 2;
 
 /** Cancelled tickets are not work, so they are no part of the totals. */
 function standingOf({ open, count }) {
@@ -29,7 +34,7 @@ function openSections(pressing, total, writer) {
   const rest = pressing.slice(lines.length);
   return [
     section('Needs attention', lines.slice(0, troubled)),
-    section(troubled ? 'Also open' : 'Open', lines.slice(troubled)),
+    section(troubled > 0 && 'Also open', lines.slice(troubled)),
     rest.length > 0 && `The other open tickets: ${numbersOf(rest, total - lines.length, writer)}.`,
   ];
 }
@@ -48,15 +53,24 @@ export function surveyNote({ question, tickets, related, emails, matches }, cont
   const pressing = census.mostPressingOpen(MOST_NAMED);
   const period = question.period?.from <= calendar.today && periodLabel(question.period, calendar);
   const label = [peopleLabel(question, context), subjectLabel(question), period].filter(Boolean).join(', ');
-  const latest = tickets.length === 0 && emails.find(({ isFringe }) => !isFringe);
+  // A delay is told in an email sooner than in a ticket.
+  const leads = ({ record, isFringe }) =>
+    !isFringe && !question.wantsTotal && (tickets.length === 0 || (question.asksOfDelay && speaksOfChange(record)));
+  const latest = emails.find(leads);
   const others = emails.filter((source) => source !== latest);
+  // A topic is more than its tickets, so it is never called done.
+  const verdict = census.open > 0 && verdictOn(tickets, question);
+  const focus = { matches, valueKinds: question.valueKinds };
+  const sums = question.wantsTotal ? emails.filter(({ record }) => valuesIn(textOf(record), 'sum').length > 0) : [];
+  if (sums.length > 0)
+    return (writer) => paragraphs(NO_TOTAL, section(null, emailLines(sums, focus, writer)), freshness(context));
   return (writer) =>
     paragraphs(
-      latest
-        ? `**${capitalise(label)}:** ${leadingEmail(latest, { matches }, writer)}`
-        : `**${capitalise(label)}: ${standingOf(census)}.**${outlook(census)}`,
+      latest && leadingEmail(latest, focus, writer),
+      (!latest || tickets.length > 0) &&
+        `**${verdict ? `${verdict} ` : ''}${capitalise(label)}: ${standingOf(census)}.**${outlook(census)}`,
       openSections(pressing, census.open, writer),
-      section(latest ? 'Other emails' : 'From the emails', emailLines(others, { matches }, writer)),
+      section(latest ? 'Other emails' : 'From the emails', emailLines(others, focus, writer)),
       section(
         'May be related',
         related.slice(0, writer.room.extras).map((ticket) => ticketLine(ticket, writer)),
@@ -66,13 +80,16 @@ export function surveyNote({ question, tickets, related, emails, matches }, cont
     );
 }
 
-export function overviewNote({ tickets }, context) {
+export function overviewNote({ tickets, slip }, context) {
   const census = takeCensus(tickets, context.calendar.today);
   const { troubled } = census;
-  const shown = census.mostPressingOpen(Math.min(OVERVIEW_LINES, troubled || OVERVIEW_LINES));
+  const shown = census.mostPressingOpen(
+    troubled > 0 && troubled <= OVERVIEW_LINES + NOT_WORTH_CUTTING ? troubled : OVERVIEW_LINES,
+  );
   return (writer) => {
     const lines = ticketLines(shown, writer);
     return paragraphs(
+      slip && leadingEmail(slip, {}, writer),
       `**${capitalise(standingOf(census))}.**${outlook(census)}`,
       section(troubled ? 'Needs attention first' : 'Next up', lines),
       troubled > lines.length &&

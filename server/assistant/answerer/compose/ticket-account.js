@@ -1,7 +1,8 @@
 // One ticket told in full.
 import { CONDITIONS } from '../find/conditions.js';
 import { bestPassage, excerpt } from './passages.js';
-import { holderOf, latestNote, noteLine, stateOf } from './ticket-lines.js';
+import { holderOf, howItStands, latestNote, noteLine } from './ticket-lines.js';
+import { verdictOn } from './verdict.js';
 import { capitalise, paragraphs, section, shorten } from './writer.js';
 
 /** A ticket's story: what was asked for, then its notes in order. `key` was quoted already, so it only keeps its place. */
@@ -14,7 +15,7 @@ function story(ticket, key, focus, writer) {
     ]),
   ]
     .sort((a, b) => a.at - b.at)
-    .filter((step, index, all) => step !== key || index < all.length - 1)
+    .filter((step, _, all) => step !== key || all.length > 1)
     .slice(-steps)
     .map((step) => (step === key ? { ...step, text: null } : step));
   const description = ticket.passages.find((passage) => passage.isDescription && passage !== key);
@@ -24,21 +25,27 @@ function story(ticket, key, focus, writer) {
   return [raised, ...told.map((step) => noteLine(ticket, step, writer, 1.5 * quoteLength))].filter(Boolean);
 }
 
-/** Leads with what was asked: who has the ticket, whether they have seen it, or else where it stands. */
-function headOf(ticket, { asksWho, asksIfSeen }, writer) {
+/** Leads with what was asked: who has the ticket, whether they have seen it, if it is done, or else where it stands. */
+function headOf(ticket, key, question, { asksWho, asksWhoRaised, asksIfSeen, isDoubtful }, writer) {
   const title = `${writer.link(ticket)} ${shorten(ticket.title, 100)}`;
-  const [state, holder] = [stateOf(ticket, writer), holderOf(ticket, writer)];
+  const [stands, holder] = [howItStands(ticket, writer), holderOf(ticket, writer)];
   if (asksIfSeen && (ticket.isSeen || ticket.isUnseen)) {
-    return `**${capitalise(holder)} has ${ticket.isSeen ? 'seen it' : 'not seen it yet'}.** ${title} is ${state}.`;
+    return `**${capitalise(holder)} has ${ticket.isSeen ? 'seen it' : 'not seen it yet'}.** ${title} ${stands}.`;
   }
-  return asksWho ? `**It is with ${holder}.** ${title} is ${state}.` : `**${title}** is ${state} (${holder}).`;
+  if (asksWhoRaised)
+    return `**${capitalise(writer.name(ticket.creatorId))} raised it on ${writer.date(ticket.createdAt)}.** ${title} ${stands} (${holder}).`;
+  if (asksWho) return `**It is with ${holder}.** ${title} ${stands}.`;
+  const held = key?.by === ticket.assigneeId && !ticket.assigneeRemoved ? '' : ` (${holder})`;
+  const verdict = !isDoubtful && verdictOn([ticket], question);
+  return verdict ? `**${verdict}** ${title} ${stands}${held}.` : `**${title}** ${stands}${held}.`;
 }
 
 export function ticketAccount(ticket, question, focus, writer) {
   const key = keyNote(ticket, question, focus);
-  const head = headOf(ticket, focus, writer);
+  const head = headOf(ticket, key, question, focus, writer);
   const length = 2 * writer.room.quoteLength;
-  const keyLine = key && noteLine(ticket, { ...key, text: key.text && excerpt([key], focus, length) }, writer, length);
+  const quoted = key && { ...key, text: key.text && excerpt([key], focus, length) };
+  const keyLine = key && noteLine(ticket, quoted, writer, length, { followsState: !question.asksFact });
   return paragraphs(keyLine ? `${head} ${keyLine}` : head, section(null, story(ticket, key, focus, writer)));
 }
 

@@ -1,36 +1,39 @@
 // A question about one particular thing: the record that answers it, and the few that bear on it.
-import { closestTo } from './closest.js';
-import { likeness, recordsLike } from './likeness.js';
-import { rank } from './ranking.js';
+import { sum } from '../arithmetic.js';
+import { candidatesFor } from './candidates.js';
+import { likeness, recordsLike, shareOfTitleIn } from './likeness.js';
 import { lastWord } from './revisions.js';
 
-// The share of the subject that a record must cover.
-const ENOUGH = { ifTelling: 0.4, otherwise: 0.58, inAnAdvert: 0.9, toBeSure: 0.55 };
-// The weight of the terms that it must firmly hold: about one uncommon thing, or two.
-const TELLING = { usually: 0.7, despiteALack: 1.25 };
-// How alike another record must be, and how near in score, to be given too. A plain fact needs little company.
-const COMPANY = {
-  forFact: { likeness: 0.5, score: 0.7, twin: 0.6 },
-  usually: { likeness: 0.2, score: 0.55, twin: 0.42 },
-};
-const TIE = 0.96;
+// The odds that a record needs: against there being nothing, and to be given beside the best.
+const ENOUGH = { toAnswer: -0.3, toJoin: 0.7 };
+// An answer is given without a doubt when it covers this much of the subject, and is this likely.
+const SURE = { coverage: 0.55, chance: 0.8 };
+const RIVALS = 6;
 const MOST_SOURCES = 3;
 
-function isAnswer({ record, coverage, firmTerms, tellingWeight, lacksThing, lacksTrade, lacksValue, sharesFault }) {
-  if (lacksTrade || firmTerms.length === 0 || (record.isBulk && coverage < ENOUGH.inAnAdvert)) return false;
-  // A word in common is chance when it is a plain one, or the question names another thing that the record lacks.
-  const isTelling = tellingWeight >= (lacksThing && !sharesFault ? TELLING.despiteALack : TELLING.usually);
-  return coverage >= (isTelling && !lacksValue ? ENOUGH.ifTelling : ENOUGH.otherwise);
-}
+const entryOf = (ranked, record) => ranked.find((entry) => entry.record === record);
+const coverageIn = (ranked, record) => entryOf(ranked, record)?.signs.coverage ?? 0;
 
-const coverageIn = (ranked, record) => ranked.find((entry) => entry.record === record)?.coverage ?? 0;
-
-/** The ticket on an email's problem, or the email on a ticket's. */
-function twinOf(record, ranked, least, project) {
-  return recordsLike(record, record.type === 'ticket' ? project.emails : project.tickets, project)
-    .map((other) => ({ ...other, score: other.likeness + 0.3 * coverageIn(ranked, other.record) }))
-    .filter(({ score }) => score >= least)
-    .sort((a, b) => b.score - a.score)[0]?.record;
+/** The best record's rivals and look-alikes, such as the email on a ticket's problem, with the signs that they belong. */
+function companyFor(best, ranked, { asksFact }, project) {
+  const alike = project.shelves.flatMap((shelf) => recordsLike(best.record, shelf, project));
+  const records = new Set([...ranked.slice(0, RIVALS), ...alike].map(({ record }) => record));
+  return [...records]
+    .filter((record) => record !== best.record && !record.isBulk)
+    .map((record) => {
+      const signs = {
+        likeness: likeness(best.record, record, project),
+        likenessOfTwin: record.type === best.record.type ? 0 : likeness(best.record, record, project),
+        namesBest: shareOfTitleIn(record, best.record, project),
+        bestOdds: Math.min(6, best.odds),
+        shortfall: best.signs.coverage - coverageIn(ranked, record),
+        oddsBehind: Math.min(6, best.odds - (entryOf(ranked, record)?.odds ?? -Infinity)),
+        asksFact,
+        isTicket: record.type === 'ticket',
+        ledByTicket: best.record.type === 'ticket',
+      };
+      return { record, signs };
+    });
 }
 
 /** Each email gives way to the last word on its matter. */
@@ -50,27 +53,21 @@ function latestSources(records, { valueKinds, asksFact }, ranked, project) {
   return [...sources.values()].filter(({ record }) => !replaced.includes(record));
 }
 
-/** { sources: [{ record, change }], isSure, firmTerms }, the source to lead with first; null when no record covers enough. */
-export function bestMatches(question, matches, hintMatches, project) {
-  const ranked = rank(matches, hintMatches, question);
-  const best = ranked.find(isAnswer);
-  const isSure = best?.coverage >= ENOUGH.toBeSure && !best.lacksValue;
-  const closest = !isSure && !question.asksFact && closestTo(ranked, best?.record, matches, project);
-  if (closest) {
-    const firmTerms = ranked.find(({ record }) => record === closest)?.firmTerms ?? [];
-    return { sources: [{ record: closest }], isSure, firmTerms };
-  }
-  if (!best) return null;
-  const least = question.asksFact ? COMPANY.forFact : COMPANY.usually;
-  const bearsOnIt = (other) =>
-    (isSure && other.score >= TIE * best.score && isAnswer(other)) ||
-    (other.score >= least.score * best.score && likeness(best.record, other.record, project) >= least.likeness);
-  const others = ranked
-    .filter((other) => other !== best && !other.record.isBulk)
-    .slice(0, 6)
-    .filter(bearsOnIt)
-    .map(({ record }) => record);
-  const records = new Set([best.record, twinOf(best.record, ranked, least.twin, project), ...others].filter(Boolean));
-  const sources = latestSources([...records].slice(0, MOST_SOURCES), question, ranked, project);
-  return { sources, isSure, firmTerms: best.firmTerms };
+/** { sources: [{ record, change }], isSure, firmTerms }, the source to lead with first; null when none is likely. */
+export function bestMatches(question, matches, hints, { project, weigh }) {
+  const ranked = weigh('match', candidatesFor(question, matches, hints, project));
+  const [best] = ranked;
+  if (!best || best.odds < ENOUGH.toAnswer) return null;
+  const company = weigh('company', companyFor(best, ranked, question, project)).filter(
+    ({ odds }) => odds >= ENOUGH.toJoin,
+  );
+  const told = [best, ...company].slice(0, MOST_SOURCES).map(({ record }) => record);
+  const likelihood = (entries) => sum(entries, ({ odds }) => Math.exp(odds));
+  const chance = likelihood(ranked.filter(({ record }) => told.includes(record))) / (1 + likelihood(ranked));
+  const isElsewhere = matches.some(({ term }) => term.isReference && !best.firmTerms.includes(term));
+  return {
+    sources: latestSources(told, question, ranked, project),
+    isSure: best.signs.coverage >= SURE.coverage && chance >= SURE.chance && !best.signs.lacksValue && !isElsewhere,
+    firmTerms: best.firmTerms,
+  };
 }

@@ -5,7 +5,7 @@ import { isFiller, isNumber, tokenize } from '../language/words.js';
 
 const MOST_SENTENCES = 20;
 const CHANGE =
-  /\b(revis|updat|correction|supersed|replaces|disregard|instead|resched|postpon|push|slip|mov(e|ed|ing)\b|delay|chang(ed|ing)|reduc|increas|extend|now\b|new (date|start|total|price|amount|number|eta|ship|deliver|target)|no longer|bump|pulled (in|up)|scratch|ignore|comes? down|settled)/i;
+  /\b(revis|updat|correction|supersed|replaces|disregard|instead|resched|postpon|push|slip|mov(e|es|ed|ing)\b|delay|chang(ed|ing)|reduc|increas|extend|now\b|new (date|start|total|price|amount|number|eta|ship|deliver|target)|no longer|bump|pulled (in|up)|scratch|ignore|comes? down|settled)/i;
 
 export const textOf = (email) => email.passages.map(({ text }) => text).join('\n');
 

@@ -1,4 +1,5 @@
 // Whether two records are about the same matter, judged by the uncommon words, places and tags that they share.
+import { sum } from '../arithmetic.js';
 import { isVeryCommon } from '../language/english.js';
 import { isFiller, isNumber, isVague, stem } from '../language/words.js';
 
@@ -42,6 +43,13 @@ function cosine(first, second) {
 
 /** From 0 to 1. Two write-ups of one problem usually score above 0.2. */
 export const likeness = (a, b, project) => cosine(signature(a, project), signature(b, project));
+
+/** How much of a record's title another record holds, from 0 to 1: an inspector's list names each ticket on it. */
+export function shareOfTitleIn(other, record, project) {
+  const title = [...signature(record, project)].filter(([term]) => project.weightIn(record, term) === 1);
+  const held = title.filter(([term]) => project.weightIn(other, term) > 0);
+  return held.length > 1 ? sum(held, ([, weight]) => weight) / sum(title, ([, weight]) => weight) : 0;
+}
 
 /** The few records on a shelf that are most like this one, as { record, likeness }, best first. */
 export function recordsLike(record, shelf, project) {

@@ -1,4 +1,5 @@
 // Questions that the tickets' own fields answer: filters, counts and the whole project.
+import { BELONGS, topicTerm } from '../records/analyse.js';
 import { assigneeTerm } from '../records/project.js';
 import { ticketTest } from './conditions.js';
 import { matchPeople } from './matching.js';
@@ -13,7 +14,7 @@ export const isTicket = (record) => record.type === 'ticket';
 function ticketsInScope({ personIds, within }, records, project) {
   let tickets = records ? [...records.keys()].filter(isTicket) : project.tickets.all;
   if (within) tickets = tickets.filter(({ number }) => within.includes(number));
-  const firms = personIds.filter((id) => project.people.get(id)?.role === 'contractor');
+  const firms = personIds.filter((id) => project.isFirm(id));
   const staff = personIds.filter((id) => !firms.includes(id));
   if (firms.length > 0) tickets = tickets.filter(({ assigneeId }) => firms.includes(assigneeId));
   return staff.length > 0 ? tickets.filter(({ creatorId }) => staff.includes(creatorId)) : tickets;
@@ -43,15 +44,27 @@ function findPeople({ personIds }, { project }) {
   return { kind: 'survey', ...survey(new Map([...matchPeople(personIds, project).fits].filter(isTheirs)), project) };
 }
 
+/** The last word on a date of the schedule that has changed, as { record, change }. */
+function latestSlip(project) {
+  const emails = [...project.emails.holding(topicTerm('schedule'))].filter(([, strength]) => strength >= BELONGS);
+  return survey(new Map(emails), project).emails.find(({ change }) => change?.kind === 'date');
+}
+
 export function findWithoutSubject(question, context) {
   const { conditions, period, personIds, wantsCount, namesTickets, order, byContractor, within } = question;
-  const overview = () => ({ kind: 'overview', tickets: context.project.tickets.all });
+  const overview = () => ({
+    kind: 'overview',
+    tickets: context.project.tickets.all,
+    slip: question.asksOfDelay && latestSlip(context.project),
+  });
   if (question.namesEmails && !namesTickets) return findEmails(question, context);
+  const said = question.asksWhatWasSaid && period && conditions.length === 0 && findEmails(question, context);
+  if (said?.count > 0) return said;
   if (question.wantsAttention && conditions.length + personIds.length === 0) return overview();
   if (conditions.length || period || wantsCount || order || byContractor || within)
     return findList(question, null, context);
   if (personIds.length > 0) {
-    const isFirm = personIds.every((id) => context.project.people.get(id)?.role === 'contractor');
+    const isFirm = personIds.every((id) => context.project.isFirm(id));
     return namesTickets || !isFirm ? findList(question, null, context) : findPeople(question, context);
   }
   return question.asksStanding || namesTickets || question.namesProject ? overview() : { kind: 'unclear' };

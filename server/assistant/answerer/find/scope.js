@@ -11,7 +11,7 @@ export const isBroad = (match) => isTopic(match) || match.term.isReference;
 /** A name such as "North Yard" means those words together, where any record has them so. */
 export function recordsOn(matches) {
   const records = recordsAboutAll(matches);
-  const isName = matches.length > 1 && !matches.some(isBroad);
+  const isName = matches.length > 1 && matches.every((match) => match.term.isLoose || !isBroad(match));
   const together = isName ? [...records].filter(([record]) => pairsKept(record, matches) === 1) : [];
   return together.length > 0 ? new Map(together) : records;
 }
@@ -53,7 +53,8 @@ function isLoose(match, index, matches) {
 export function coreOf(matches, held) {
   const meant = held > 0 ? matches : matches.filter((...match) => !isTalk(...match));
   const isCore = (some) => some.length > 0 && some.length >= meant.length - 1 && some.every(isBroad);
-  return [meant, meant.filter((...match) => !isLoose(...match))].find(isCore) ?? matches;
+  const choices = [meant, meant.filter((...match) => !isLoose(...match))].filter(isCore);
+  return choices.find((some) => recordsOn(some).size > 0) ?? choices[0] ?? matches;
 }
 
 /** "Buyers or homeowners" is one term, which either word satisfies. */

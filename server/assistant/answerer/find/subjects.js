@@ -5,6 +5,7 @@ import { asksFor } from './conditions.js';
 import { fringeOf } from './fringe.js';
 import { findList, isTicket } from './lists.js';
 import { matchPeople, matchTerm } from './matching.js';
+import { pairsKept } from './ranking.js';
 import { coreOf, isBroad, isTopic, recordsOn, withEithersMerged } from './scope.js';
 import { survey } from './survey.js';
 
@@ -44,7 +45,8 @@ function asCorrespondence(question, matches, records, { project }) {
   return theirs.length > 0 ? { kind: 'survey', matches, ...survey(new Map(theirs), project) } : null;
 }
 
-function asSurvey(question, matches, records, { project, calendar }) {
+function asSurvey(question, matches, records, context) {
+  const { project, calendar } = context;
   const { personIds, period, asksFact, asksStanding } = question;
   const isWide = matches.every(isBroad);
   const onlyNames = matches.at(-1).term.isReference || matches.every(({ term }) => term.isThing || term.isName);
@@ -62,17 +64,21 @@ function asSurvey(question, matches, records, { project, calendar }) {
     !period &&
     !theirs &&
     !matches.some(({ term }) => term.isReference || (term.isName && !term.topics.length));
-  const finding = survey(members, project, hasFringe ? fringeOf(members, matches, project) : []);
+  const fringe = hasFringe ? fringeOf(members, matches, context) : [];
+  const finding = survey(members, project, fringe);
+  // "The fire marshal" wrote one email, and the tickets on its list go with it.
+  const isOneName = matches.length === 1 && matches[0].term.trades.length > 0 && fringe.length > 0;
   const isEnough =
-    members.size > (isWide || (asksStanding && !describesFault) ? 0 : 1) &&
+    members.size > (isWide || isOneName || (asksStanding && !describesFault) ? 0 : 1) &&
     finding.tickets.length + finding.emails.length > 0;
   return isEnough ? { kind: 'survey', matches, ...finding } : null;
 }
 
-function asAnswer(question, matches, { project }) {
+function asAnswer(question, matches, context) {
+  const { project } = context;
   const people = question.personIds.length > 0 ? [matchPeople(question.personIds, project)] : [];
   const hints = question.hints.map((term) => matchTerm(term, project));
-  const found = bestMatches(question, [...withEithersMerged(matches), ...people], hints, project);
+  const found = bestMatches(question, [...withEithersMerged(matches), ...people], hints, context);
   return found && { kind: 'answer', matches, ...found };
 }
 
@@ -105,9 +111,17 @@ function asTopicAlone(question, matches, answer, context) {
 const asksOfOneThing = ({ asksYesOrNo }, matches) =>
   asksYesOrNo && matches.some((match) => !isBroad(match) && (!match.term.isThing || match.term.isFault));
 
+/** "Room" is vague, but not in "engine room" where the records say so. */
+const endsName = (before, match) =>
+  match.term.followsDirectly &&
+  (before.term.isLoose || !isBroad(before)) &&
+  !before.term.isVague &&
+  before.term.trades.length === 0 &&
+  [...match.fits.keys()].some((record) => pairsKept(record, [before, match]) === 1);
+
 export function findOnSubject(asked, context) {
   const all = asked.terms.map((term) => matchTerm(term, context.project));
-  const telling = all.filter(({ term }) => !term.isVague);
+  const telling = all.filter((match, at) => !match.term.isVague || endsName(all[at - 1], match));
   const literal = recordsOn(telling);
   const matches =
     literal.size > 1 || asked.asksFact || asksOfOneThing(asked, telling) ? telling : coreOf(telling, literal.size);

@@ -57,7 +57,9 @@ function readIds(tokens, start, label) {
 function labelAt(tokens, index, phrases) {
   const place = PLACES.get(tokens[index].stem);
   const phrase = phrases.find(({ end }) => end === index + 1);
-  if (!place && !phrase && (isFiller(tokens[index]) || isNumber(tokens[index].word))) return null;
+  // The A of "A-108" is no small word.
+  const isSmallWord = isFiller(tokens[index]) && !(tokens[index].word === 'a' && tokens[index + 1].gap === '-');
+  if (!place && !phrase && (isSmallWord || isNumber(tokens[index].word))) return null;
   const senses = phrase?.meanings.filter(({ isName }) => !isName).map(({ sense }) => sense) ?? [];
   const names = [place ?? tokens[index].stem, ...senses];
   return { names, start: phrase?.start ?? index, isPlace: Boolean(place) };

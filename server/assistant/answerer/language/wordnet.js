@@ -26,9 +26,11 @@ const ENDINGS = [
 ];
 // WordNet's classes for animals, artifacts, foods, places, objects, people, phenomena, plants, money and substances.
 const CONCRETE = ['05', '06', '13', '15', '17', '18', '19', '20', '21', '27'];
+const LIVING = ['05', '20'];
 const PERSON = '18';
 const MOST_SENSES = 3;
 const MOST_LINKS = 30;
+const MOST_SORTS = 300;
 const buffer = Buffer.alloc(8192);
 
 function withFile(name, use) {
@@ -70,8 +72,7 @@ function meaningOf({ part, offset }) {
     part: PARTS[letter],
     offset: Number(target),
   }));
-  const [definition] = line.slice(line.indexOf(' | ')).split('"');
-  return { part, definition, wordClass: fields[1], words: words.map((word) => word.replace(/\(.*/, '')), links };
+  return { part, wordClass: fields[1], words: words.map((word) => word.replace(/\(.*/, '')), links };
 }
 
 const linked = (meanings, kinds) =>
@@ -79,6 +80,14 @@ const linked = (meanings, kinds) =>
     .flatMap(({ links }) => links.filter(({ kind }) => kinds.includes(kind)))
     .slice(0, MOST_LINKS)
     .map(meaningOf);
+
+/** A thing's sorts. Living things are classed many levels deep: a gator is far below "reptile". */
+function sortsOf(meaning) {
+  const sorts = linked([meaning], '~');
+  for (let at = 0; LIVING.includes(meaning.wordClass) && at < sorts.length && sorts.length < MOST_SORTS; at += 1)
+    sorts.push(...linked([sorts[at]], '~'));
+  return sorts;
+}
 
 const wordsOf = (meanings) =>
   meanings
@@ -95,14 +104,6 @@ function sensesOfWord(word) {
   ).sort((a, b) => b.uses - a.uses);
 }
 
-/** What the dictionary says of a word's usual senses, with their other names. */
-export const definitionOf = (word) =>
-  sensesOfWord(word)
-    .slice(0, MOST_SENSES)
-    .map(meaningOf)
-    .map(({ words, definition }) => `${words.join(' ')} ${definition}`)
-    .join(' ');
-
 /** Whether a word mostly names a thing; its synonyms, its sorts (a heifer is a cow) and other words near it. */
 export const lookUp = memoize((word) => {
   const senses = sensesOfWord(word);
@@ -116,7 +117,7 @@ export const lookUp = memoize((word) => {
     isConcrete: usual.length === 0 || CONCRETE.includes(usual[0].wordClass),
     isPerson: usual[0]?.wordClass === PERSON,
     synonyms: wordsOf(usual),
-    sorts: isThing ? wordsOf(linked(usual.slice(0, 1), '~')) : [],
+    sorts: isThing ? wordsOf(usual.slice(0, 1).flatMap(sortsOf)) : [],
     neighbours: wordsOf([...senses.slice(0, MOST_SENSES).map(meaningOf), ...linked(usual, '~@&+')]),
   };
 }, 5000);

@@ -33,13 +33,14 @@ export const isFormOf = (word, base) =>
   [`${word}s`, `${word}es`, word.replace(/y$/, 'ies')].includes(base) ||
   roots(base).some((root) => word.startsWith(root) && /^(|s|i?es|i?ed|ing)$/.test(word.slice(root.length)));
 
-/** Folds the ways one word gets typed: café, won't, C&G, A/C. */
+/** Folds the ways one word gets typed: café, won't, C&G, A/C, re-test. */
 export const fold = (text) =>
   text
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
     .replace(/(?<=\p{L})['’](?:(?:s|d|ll|ve|re)\b)?/gu, '')
     .replace(/\b(\p{L})[&/](\p{L})\b/gu, '$1$2')
+    .replace(/\b([Rr]e)-(?=[a-z]{3})/g, '$1')
     .replaceAll('%', ' percent')
     .replace(OPERATING_ROOM, 'operating room');
 

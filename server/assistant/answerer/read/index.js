@@ -9,13 +9,14 @@ import { takePeople } from './people.js';
 import { takePeriod } from './period.js';
 import { takeProjectName } from './project-name.js';
 import { Remainder } from './remainder.js';
+import { inPlainWords } from './rewording.js';
 import { correctSpelling } from './spelling.js';
 import { readSubject } from './subject.js';
 import { takeBareNumbers, takeTicketNumbers, withFigures } from './ticket-numbers.js';
 
 export function readQuestion(typed, { project, calendar, previous }) {
   const plain = fold(typed.slice(0, LIMITS.question)).replace(/\s+/g, ' ').trim();
-  const text = withoutAsides(withFigures(correctSpelling(plain, project)), { project, calendar });
+  const text = withoutAsides(inPlainWords(withFigures(correctSpelling(plain, project))), { project, calendar });
   const remainder = new Remainder(text);
   takeProjectName(remainder, project);
   const numbers = takeTicketNumbers(remainder, project);

@@ -26,6 +26,10 @@ export function takeProjectName(remainder, project) {
   const isInTrade = TRADE_PHRASES.matchAll(tokens).some(({ start, end }) => start <= run.start && end >= run.end);
   const isOpening = run.from === 0 && !said.every((token) => isFiller(token) || isNumber(token.word));
   const isWhole = said.length === name.length && name.length > 1;
-  if (isMembers || isInTrade || !(isWhole || (isOpening && !isUsedByTickets(said, project)))) return;
+  // "Tickets for the church" are all those of "Cedar Ford Church - new hall".
+  const endsName = tokenize(project.name.split(/ - |[,:(]/)[0]).length === run.from + said.length;
+  const isKindOfJob = endsName && tokens[run.start - 1]?.word === 'the' && tokens.slice(run.end).every(isFiller);
+  const isShortName = ((isOpening && !isInTrade) || isKindOfJob) && !isUsedByTickets(said, project);
+  if (isMembers || !((isWhole && !isInTrade) || isShortName)) return;
   remainder.takeTokens(said, 'job');
 }

@@ -16,7 +16,14 @@ const spelledOut = (text) =>
     .replace(/\bhw(?= m[a-z]+)/i, 'how')
     .replace(/(?<![\w-])[a-z\d]+(?![\w-])/g, (word) => SHORTHAND.get(word) ?? word);
 
-const consonants = (word) => word.replace(/(?<!^)[aeiouy]/g, '').replace(/(.)\1/g, '$1');
+/** Roughly how a word sounds, so that "ankor" is near "anchor". */
+const consonants = (word) =>
+  word
+    .replace(/ph/g, 'f')
+    .replace(/c(?=[eiy])|z/g, 's')
+    .replace(/c[hk]?|q/g, 'k')
+    .replace(/(?<!^)[aeiouy]/g, '')
+    .replace(/(.)\1/g, '$1');
 
 function correct(word, project, names) {
   const isUsed = (text) => project.count(stem(text)) > 0 || names.has(text);
@@ -26,7 +33,7 @@ function correct(word, project, names) {
   const allowed = word.length > 6 && !isEnglish(word) ? 2 : 1;
   const costOf = (candidate) => {
     const soundsAlike = consonants(candidate) === consonants(word);
-    const steps = distance(word, candidate).steps - (soundsAlike ? 0.6 : 0);
+    const steps = distance(word, candidate).steps - (soundsAlike ? 0.65 : 0);
     const isExpected = isUsed(candidate) || ASKING_WORDS.has(candidate);
     // A rare but real word, or a short one that may be an abbreviation, is changed only on good grounds.
     const isRisky = isEnglish(word) || word.length < 5;
@@ -44,13 +51,28 @@ function correct(word, project, names) {
   return best?.cost < Infinity ? best.text : word;
 }
 
+/** A real word may be a typo too, where no record has it and one that sounds the same makes a name: "nurse cal". */
+function correctAfter(first, typed, project) {
+  const [before, word] = [stem(first.toLowerCase()), typed.toLowerCase()];
+  if (project.count(stem(word)) > 0 || isFamiliar(word)) return typed;
+  const follows = (text) =>
+    project.shelves.some((shelf) =>
+      [...shelf.holding(stem(text)).keys()].some(({ stems }) => stems.includes(` ${before} ${stem(text)} `)),
+    );
+  const meant = project.shelves
+    .flatMap((shelf) => [...shelf.words.fuzzyGet(word, 1).keys()])
+    .find((text) => consonants(text) === consonants(word) && follows(text));
+  return meant ?? typed;
+}
+
 /** Mends typos towards the words of this project, its people and the trades. */
 export function correctSpelling(text, project) {
   const nameWords = [...project.people.values()].flatMap(({ displayName }) => tokenize(displayName));
   const names = SearchableMap.from(nameWords.map(({ word }) => [word, 1]));
-  return spelledOut(text).replace(/\b[a-z]{4,24}\b/gi, (typed) => {
+  const mended = spelledOut(text).replace(/\b[a-z]{4,24}\b/gi, (typed) => {
     if (/^[A-Z]{4,5}$/.test(typed) && /[a-z]/.test(text)) return typed;
     const word = correct(typed.toLowerCase(), project, names);
     return word === typed.toLowerCase() ? typed : word;
   });
+  return mended.replace(/(?<=\b([a-z]+) )[a-z]{3,24}\b/gi, (typed, first) => correctAfter(first, typed, project));
 }

@@ -3,6 +3,7 @@ import { isCommon } from '../language/english.js';
 import { findReferences, referenceTerms } from '../language/references.js';
 import { lookUp } from '../language/wordnet.js';
 import { isFiller, tokenize } from '../language/words.js';
+import { plainTopicTerm } from '../records/analyse.js';
 import { sensesOfRewordings, termsFor, TRADE_PHRASES } from '../vocabulary/index.js';
 import { addDescribed } from '../vocabulary/descriptions.js';
 import { isFault, referenceTerm, termAt } from './terms.js';
@@ -10,7 +11,9 @@ import { isFault, referenceTerm, termAt } from './terms.js';
 const MOST_TERMS = 14;
 const REWORDED = 0.8;
 const CREW = /^(contractors?|subs?|subcontractors?|crews?|guys?|company|outfit|people|folks|vendor|installers?)$/;
-const DOER = /^(we|i|anyone|anybody|someone|somebody|it)$/;
+const DOER = /^(we|i|im|am|anyone|anybody|someone|somebody|it)$/;
+// "The pump wont prime" tells of a fault, whatever the verb.
+const DENIAL = /^(not|wont|cant|isnt|arent|doesnt|dont)$/;
 const STREET = /^(st|street|rd|road|dr|drive|ln|lane|ct|court|ave|avenue|blvd|boulevard|loop|way|circle|trail|pkwy)$/;
 const NO_TRADE = { topics: [], trades: [] };
 
@@ -25,7 +28,13 @@ function asStreetSuffix(token, name) {
 function placed(term, { own, before, after, between, isFirst, isLast, hasSubjectBefore }) {
   const follows = (pattern) => between.some(({ word }) => pattern.test(word));
   const asksIfDone =
-    hasSubjectBefore && isLast && own.length === 1 && /[^e]ed$/.test(own[0].word) && !isFault(own, term);
+    hasSubjectBefore &&
+    isLast &&
+    own.length === 1 &&
+    /[^e]ed$/.test(own[0].word) &&
+    !isFault(own, term) &&
+    !term.isAspect &&
+    !/^(get|got)$/.test(before.word);
   const wordTerms = own.length > 1 && !term.isReference ? own.flatMap((token) => termAt([token], 0) ?? []) : [];
   return {
     ...NO_TRADE,
@@ -34,7 +43,7 @@ function placed(term, { own, before, after, between, isFirst, isLast, hasSubject
     stems: own.map((token) => token.stem),
     parts: wordTerms.map((part) => ({ ...NO_TRADE, parts: [], ...part })),
     isName: (Boolean(before) && /^\p{Lu}/u.test(own[0].raw)) || STREET.test(after?.word),
-    isFault: isFault(own, term),
+    isFault: isFault(own, term) || (!term.isThing && !term.isVague && hasSubjectBefore && DENIAL.test(before.word)),
     isWorker: term.isWorker || (term.topics?.length > 0 && CREW.test(after?.word)),
     isAlternative: follows(/^(and|or)$/) || /[,&/]/.test(own[0].gap),
     followsOr: follows(/^or$/),
@@ -46,9 +55,14 @@ function placed(term, { own, before, after, between, isFirst, isLast, hasSubject
     ...(before?.word === 'we' && after?.word === 'on' && { isChatter: true, isFault: false, trades: [] }),
     // "Broken window replaced?" is about the window, whether or not it was.
     ...(asksIfDone && { isThing: false, isVague: true, topics: [], importance: 0.35 }),
+    // "On the 19th" is a day, and no subject.
+    ...(before?.word === 'the' &&
+      /^\d+(st|nd|rd|th)$/.test(own[0].word) &&
+      isLast &&
+      !term.isReference && { isVague: true, importance: 0.3 }),
     // What is counted is often left unsaid in the records: "17 sold".
     ...(before?.word === 'many' && { importance: 0.6 * term.importance, isThing: false }),
-    ...(own[0].word === 'people' && before?.word !== 'many' && { isVague: true, importance: 0.3 }),
+    ...(own.length === 1 && own[0].word === 'people' && before?.word !== 'many' && { isVague: true, importance: 0.3 }),
     // "Safe for our operators" is about safety, whoever the records say is at risk.
     ...(term.isPerson && follows(/^for$/) && { isVague: true }),
   };
@@ -63,10 +77,25 @@ function addRewordings(first, second) {
   for (const term of [first, second]) term.ways = [...term.ways, ...ways];
 }
 
+/** A "lift" is just a word on a job with no elevators, and "site lighting" is the lighting where no record is more exact. */
+function topicsMeant({ topics, isLoose, ways, parts, stems }, project) {
+  if (topics.some((topic) => project.count(plainTopicTerm(topic)))) return topics;
+  if (isLoose && project.count(ways[0][0]) > 0) return [];
+  const [head, ...others] = parts.filter(({ isVague }) => !isVague);
+  const isOnlyHead = head && others.length === 0 && head.ways[0]?.[0] === stems.at(-1) && !head.isLoose;
+  return isOnlyHead && head.topics.length > 0 ? head.topics : topics;
+}
+
 export function readSubject(text, project) {
   const tokens = tokenize(text);
   const references = findReferences(tokens, TRADE_PHRASES.matchAll(tokens))
-    .filter((reference) => reference.isPlace || referenceTerms(reference).some((term) => project.count(term)))
+    // "Unit A-108" is that one unit, whether or not a record has it.
+    .filter(
+      (reference, index, all) =>
+        reference.isPlace ||
+        (all[index - 1]?.isPlace && all[index - 1].end > reference.start) ||
+        referenceTerms(reference).some((term) => project.count(term)),
+    )
     .filter((reference, index, all) => !(all[index + 1]?.start < reference.end));
   const terms = [];
   let [start, previousEnd] = [0, 0];
@@ -93,5 +122,10 @@ export function readSubject(text, project) {
   }
   terms.forEach((term, index) => term.followsDirectly && addRewordings(terms[index - 1], term));
   addDescribed(terms);
+  for (const term of terms) {
+    const topics = topicsMeant(term, project);
+    if (topics.length !== term.topics.length) term.isThing = true;
+    term.topics = topics;
+  }
   return terms;
 }

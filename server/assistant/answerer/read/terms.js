@@ -1,6 +1,6 @@
 // A term is one word or phrase of a subject. Its `ways` to be found in the index are [index term, worth],
 // with a third term where the way counts only in a project that holds it.
-import { isCommon, isVeryCommon } from '../language/english.js';
+import { isCommon, isFamiliar, isVeryCommon } from '../language/english.js';
 import { referenceTerms } from '../language/references.js';
 import { lookUp } from '../language/wordnet.js';
 import { isFiller, isNumber, isVague, stem } from '../language/words.js';
@@ -52,6 +52,14 @@ function halvesOf(word) {
     : cuts.filter((at) => isCommon(word.slice(0, at)) && isCommon(word.slice(at))).map((at) => stem(word.slice(0, at)));
 }
 
+/** Crews clip long words: "med", "sync", "gen". A start that is a word in its own right is no clipping. */
+const clippingsOf = (word) =>
+  [3, 4, 5]
+    .filter((length) => length + 3 <= word.length)
+    .map((length) => word.slice(0, length))
+    .filter((start) => !isFamiliar(start))
+    .map(stem);
+
 function wordTerm(token) {
   const everyday = everydayWays([token], WORTH.everyday);
   const ways = [[token.stem, 1], ...everyday, ...worth(KINDS_OF.get(token.stem) ?? [], WORTH.kind)];
@@ -64,6 +72,7 @@ function wordTerm(token) {
       ...worth(isThing ? sensesStartingWith(token) : [], WORTH.start),
       ...worth(token.word.length <= 3 && !isCommon(token.word) ? [initialsTerm(token.word)] : [], WORTH.family),
       ...worth(halvesOf(token.word), WORTH.start),
+      ...worth(clippingsOf(token.word), WORTH.synonym),
       ...worth(synonyms.flatMap(termsFor), WORTH.synonym),
       ...worth(isConcrete ? sorts.flatMap(termsFor) : [], WORTH.sort),
       ...worth(neighbours.flatMap(termsFor), WORTH.neighbour),
@@ -133,7 +142,7 @@ export function termAt(tokens, start) {
     .map((match) => (match && !tokens.slice(start, match.end).every(isFiller) ? match : null));
   if (everyday?.end > (trade?.end ?? start + 1)) {
     const own = tokens.slice(start, everyday.end);
-    const saysLittle = own.every((token) => isFiller(token) || isVague(token));
+    const saysLittle = own.every((token) => isFiller(token) || isVague(token)) && !isFault(own, {});
     return {
       end: everyday.end,
       ways: everydayWays(own, WORTH.everydayPhrase),

@@ -9,7 +9,7 @@ const ROLES = {
   title: { match: 1, topic: 1 },
   body: { match: 0.92, topic: 0.5 },
   note: { match: 0.88, topic: 0.28 },
-  sender: { match: 0.9, topic: 0.65 },
+  sender: { match: 0.9, topic: 0.45 },
 };
 const BORROWED = 0.45;
 
@@ -53,6 +53,10 @@ function borrowedWords(tokens, { start, end, meanings }) {
   });
 }
 
+/** Capitals that the trades give no sure meaning: the COR of "COR 11" is no tag for corrosion. */
+const isTag = (token) =>
+  /^[A-Z]{2,4}$/.test(token.raw) && !TRADE_PHRASES.matchAt([token], 0)?.meanings.some(({ isWeak }) => !isWeak);
+
 /** Phrases and references are compared pairwise, so a long text is read a piece at a time. */
 const inPieces = ({ text, role }) =>
   (text.match(/.{1,1000}(?:\s|$)|.{1000}/gs) ?? []).map((piece) => ({ text: piece, role }));
@@ -85,7 +89,9 @@ export function analyse(parts) {
     const references = findReferences(tokens, phrases);
     for (const reference of references) {
       for (const term of referenceTerms(reference)) add(term, match);
-      if (/^[A-Z]{2,4}$/.test(tokens[reference.start].raw)) add(tagTerm(tokens[reference.start].word), match);
+      // A room may be asked for by its number, though it is only implied by "301-312".
+      for (const id of reference.ids) if (id.length > 2) add(id, match * 0.9);
+      if (isTag(tokens[reference.start])) add(tagTerm(tokens[reference.start].word), match);
       for (const term of impliedLevels(reference)) add(term, match * 0.9);
     }
     evidence.add({ tokens, phrases, references }, topic);

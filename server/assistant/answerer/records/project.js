@@ -47,6 +47,11 @@ export class Project {
     return this.tickets.records.get(this.#ticketIdByNumber.get(number));
   }
 
+  /** A contractor, or a member who was one and still holds tickets. */
+  isFirm(personId) {
+    return this.people.get(personId)?.role === 'contractor' || this.tickets.holding(assigneeTerm(personId)).size > 0;
+  }
+
   nameOf(personId) {
     return this.people.get(personId)?.displayName;
   }

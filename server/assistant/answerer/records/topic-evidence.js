@@ -1,11 +1,13 @@
 // Which topics a record belongs to, from the trade phrases in it.
 import { sum } from '../arithmetic.js';
 import { isFiller, startsClause } from '../language/words.js';
+import { topicsOfPairs } from '../vocabulary/descriptions.js';
 import { isAspect, lineageOf } from '../vocabulary/index.js';
 
 const WEAK_CUE = 0.4;
 const LOOSE_NAME = 0.65;
 const TAGGED_CUE = 0.9;
+const PAIR_CUE = 0.7;
 const SETTING = 0.55;
 const ENOUGH_FOR_AN_ASPECT = 0.8;
 const ENOUGH_WITHOUT_A_RIVAL = 0.6;
@@ -33,6 +35,9 @@ export class TopicEvidence {
 
   /** `weight` is how much this part of the record counts. A cue that is repeated counts once. */
   add({ tokens, phrases, references }, weight) {
+    for (const { topic, cue } of topicsOfPairs(tokens)) {
+      for (const broader of lineageOf(topic)) this.#note(broader, cue, { worth: weight * PAIR_CUE, isWeak: false });
+    }
     for (const phrase of phrases) {
       const inTrade = isSetting(tokens, phrase, phrases[0]) ? SETTING : 1;
       // A doubtful word with a tag after it, as in "inlet 14", is the thing itself.
@@ -49,7 +54,7 @@ export class TopicEvidence {
     }
   }
 
-  #note(topic, cue, { worth, isWeak, isTagged }) {
+  #note(topic, cue, { worth, isWeak, isTagged = false }) {
     if (!this.#topics.has(topic)) this.#topics.set(topic, { cues: new Map(), plainest: 0, isTagged: false });
     const signs = this.#topics.get(topic);
     signs.cues.set(cue, Math.max(worth, signs.cues.get(cue) ?? 0));

@@ -51,8 +51,8 @@ export const email = (id, subject, body, { daysAgo = 3, sender = 'Town Hall <wor
 });
 
 /** `ask` gives an answer with `cited`, its sources' ids in order. `chat` asks in turn, and gives the last answer. */
-export function site({ tickets = [], emails = [], people = PEOPLE, name }) {
-  const answerer = createAnswerer();
+export function site({ tickets = [], emails = [], people = PEOPLE, name, weigh }) {
+  const answerer = createAnswerer({ weigh });
   answerer.update({ tickets, emails, people, name });
   function ask(question, options) {
     const answer = answerer.answer(question, { now: NOW, timeZone: 'UTC', ...options });

@@ -10,6 +10,10 @@ export const DESCRIBED_PHRASES = new PhraseBook();
 
 // Below any synonym, so a record that says what was asked comes first.
 const WORTH = 0.72;
+// How many words apart the two of a pair may stand.
+const PAIR_REACH = 4;
+
+const sidesOf = (description) => splitOn(description, '+').map((side) => new Set(splitOn(side, ' ').map(stem)));
 
 const descriptions = filesIn('described')
   .flatMap(readLines)
@@ -19,7 +23,7 @@ const descriptions = filesIn('described')
     for (const phrase of phrases) DESCRIBED_PHRASES.add(phrase, { sense });
     return {
       ways: [sense, ...termsFor(phrases[0])].map((term) => [term, WORTH]),
-      sides: splitOn(description, '+').map((side) => new Set(splitOn(side, ' ').map(stem))),
+      sides: sidesOf(description),
     };
   });
 
@@ -32,4 +36,24 @@ export function addDescribed(terms) {
     if (describing.flatMap(({ stems }) => stems).length < sides.length) continue;
     for (const term of describing) term.ways = [...term.ways, ...ways];
   }
+}
+
+const PAIRS_FROM = new Map();
+for (const line of readLines('pairs.txt')) {
+  const [topic, description] = splitOn(line, '<');
+  const [firsts, seconds] = sidesOf(description);
+  for (const first of firsts) PAIRS_FROM.set(first, [...(PAIRS_FROM.get(first) ?? []), { topic, seconds }]);
+}
+
+/** The topics that two of the tokens show together, as { topic, cue }: a "guard" that is "low" is a safety matter. */
+export function topicsOfPairs(tokens) {
+  const found = [];
+  tokens.forEach((first, at) => {
+    for (const { topic, seconds } of PAIRS_FROM.get(first.stem) ?? []) {
+      const near = tokens.slice(Math.max(0, at - PAIR_REACH), at + 1 + PAIR_REACH);
+      const second = near.find((token) => token !== first && seconds.has(token.stem));
+      if (second) found.push({ topic, cue: `+${second.stem}` });
+    }
+  });
+  return found;
 }

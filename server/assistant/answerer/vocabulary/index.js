@@ -6,7 +6,7 @@ import { PhraseBook } from './phrase-book.js';
 /** Meanings are { sense, family, topic, isWeak, isName, isWorker }. Phrases with one sense are synonyms. */
 export const TRADE_PHRASES = new PhraseBook();
 
-/** Meanings are { sense, isFault }. */
+/** Meanings are { sense, isFault, isNoun }. */
 export const EVERYDAY_PHRASES = new PhraseBook();
 
 export const VOCABULARY_WORDS = new Set([...readWords('filler.txt'), ...readWords('vague.txt')]);
@@ -65,7 +65,10 @@ function addTopics(lines) {
 for (const file of filesIn('trades')) addTopics(readLines(file));
 for (const file of filesIn('everyday')) {
   for (const group of readGroups(file)) {
-    addGroup(EVERYDAY_PHRASES, group, { isFault: file.endsWith('faults.txt') });
+    addGroup(EVERYDAY_PHRASES, group, {
+      isFault: file.endsWith('faults.txt'),
+      isNoun: /(things|parts|papers)\.txt$/.test(file),
+    });
   }
 }
 

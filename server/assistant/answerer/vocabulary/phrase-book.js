@@ -7,7 +7,9 @@ const LONGEST_PHRASE = 4;
 function meaningsOf(tokens, meanings) {
   const word = tokens.reduce((joined, token) => joined + token.word, '');
   if (tokens.length > 1) return meanings.filter(({ isOneWord, phrase }) => !isOneWord || isFormOf(word, phrase));
-  const plain = meanings.filter(({ phrase }) => isFormOf(word, phrase));
+  // "Lifted" is no elevator.
+  const isTense = /(ed|ing)$/.test(word);
+  const plain = meanings.filter(({ phrase, isNoun }) => (isNoun && isTense ? word === phrase : isFormOf(word, phrase)));
   return plain.length > 0 || isFamiliar(word) ? plain : meanings.filter(({ isWorker }) => !isWorker);
 }
 
@@ -17,7 +19,7 @@ export class PhraseBook {
   #openings = new Set();
 
   /** Returns the phrase's stems. A leading ~ makes its meaning weak. */
-  add(phrase, { sense, family, topic, isName, isWorker, isFault }) {
+  add(phrase, { sense, family, topic, isName, isWorker, isFault, isNoun }) {
     const stems = stemsOf(phrase);
     const key = stems.join('');
     if (!this.#meanings.has(key)) this.#meanings.set(key, []);
@@ -31,6 +33,7 @@ export class PhraseBook {
       isName,
       isWorker,
       isFault,
+      isNoun,
       isWeak: phrase.startsWith('~'),
       phrase: phrase.replace(/[~ ]/g, ''),
       isOneWord: !phrase.includes(' '),
