@@ -43,6 +43,9 @@ test.each([
   ['when do we get the keys', '“Substantial completion moves to July 8.”'],
   ['are we gonna finish on time', '“Substantial completion moves to July 8.”'],
   ['im walking the site at 2 what should i look at', '**3 of 4 tickets are still open.**'],
+  ['can we open on time', '“Substantial completion moves to July 8.”'],
+  ['give me the top 3 problems', '**3 of 4 tickets are still open.**'],
+  ['anything i need to sign', '**1 ticket is awaiting review.**'],
   ['thanks!', 'You are welcome.'],
 ])('"%s"', (question, lead) => expect(ask(question).text.slice(0, lead.length)).toBe(lead));
 

@@ -1,7 +1,10 @@
 import { escape, joinWithAnd, shorten } from './writer.js';
 
-/** A loose word, such as "pave" or "storm", is told as the topic that it was taken for. */
-const nameOf = ({ words, isLoose, topics }, isAlone) => (isAlone && isLoose && topics.length === 1 ? topics[0] : words);
+/** A loose word, such as "pave" or "storm", is told as the topic that it was taken for. But a gate is no floodgate. */
+function nameOf({ words, isLoose, topics }, isAlone) {
+  const isNarrower = topics[0]?.indexOf(words.toLowerCase()) > 0;
+  return isAlone && isLoose && topics.length === 1 && !isNarrower ? topics[0] : words;
+}
 
 /** The subject in the asker's own words, with typos mended. */
 export function subjectLabel({ terms }) {

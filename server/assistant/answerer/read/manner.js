@@ -46,7 +46,8 @@ const ATTENTION = anyOf(
   'needs? (?:my |our |some )?attention',
   '^what (?:should|must|do) (?:i|we) (?:need to |have to )?(?:deal with|do|handle|tackle|take care of)(?= (?:today|now|first|next|this)\\b|\\W*$)',
   '(?:(?:should|do) (?:i|we)|(?:i|we) (?:should|need to)) (?:need to )?(?:be )?(?:worr(?:y|ied)|focus|know|look|chase|concerned)(?: about| on| at)?',
-  '(?:biggest|main|top|major) (?:risks?|problems?|issues?|concerns?|priorities)',
+  '^whats? (?:is )?the hold-?up(?=\\W*$)',
+  '(?:biggest|main|top|major) (?:(?:\\d+|two|three|five|ten) )?(?:risks?|problems?|issues?|concerns?|priorities)',
   '(?:are )?we (?:still )?(?:on|behind) (?:schedule|track|time)',
   'big picture|(?:for )?the (?:owners? |status |weekly )?meeting(?<=for the .*)',
 );
