@@ -63,6 +63,11 @@ describe('counts', () => {
     ['number of overdue tickets', '2 tickets are overdue'],
     ['how many does Voltaway have overdue', '0 tickets with Voltaway Electric are overdue'],
     ['how many tickets in total', '8 tickets in all'],
+    ['how many are urgent, open or not', '3 tickets are urgent'],
+    ['how many urgent tickets, both open and closed', '3 tickets are urgent'],
+    ['count the urgent tickets including closed ones', '3 tickets are urgent'],
+    ['how many are open (late or otherwise)', '6 tickets are open'],
+    ['how many tickets, not counting cancelled', '7 tickets are not cancelled'],
   ])('"%s"', (question, lead) => expect(ask(question).text.startsWith(`**${lead}.**`)).toBe(true));
 
   test('the overview leaves out cancelled tickets and drafts, and says so of drafts', () => {

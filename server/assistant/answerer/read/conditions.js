@@ -2,9 +2,18 @@ import { tokenize } from '../language/words.js';
 import { TRADE_PHRASES } from '../vocabulary/index.js';
 import { CUES, PARTS } from './cues.js';
 
-const NEGATION = new RegExp(`\\b(?:${PARTS.NOT}${PARTS.BRIDGE}|non|excluding|except|other than)[ -]$`, 'i');
+const NEGATION = new RegExp(
+  `\\b(?:${PARTS.NOT}${PARTS.BRIDGE}|non|excluding|except|other than|not (?:counting|including))[ -]$`,
+  'i',
+);
 // "What hasn't the roofer started?"
 const DISTANT_NEGATION = /\b(?:has|have|did)(?:nt| not)(?: +\w+){1,3} +$/i;
+// "Urgent tickets, open or not" names a state only to say that it does not matter.
+const WIDENINGS = [
+  /(?:[,(] ?|\bwhether )(?:[\w-]+ ){1,3}or (?:not|otherwise)\b/i,
+  /\b(?:whether |both )?open (?:and|or) closed\b/i,
+  /(?<!not )\b(?:including|counting) (?:the )?(?:closed|accepted|finished|cancell?ed)\b/i,
+];
 const LATER_STEPS = ['awaitingReview', 'accepted', 'reopened'];
 const OPPOSITES = { started: 'notStarted', done: 'unfinished', completed: 'unfinished', accepted: 'open' };
 
@@ -33,6 +42,7 @@ function conditionAt(name, match, remainder) {
 
 /** The conditions asked for, in the question's order. */
 export function takeConditions(remainder) {
+  for (const widening of WIDENINGS) remainder.take(widening);
   const whole = remainder.text;
   const conditions = CUES.flatMap(({ name, pattern }) =>
     [...remainder.text.matchAll(pattern)]
