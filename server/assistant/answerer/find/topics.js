@@ -1,3 +1,4 @@
+import { canTakeTickets } from '../../../../domain/roles.js';
 import { tokenize } from '../language/words.js';
 import { BELONGS, plainTopicTerm, topicTerm, TRADE_UNKNOWN } from '../records/analyse.js';
 import { assigneeTerm } from '../records/project.js';
@@ -31,21 +32,19 @@ function contractorsIn(topic, project) {
   for (const [{ assigneeId }, strength] of project.tickets.holding(topicTerm(topic))) {
     if (strength >= BELONGS) counts.set(assigneeId, (counts.get(assigneeId) ?? 0) + 1);
   }
-  return [...project.people.values()]
-    .filter(({ role }) => role === 'contractor')
-    .map(({ id, displayName }) => {
-      const trades = tradesInName(displayName).map((trade) => lineageOf(trade).includes(topic));
-      const count = counts.get(id) ?? 0;
-      const share = count / (project.tickets.holding(assigneeTerm(id)).size || 1);
-      return {
-        id,
-        count,
-        share,
-        isNamedForIt: trades.includes(true),
-        isNamedExactly: tradesInName(displayName).includes(topic),
-        hasOneTrade: !trades.includes(false),
-      };
-    });
+  return [...project.people.values()].filter(canTakeTickets).map(({ id, displayName }) => {
+    const trades = tradesInName(displayName).map((trade) => lineageOf(trade).includes(topic));
+    const count = counts.get(id) ?? 0;
+    const share = count / (project.tickets.holding(assigneeTerm(id)).size || 1);
+    return {
+      id,
+      count,
+      share,
+      isNamedForIt: trades.includes(true),
+      isNamedExactly: tradesInName(displayName).includes(topic),
+      hasOneTrade: !trades.includes(false),
+    };
+  });
 }
 
 /** What a ticket's contractor alone says of it. Work of another trade is told with theirs, but not counted as it. */

@@ -1,3 +1,4 @@
+import { canTakeTickets } from '../../../../domain/roles.js';
 import { isCommon, isFamiliar } from '../language/english.js';
 import { isFiller, isVague, tokenize } from '../language/words.js';
 import { TRADE_PHRASES } from '../vocabulary/index.js';
@@ -58,7 +59,7 @@ function mentionOf(person, tokens, project) {
   // A firm may be named for a thing, as "Greenway" is, where no ticket speaks of the thing.
   const isUnusedWord =
     !isCommon(said[0].word) && !isFiller(said[0]) && project.tickets.holding(said[0].stem).size === 0;
-  const isFirmsOpening = person.role === 'contractor' && run.from === 0 && (said.length > 1 || isUnusedWord);
+  const isFirmsOpening = canTakeTickets(person) && run.from === 0 && (said.length > 1 || isUnusedWord);
   // Staff may go by their role, and "the owner" or "quality" is seldom a way to name them.
   const isRoleWord = person.role !== 'contractor' && ROLE_WORDS.test(said[0].word);
   if (!isWhole && !isFirmsOpening && (isRoleWord || !said.some(isOwnWord))) return null;

@@ -1,3 +1,4 @@
+import { canTakeTickets } from '../../../../domain/roles.js';
 import { EmailRecord, TicketRecord } from './record.js';
 import { Shelf } from './shelf.js';
 
@@ -49,7 +50,7 @@ export class Project {
 
   /** A contractor, or a member who was one and still holds tickets. */
   isFirm(personId) {
-    return this.people.get(personId)?.role === 'contractor' || this.tickets.holding(assigneeTerm(personId)).size > 0;
+    return canTakeTickets(this.people.get(personId) ?? {}) || this.tickets.holding(assigneeTerm(personId)).size > 0;
   }
 
   nameOf(personId) {
