@@ -21,9 +21,10 @@ function companyFor(best, ranked, { asksFact }, project) {
   return [...records]
     .filter((record) => record !== best.record && !record.isBulk)
     .map((record) => {
+      const likenessToBest = likeness(best.record, record, project);
       const signs = {
-        likeness: likeness(best.record, record, project),
-        likenessOfTwin: record.type === best.record.type ? 0 : likeness(best.record, record, project),
+        likeness: likenessToBest,
+        likenessOfTwin: record.type === best.record.type ? 0 : likenessToBest,
         namesBest: shareOfTitleIn(record, best.record, project),
         bestOdds: Math.min(6, best.odds),
         shortfall: best.signs.coverage - coverageIn(ranked, record),
